@@ -1,0 +1,2 @@
+export * from './hours.rules';
+export * from './match.rules';

@@ -1,0 +1,12 @@
+import Type, { type Static } from 'typebox';
+import { DateSchema, InstantSchema, Nullable } from './common.schema';
+
+export const DirectorySchema = Type.Object({
+  format: Type.Integer({ description: 'Raised when the layout of a block changes' }),
+  lastRefreshedAt: Nullable(InstantSchema),
+  recordDate: Nullable(DateSchema),
+  blocks: Type.Array(
+    Type.String({ description: 'Some restaurants: a line for each field, a tab between values' }),
+  ),
+});
+export type Directory = Static<typeof DirectorySchema>;

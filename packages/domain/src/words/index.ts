@@ -1,0 +1,6 @@
+export * from './capitals.words';
+export * from './count.words';
+export * from './date.words';
+export * from './restaurant.words';
+export * from './standing.words';
+export * from './change.words';
