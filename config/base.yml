@@ -1,0 +1,46 @@
+# Defaults. production.yml or test.yml is laid over them, and the environment over that.
+# docs/operating.md lists the environment's names. Addresses and secrets belong there, not here.
+
+server:
+  host: 127.0.0.1
+  port: 4000
+  logLevel: warn
+  maxBodyBytes: 32768
+
+database:
+  poolSize: 10
+
+city:
+  url: https://data.cityofnewyork.us
+  # In UTC. The city publishes at about 23:00.
+  schedule: 0 1 * * *
+  pageRows: 50000
+  stallMs: 120000
+  retryMs: 2000
+
+mail:
+  timeoutMs: 15000
+
+places:
+  dailyBudget: 900
+  timeoutMs: 3000
+
+apple:
+  url: https://appleid.apple.com
+  timeoutMs: 5000
+
+passwords:
+  cost: 12
+
+limits:
+  # A carrier puts thousands of phones behind one address.
+  perMinute: 6000
+  # The rest are counted in PostgreSQL, so they hold across replicas.
+  strict:
+    failedLoginsPerClient: { count: 100, minutes: 15 }
+    failedLoginsPerClientAndAccount: { count: 10, minutes: 15 }
+    failedLoginsPerAccount: { count: 50, minutes: 60 }
+    signUpsPerClient: { count: 30, minutes: 60 }
+    mailsPerClient: { count: 30, minutes: 60 }
+    mailsPerAccount: { count: 3, minutes: 30 }
+    feedbackPerClient: { count: 20, minutes: 60 }

@@ -1,0 +1,2 @@
+server:
+  logLevel: info

@@ -1,0 +1,19 @@
+import { build } from 'esbuild';
+import { dependencies } from './package.json';
+
+// The domain package is TypeScript source, so it is compiled in. So is TypeBox, whose hundreds of
+// small modules would take longer to load than the rest of the server.
+const COMPILED_IN = ['@placard/domain', 'typebox'];
+
+await build({
+  absWorkingDir: import.meta.dirname,
+  entryPoints: ['src/server.ts', 'src/import.ts'],
+  outdir: 'dist',
+  bundle: true,
+  platform: 'node',
+  target: 'node20',
+  format: 'esm',
+  sourcemap: true,
+  external: Object.keys(dependencies).filter(name => !COMPILED_IN.includes(name)),
+  logLevel: 'info',
+});

@@ -1,0 +1,66 @@
+import compress from '@fastify/compress';
+import etag from '@fastify/etag';
+import Fastify, { type FastifyBaseLogger } from 'fastify';
+import { sendFailure } from './plugins/errors.plugin';
+import { addReference } from './plugins/reference.plugin';
+import { addSecurity } from './plugins/security.plugin';
+import { addValidation } from './plugins/validation.plugin';
+import { accountRoutes } from './routes/account.routes';
+import { authRoutes } from './routes/auth.routes';
+import { cityRoutes } from './routes/city.routes';
+import { favoriteRoutes } from './routes/favorite.routes';
+import { feedbackRoutes } from './routes/feedback.routes';
+import { formRoutes } from './routes/form.routes';
+import { healthRoutes } from './routes/health.routes';
+import { placeRoutes } from './routes/place.routes';
+import type { Api } from './routes/route.helpers';
+import { webRoutes } from './routes/web.routes';
+import type { Context } from './services/context';
+import { notFound } from './support/errors';
+
+/** Builds the HTTP app without listening. With `webRoot` it also serves the built web app. */
+export async function buildApp(context: Context, webRoot?: string): Promise<Api> {
+  const { settings, log } = context;
+  const app: Api = Fastify({
+    loggerInstance: log as FastifyBaseLogger,
+    // Fastify's own request log holds the address, and with it what was searched and where.
+    disableRequestLogging: true,
+    trustProxy: settings.server.trustProxy ?? false,
+    bodyLimit: settings.server.maxBodyBytes,
+    requestTimeout: 30_000,
+    return503OnClosing: false,
+    frameworkErrors: sendFailure,
+  }).withTypeProvider();
+
+  app.setErrorHandler(sendFailure);
+  app.setNotFoundHandler(() => {
+    throw notFound('address');
+  });
+  // A reply is private unless its route says otherwise.
+  app.addHook('onRequest', (_request, reply, done) => {
+    reply.header('cache-control', 'no-store');
+    done();
+  });
+  if (log.isLevelEnabled('debug')) {
+    app.addHook('onResponse', async ({ method, routeOptions }, { statusCode, elapsedTime }) => {
+      log.debug({ method, route: routeOptions.url, statusCode, ms: elapsedTime }, 'Answered');
+    });
+  }
+
+  addValidation(app);
+  await addSecurity(app, settings);
+  await app.register(etag, { weak: true });
+  await app.register(compress, { encodings: ['gzip'], globalDecompression: false });
+  await addReference(app);
+
+  healthRoutes(app, context);
+  cityRoutes(app, context);
+  placeRoutes(app, context);
+  authRoutes(app, context);
+  accountRoutes(app, context);
+  favoriteRoutes(app, context);
+  feedbackRoutes(app, context);
+  await app.register((scope: Api) => formRoutes(scope, context));
+  if (webRoot) await webRoutes(app, context, webRoot);
+  return app;
+}

@@ -1,0 +1,83 @@
+import { firstRow, type Queryable } from '../database';
+
+/** Held for the whole of an import, by the connection that writes it. */
+export const IMPORT_LOCK = 'placard.import';
+
+export const emptyTally = () => ({
+  recordDate: null as string | null,
+  rowsRead: 0,
+  rowsSkipped: 0,
+  restaurants: 0,
+  inspections: 0,
+  violations: 0,
+  added: 0,
+  changed: 0,
+  unlisted: 0,
+  events: 0,
+});
+
+export type Tally = ReturnType<typeof emptyTally>;
+
+export interface GoodRun extends Pick<
+  Tally,
+  'recordDate' | 'restaurants' | 'inspections' | 'violations'
+> {
+  id: number;
+  finishedAt: Date;
+}
+
+export function findLastGoodRun(db: Queryable) {
+  return firstRow<GoodRun>(
+    db,
+    `SELECT id, finished_at AS "finishedAt", record_date AS "recordDate",
+            restaurants, inspections, violations
+     FROM import_runs WHERE status = 'ok' ORDER BY id DESC LIMIT 1`,
+  );
+}
+
+export async function startRun(db: Queryable, source: string, now: Date): Promise<number> {
+  const sql = `INSERT INTO import_runs (source, status, started_at) VALUES ($1, 'running', $2) RETURNING id`;
+  return (await firstRow<{ id: number }>(db, sql, [source, now]))!.id;
+}
+
+export async function finishRun(
+  db: Queryable,
+  id: number,
+  now: Date,
+  tally: Tally,
+  failure?: string,
+) {
+  await db.query(
+    `UPDATE import_runs
+     SET status = $2, finished_at = $3, failure = $4, record_date = $5, rows_read = $6,
+         rows_skipped = $7, restaurants = $8, inspections = $9, violations = $10,
+         added = $11, changed = $12, unlisted = $13, events = $14
+     WHERE id = $1`,
+    [
+      id,
+      failure ? 'failed' : 'ok',
+      now,
+      failure,
+      tally.recordDate,
+      tally.rowsRead,
+      tally.rowsSkipped,
+      tally.restaurants,
+      tally.inspections,
+      tally.violations,
+      tally.added,
+      tally.changed,
+      tally.unlisted,
+      tally.events,
+    ],
+  );
+}
+
+/** A run that says "running" while no other process holds the lock was killed. */
+export async function failAbandonedRuns(db: Queryable, now: Date) {
+  await db.query(
+    `UPDATE import_runs
+     SET status = 'failed', finished_at = $1, failure = 'The import was stopped before it finished.'
+     WHERE CASE WHEN status = 'running' THEN pg_try_advisory_xact_lock(hashtext($2)) END`,
+    [now, IMPORT_LOCK],
+  );
+}

@@ -1,0 +1,73 @@
+import { type CriticalFlag, type Inspection, newestFirst, type Visit } from '@placard/domain';
+import { type Columns, copyInto } from '../copy';
+import type { Connection, Queryable } from '../database';
+
+export type Citation = [code: string, descriptionId: number | null, critical: CriticalFlag];
+
+export interface InspectionRecord extends Visit, Pick<Inspection, 'restaurantId' | 'revision'> {
+  citations: Citation[];
+}
+
+const COLUMNS: Columns<InspectionRecord> = {
+  id: record => record.id,
+  restaurant_id: record => record.restaurantId,
+  date: record => record.date,
+  type: record => record.type,
+  action: record => record.action,
+  score: record => record.score,
+  grade: record => record.grade,
+  grade_date: record => record.gradeDate,
+  previous_score: record => record.revision?.previousScore ?? null,
+  previous_grade: record => record.revision?.previousGrade ?? null,
+  revised_on: record => record.revision?.date ?? null,
+  citations: record => JSON.stringify(record.citations),
+};
+
+/** The inspections of restaurant `r` as one compact text, for `unpackHistory`. */
+export const PACKED_HISTORY = `(
+  SELECT coalesce(json_agg(json_build_array(
+    i.id, i.date, i.type, i.action, i.score, i.grade, i.grade_date,
+    CASE WHEN i.revised_on IS NOT NULL THEN json_build_object(
+      'previousScore', i.previous_score, 'previousGrade', i.previous_grade, 'date', i.revised_on
+    ) END,
+    i.citations
+  )), '[]')::text
+  FROM inspections i WHERE i.restaurant_id = r.id
+)`;
+
+type Fields<Keys extends (keyof InspectionRecord)[]> = {
+  [At in keyof Keys]: InspectionRecord[Keys[At]];
+};
+type Packed = Fields<
+  ['id', 'date', 'type', 'action', 'score', 'grade', 'gradeDate', 'revision', 'citations']
+>;
+
+export function unpackHistory(restaurantId: string, packed: string): InspectionRecord[] {
+  return (JSON.parse(packed) as Packed[])
+    .map(([id, date, type, action, score, grade, gradeDate, revision, citations]) => {
+      return { id, restaurantId, date, type, action, score, grade, gradeDate, revision, citations };
+    })
+    .sort(newestFirst);
+}
+
+export async function replaceInspections(
+  tx: Connection,
+  staleIds: string[],
+  fresh: InspectionRecord[],
+) {
+  if (staleIds.length > 0) await tx.query('DELETE FROM inspections WHERE id = ANY($1)', [staleIds]);
+  await copyInto(tx, 'inspections', COLUMNS, fresh);
+}
+
+export async function addDescriptions(db: Queryable, descriptions: Map<number, string>) {
+  await db.query(
+    `INSERT INTO violation_descriptions SELECT * FROM unnest($1::bigint[], $2::text[])
+     ON CONFLICT DO NOTHING`,
+    [[...descriptions.keys()], [...descriptions.values()]],
+  );
+}
+
+export async function loadDescriptions(db: Queryable): Promise<Map<number, string>> {
+  const text = 'SELECT id, description FROM violation_descriptions';
+  return new Map((await db.query<[number, string]>({ text, rowMode: 'array' })).rows);
+}

@@ -1,0 +1,42 @@
+import { newToken, sha256 } from '../../support/secrets';
+import { firstRow, type Queryable } from '../database';
+
+export const TOKEN_LIFETIMES = {
+  reset: '30 minutes',
+  confirm: '24 hours',
+  unsubscribe: '365 days',
+};
+
+export type TokenPurpose = keyof typeof TOKEN_LIFETIMES;
+
+/** Gives the token. Only its digest is kept. */
+export async function issueToken(db: Queryable, userId: string, purpose: TokenPurpose, now: Date) {
+  const token = newToken();
+  await db.query('INSERT INTO mailed_tokens VALUES ($1, $2, $3, $4::timestamptz + $5::interval)', [
+    sha256(token),
+    userId,
+    purpose,
+    now,
+    TOKEN_LIFETIMES[purpose],
+  ]);
+  return token;
+}
+
+const LIVE_TOKEN = 'mailed_tokens WHERE token_hash = $1 AND purpose = $2 AND expires_at > $3';
+
+export async function isTokenLive(db: Queryable, token: string, purpose: TokenPurpose, now: Date) {
+  return !!(await firstRow(db, `SELECT 1 FROM ${LIVE_TOKEN}`, [sha256(token), purpose, now]));
+}
+
+/** Uses a token up, and gives its member's id. */
+export async function spendToken(db: Queryable, token: string, purpose: TokenPurpose, now: Date) {
+  const sql = `DELETE FROM ${LIVE_TOKEN} RETURNING user_id AS id`;
+  return (await firstRow<{ id: string }>(db, sql, [sha256(token), purpose, now]))?.id;
+}
+
+export async function deleteTokensOf(db: Queryable, userId: string, purpose: TokenPurpose) {
+  await db.query('DELETE FROM mailed_tokens WHERE user_id = $1 AND purpose = $2', [
+    userId,
+    purpose,
+  ]);
+}

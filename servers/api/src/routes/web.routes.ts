@@ -1,0 +1,48 @@
+import { readFile } from 'node:fs/promises';
+import { join, sep } from 'node:path';
+import staticFiles from '@fastify/static';
+import { PAGES } from '@placard/domain';
+import type { FastifyReply } from 'fastify';
+import { withPreview } from '../services/catalog/preview.service';
+import type { Context } from '../services/context';
+import { publicUrlOf } from '../settings/settings.loader';
+import { notFound, SetupError } from '../support/errors';
+import type { Api } from './route.helpers';
+
+const sendPage = (reply: FastifyReply, html: string) =>
+  reply.type('text/html; charset=utf-8').send(html);
+
+/** Serves the built web app from `root`, and its page for each of the app's addresses. */
+export async function webRoutes(api: Api, context: Context, root: string) {
+  const page = await readFile(join(root, 'index.html'), 'utf8').catch(() => {
+    throw new SetupError('The web app is not built: run `npm run build` first.');
+  });
+
+  await api.register(staticFiles, {
+    root,
+    index: false,
+    wildcard: false,
+    cacheControl: false,
+    setHeaders(reply, path) {
+      // The names of these files change with their content.
+      const isHashed = path.startsWith(join(root, 'assets', sep));
+      reply.header('cache-control', isHashed ? 'public, max-age=31536000, immutable' : 'no-cache');
+    },
+  });
+
+  for (const path of Object.values(PAGES)) {
+    api.get<{ Params: { id?: string } }>(path, { schema: { hide: true } }, ({ params }, reply) => {
+      const restaurant = context.catalog.snapshot.entries.get(params.id ?? '')?.restaurant;
+      return sendPage(
+        reply,
+        restaurant ? withPreview(page, restaurant, publicUrlOf(context.settings)) : page,
+      );
+    });
+  }
+
+  // The app has its own page for a bad link.
+  api.get('/*', { schema: { hide: true } }, (request, reply) => {
+    if (!request.headers.accept?.includes('text/html')) throw notFound('address');
+    return sendPage(reply.code(404), page);
+  });
+}

@@ -1,0 +1,29 @@
+import {
+  describeStanding,
+  displayName,
+  fullAddress,
+  type Listing,
+  restaurantLink,
+  STANDING_LABELS,
+  standingOf,
+} from '@placard/domain';
+import escapeHtml from 'escape-html';
+
+const PREVIEW = /<!-- preview -->.*<!-- \/preview -->/s;
+
+/** The web app's page with a restaurant's standing in its head, for the previews of chat apps. */
+export function withPreview(page: string, restaurant: Listing, publicUrl: string): string {
+  const title = escapeHtml(
+    `${displayName(restaurant)}: ${STANDING_LABELS[standingOf(restaurant)]}`,
+  );
+  const text = escapeHtml(`${describeStanding(restaurant)} ${fullAddress(restaurant)}.`);
+  const head = `<title>${title} · Placard</title>
+    <meta name="description" content="${text}" />
+    <meta property="og:site_name" content="Placard" />
+    <meta property="og:title" content="${title}" />
+    <meta property="og:description" content="${text}" />
+    <meta property="og:url" content="${escapeHtml(restaurantLink(publicUrl, restaurant.id))}" />
+    <meta property="og:image" content="${escapeHtml(publicUrl)}/icon-512.png" />`;
+  // A function, so that a "$&" in a name is not read as a pattern.
+  return page.replace(PREVIEW, () => head);
+}

@@ -1,0 +1,27 @@
+import {
+  emailProblem,
+  type Feedback,
+  feedbackProblem,
+  normalizeEmail,
+  type User,
+} from '@placard/domain';
+import { insertFeedback } from '../../db/repositories/feedback.repository';
+import { requireValid } from '../../support/errors';
+import type { Context } from '../context';
+import { spendTry } from './limit.service';
+
+export async function sendFeedback(
+  context: Context,
+  client: string,
+  member: User | null,
+  feedback: Feedback,
+) {
+  const replyEmail = normalizeEmail(feedback.replyEmail ?? '') || undefined;
+  requireValid(feedbackProblem(feedback.message), replyEmail && emailProblem(replyEmail));
+  await spendTry(context, 'feedbackPerClient', client);
+  await insertFeedback(context.db, member?.id ?? null, {
+    ...feedback,
+    message: feedback.message.trim(),
+    replyEmail,
+  });
+}

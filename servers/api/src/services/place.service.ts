@@ -1,0 +1,98 @@
+import { cityDate, DAY_MS, type PlaceInfo, type Restaurant } from '@placard/domain';
+import { describeWeek, isSamePlace, openingAt } from '@placard/domain/places';
+import { addressKey } from '@placard/domain/text';
+import { ProviderFailure, type RatingsClient } from '../clients/ratings.client';
+import type { ListedBusiness } from '../clients/ratings.wire';
+import { openCounters } from '../db/repositories/counter.repository';
+import * as places from '../db/repositories/place.repository';
+import { explain, Refusal } from '../support/errors';
+import { listNeighbors, ownerOf } from './catalog/restaurant.service';
+import type { Context } from './context';
+
+const noMatch = () => new Refusal(404, 'NOT_FOUND', 'We have no ratings for that restaurant.');
+
+export function createPlaceService(context: Context) {
+  const { db, clock, catalog, ratings, log } = context;
+  const settings = context.settings.places;
+  const calls = openCounters(db, 'ratings', settings.dailyBudget, DAY_MS / 1000);
+  const underWay = new Map<string, Promise<places.CachedPlace | null>>();
+
+  /** Every call to the provider passes here. Its quota starts again at midnight UTC. */
+  async function withinBudget<T>(call: () => Promise<T>): Promise<T> {
+    if (await calls.get('pause'))
+      throw new ProviderFailure('The ratings provider asked for a pause');
+    const { consumedPoints } = await calls.penalty(clock().toISOString().slice(0, 10));
+    if (consumedPoints > settings.dailyBudget)
+      throw new ProviderFailure('PLACES_DAILY_BUDGET is spent');
+    return call();
+  }
+
+  async function findBusiness(provider: RatingsClient, restaurant: Restaurant, knownId?: string) {
+    const signal = AbortSignal.timeout(settings.timeoutMs);
+    const neighbors = listNeighbors(catalog.snapshot, restaurant.id);
+    const fits = (business: ListedBusiness) =>
+      !business.closedForGood && isSamePlace(restaurant, business.candidate, neighbors);
+
+    const id =
+      knownId ??
+      (await withinBudget(() => provider.findCandidates(restaurant, signal))).find(fits)?.id;
+    const business = id ? await withinBudget(() => provider.getBusiness(id, signal)) : null;
+    return business && fits(business) ? business : null;
+  }
+
+  async function lookUp(provider: RatingsClient, restaurant: Restaurant, placeId: string) {
+    const cached = await places.findContent(db, placeId, clock());
+    if (cached) return cached;
+    const match = await places.findMatch(db, placeId, clock());
+    if (match?.businessId === null) return null;
+
+    try {
+      const business = await findBusiness(provider, restaurant, match?.businessId);
+      await places.saveMatch(db, placeId, business?.id ?? null, clock());
+      const fresh = business && { content: business.content, fetchedAt: clock().toISOString() };
+      if (fresh) await places.saveContent(db, placeId, fresh);
+      return fresh;
+    } catch (error) {
+      if (!(error instanceof ProviderFailure)) throw error;
+      if (error.backOffSeconds) await calls.block('pause', error.backOffSeconds);
+      log.warn(explain(error));
+      throw new Refusal(502, 'PROVIDER_UNAVAILABLE', 'Ratings are not available right now.');
+    }
+  }
+
+  function present(restaurant: Restaurant, placeId: string, cached: places.CachedPlace): PlaceInfo {
+    const { url, ...content } = cached.content;
+    const { hours, rating } = content;
+    const week = hours ? describeWeek(hours, cityDate(clock())) : [];
+    const stars =
+      rating && settings.starsUrl?.replace('{rating}', String(Math.round(rating * 2) / 2));
+    return {
+      ...content,
+      ...(hours ? openingAt(hours, restaurant, clock()) : { openNow: null, closesAt: null }),
+      placeId,
+      weekdayHours: week.map(({ day, times }) => `${day}: ${times}`),
+      source: {
+        name: settings.name ?? '',
+        url,
+        logoUrl: settings.logoUrl ?? null,
+        starsUrl: stars || null,
+      },
+      fetchedAt: cached.fetchedAt,
+    };
+  }
+
+  return async function getPlace(placeId: string): Promise<PlaceInfo> {
+    const restaurant = ownerOf(catalog.snapshot, placeId)?.restaurant;
+    if (!ratings || restaurant?.placeId !== placeId) throw noMatch();
+    if (!restaurant.listed || !restaurant.name || !addressKey(restaurant)) throw noMatch();
+
+    let lookup = underWay.get(placeId);
+    if (!lookup) {
+      lookup = lookUp(ratings, restaurant, placeId).finally(() => underWay.delete(placeId));
+      underWay.set(placeId, lookup);
+    }
+    const cached = await lookup;
+    if (!cached) throw noMatch();
+    return present(restaurant, placeId, cached);
+  };
+}
