@@ -1,0 +1,116 @@
+import type { Dice } from '../support/dice';
+
+// Real streets: name | ZIPs along it | first and last house number | rough position of each end.
+const STREETS = {
+  Manhattan: `
+    BROADWAY|10007 10013 10012 10003|200 850|40.7105 -74.0091 40.7348 -73.9909
+    BROADWAY|10001 10018 10036 10019|1150 1780|40.7440 -73.9889 40.7668 -73.9818
+    1 AVENUE|10009 10016 10022 10065 10128|10 1850|40.7232 -73.9884 40.7830 -73.9447
+    2 AVENUE|10003 10016 10022 10021 10029|20 2200|40.7243 -73.9907 40.7947 -73.9392
+    3 AVENUE|10003 10016 10017 10065 10128|30 1700|40.7302 -73.9894 40.7845 -73.9497
+    AVENUE OF THE AMERICAS|10014 10011 10001 10036 10019|250 1400|40.7288 -74.0025 40.7643 -73.9771
+    8 AVENUE|10011 10001 10018 10019|60 980|40.7392 -74.0029 40.7672 -73.9826
+    9 AVENUE|10011 10018 10036 10019|50 890|40.7415 -74.0050 40.7682 -73.9854
+    LEXINGTON AVENUE|10010 10016 10022 10028 10029|20 2000|40.7393 -73.9848 40.8023 -73.9388
+    AMSTERDAM AVENUE|10023 10024 10025 10031 10032|100 2200|40.7738 -73.9852 40.8405 -73.9364
+    LENOX AVENUE|10026 10027 10037|50 680|40.7995 -73.9515 40.8200 -73.9365
+    BLEECKER STREET|10012 10014|140 400|40.7279 -73.9992 40.7361 -74.0050
+    MOTT STREET|10013 10012|5 290|40.7139 -73.9986 40.7246 -73.9942
+    SAINT MARKS PLACE|10003 10009|2 130|40.7293 -73.9896 40.7267 -73.9833
+    EAST HOUSTON STREET|10012 10002|40 330|40.7251 -73.9956 40.7209 -73.9818
+    DYCKMAN STREET|10040 10034|90 340|40.8611 -73.9245 40.8685 -73.9315`,
+  Brooklyn: `
+    ATLANTIC AVENUE|11201 11217 11238 11216|70 1400|40.6914 -73.9990 40.6780 -73.9450
+    FLATBUSH AVENUE|11217 11225 11226 11210 11234|100 2400|40.6850 -73.9785 40.6095 -73.9220
+    5 AVENUE|11217 11215 11232 11220 11209|20 9400|40.6820 -73.9765 40.6165 -74.0303
+    BEDFORD AVENUE|11249 11211|80 420|40.7210 -73.9545 40.7090 -73.9640
+    COURT STREET|11201 11231|20 550|40.6935 -73.9908 40.6755 -73.9992
+    FULTON STREET|11217 11238 11216 11233|600 2100|40.6882 -73.9795 40.6782 -73.9110
+    NOSTRAND AVENUE|11216 11225 11226 11210 11229|300 3700|40.6895 -73.9513 40.5960 -73.9410
+    MANHATTAN AVENUE|11222|560 1150|40.7228 -73.9502 40.7380 -73.9553
+    86 STREET|11209 11228 11214 11223|400 2800|40.6228 -74.0283 40.5935 -73.9795
+    AVENUE U|11223 11229 11234|10 4800|40.5958 -73.9850 40.6095 -73.9225
+    CHURCH AVENUE|11218 11226 11203|100 5800|40.6432 -73.9790 40.6528 -73.9220
+    KNICKERBOCKER AVENUE|11237|10 750|40.7075 -73.9318 40.6930 -73.9095
+    BRIGHTON BEACH AVENUE|11235|100 1120|40.5762 -73.9680 40.5785 -73.9560`,
+  Queens: `
+    ROOSEVELT AVENUE|11377 11372 11368 11354|50 150|40.7430 -73.9150 40.7622 -73.8150
+    NORTHERN BOULEVARD|11101 11372 11354 11358 11361|33 220|40.7520 -73.9290 40.7630 -73.7600
+    QUEENS BOULEVARD|11104 11377 11373 11374 11375|39 125|40.7440 -73.9260 40.7115 -73.8265
+    JAMAICA AVENUE|11421 11418 11432 11423 11428|75 220|40.6912 -73.8665 40.7188 -73.7340
+    MAIN STREET|11354 11355 11367|36 75|40.7630 -73.8318 40.7240 -73.8205
+    STEINWAY STREET|11105 11103 11101|21 36|40.7740 -73.9050 40.7535 -73.9230
+    DITMARS BOULEVARD|11105|21 47|40.7812 -73.9180 40.7700 -73.9015
+    LIBERTY AVENUE|11417 11419|80 134|40.6792 -73.8580 40.6910 -73.8125
+    HILLSIDE AVENUE|11435 11432 11427 11004|138 265|40.7038 -73.8165 40.7375 -73.7040
+    UNION TURNPIKE|11367 11366|140 190|40.7180 -73.8170 40.7305 -73.7770
+    VERNON BOULEVARD|11101|44 51|40.7490 -73.9520 40.7415 -73.9545
+    BELL BOULEVARD|11361|35 48|40.7680 -73.7735 40.7560 -73.7670`,
+  Bronx: `
+    GRAND CONCOURSE|10451 10452 10457 10468|400 3100|40.8165 -73.9285 40.8760 -73.8862
+    ARTHUR AVENUE|10457 10458|2100 2500|40.8498 -73.8915 40.8585 -73.8855
+    WHITE PLAINS ROAD|10473 10462 10467 10466|600 4600|40.8180 -73.8575 40.9020 -73.8515
+    EAST TREMONT AVENUE|10457 10460 10461 10465|400 4000|40.8480 -73.9005 40.8180 -73.8170
+    WESTCHESTER AVENUE|10455 10459 10472 10461|400 3200|40.8165 -73.9165 40.8520 -73.8280
+    JEROME AVENUE|10452 10453 10468 10467|1000 3500|40.8310 -73.9270 40.8830 -73.8815`,
+  'Staten Island': `
+    HYLAN BOULEVARD|10305 10306 10308|900 4400|40.6000 -74.0800 40.5345 -74.1540
+    FOREST AVENUE|10301 10310 10302 10303|300 2300|40.6315 -74.1000 40.6270 -74.1650
+    VICTORY BOULEVARD|10301 10314|10 3500|40.6382 -74.0765 40.6000 -74.1780
+    BAY STREET|10301 10304 10305|20 1400|40.6412 -74.0755 40.6095 -74.0635`,
+};
+
+function parseStreet(line: string) {
+  const [name = '', zips = '', numbers = '', ends = ''] = line.trim().split('|');
+  return {
+    name,
+    zips: zips.split(' '),
+    numbers: numbers.split(' ').map(Number),
+    ends: ends.split(' ').map(Number),
+  };
+}
+
+/** Midtown's grid, with the runs of spaces that the city leaves in such names. */
+const crossStreets = Array.from({ length: 22 }, (_, step) => {
+  const number = 14 + step * 2;
+  const [lat, lng] = [40.736 + step * 0.00126, -73.9936 + step * 0.00092];
+  return step % 2
+    ? `WEST   ${number} STREET|${number < 36 ? 10001 : 10036}|2 450|${lat} ${lng} ${lat + 0.0055} ${lng - 0.013}`
+    : `EAST   ${number} STREET|${number < 40 ? 10016 : 10022}|2 350|${lat} ${lng} ${lat - 0.004} ${lng + 0.0095}`;
+});
+
+const BOROUGHS = (
+  [
+    ['Manhattan', 39, '212'],
+    ['Brooklyn', 26, '718'],
+    ['Queens', 23, '347'],
+    ['Bronx', 8, '929'],
+    ['Staten Island', 4, '917'],
+  ] as const
+).map(([name, weight, areaCode]) => {
+  const lines = [
+    ...STREETS[name].trim().split('\n'),
+    ...(name === 'Manhattan' ? crossStreets : []),
+  ];
+  return { name, weight, areaCode, streets: lines.map(parseStreet) };
+});
+
+/** An address, with the city's usual gaps in about their real shares. */
+export function inventAddress(dice: Dice) {
+  const borough = dice.weighted(BOROUGHS);
+  const { name, zips, numbers, ends } = dice.pick(borough.streets);
+  const along = dice.fraction();
+  const between = (from = 0, to = 0) => from + (to - from) * along;
+  const number = between(numbers[0], numbers[1]);
+  const isPlaced = !dice.chance(0.015);
+  return {
+    boro: isPlaced || dice.chance(0.9) ? borough.name : '0',
+    building: borough.name === 'Queens' ? number.toFixed(2).replace('.', '-') : number.toFixed(),
+    street: name,
+    zipcode: isPlaced ? zips[Math.floor(along * zips.length)]! : '',
+    // 555-0100 to 555-0199 are kept for fiction.
+    phone: dice.chance(0.003) ? '__________' : `${borough.areaCode}5550${dice.between(100, 199)}`,
+    latitude: isPlaced ? between(ends[0], ends[2]).toFixed(6) : '0',
+    longitude: isPlaced ? between(ends[1], ends[3]).toFixed(6) : '0',
+  };
+}
