@@ -5,3 +5,5 @@ export * from './position.rules';
 export * from './slices.util';
 export * from './input.rules';
 export * from './pages.constants';
+export * from './band.scale';
+export * from './city.bounds';
