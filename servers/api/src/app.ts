@@ -1,6 +1,6 @@
 import compress from '@fastify/compress';
 import etag from '@fastify/etag';
-import Fastify, { type FastifyBaseLogger } from 'fastify';
+import Fastify, { LogController } from 'fastify';
 import { sendFailure } from './plugins/errors.plugin';
 import { addReference } from './plugins/reference.plugin';
 import { addSecurity } from './plugins/security.plugin';
@@ -22,9 +22,9 @@ import { notFound } from './support/errors';
 export async function buildApp(context: Context, webRoot?: string): Promise<Api> {
   const { settings, log } = context;
   const app: Api = Fastify({
-    loggerInstance: log as FastifyBaseLogger,
-    // Fastify's own request log holds the address, and with it what was searched and where.
-    disableRequestLogging: true,
+    loggerInstance: log,
+    // Fastify's request log includes the URL, whose query string holds the search text and position.
+    logController: new LogController({ disableRequestLogging: true }),
     trustProxy: settings.server.trustProxy ?? false,
     bodyLimit: settings.server.maxBodyBytes,
     requestTimeout: 30_000,

@@ -1,6 +1,6 @@
 import { type Listing, streetAddress } from '@placard/domain';
 import { tradingName } from '@placard/domain/places';
-import type { Static, TSchema } from 'typebox';
+import type { TSchema } from 'typebox';
 import { Check } from 'typebox/schema';
 import type { Settings } from '../settings/settings.schema';
 import { BusinessSchema, MatchesSchema, readBusiness } from './ratings.wire';
@@ -47,7 +47,7 @@ export function createRatingsClient({ url, key }: Settings['places']) {
     } catch (cause) {
       throw new ProviderFailure('The ratings provider did not answer', { cause });
     }
-    if (response.ok && Check(schema, body)) return body as Static<T>;
+    if (response.ok && Check(schema, body)) return body;
 
     const code = (body as { error?: { code?: string } } | null)?.error?.code;
     if (/^(BUSINESS_|NOT_FOUND)/.test(String(code))) return null;
