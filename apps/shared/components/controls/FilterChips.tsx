@@ -1,0 +1,99 @@
+import { type Borough, BOROUGHS, type Grade } from '@placard/domain';
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { SPACING } from '../../constants';
+import { Chip } from './Chip';
+
+export interface Filters {
+  borough?: Borough;
+  grade?: Grade;
+}
+
+interface Option<Value> {
+  label: string;
+  value?: Value;
+}
+
+const BOROUGH_OPTIONS: Option<Borough>[] = [
+  { label: 'All' },
+  ...BOROUGHS.map(borough => ({ label: borough, value: borough })),
+];
+
+const GRADE_OPTIONS: Option<Grade>[] = [
+  { label: 'Any grade' },
+  { label: 'A', value: 'A' },
+  { label: 'B', value: 'B' },
+  { label: 'C', value: 'C' },
+  { label: 'Pending', value: 'Pending' },
+  { label: 'Not Yet Graded', value: 'NotYetGraded' },
+];
+
+/** Reads the filters from route params. An unknown value means no filter. */
+export function parseFilters(params: { borough?: string; grade?: string } = {}): Filters {
+  return {
+    borough: BOROUGH_OPTIONS.find(option => option.value === params.borough)?.value,
+    grade: GRADE_OPTIONS.find(option => option.value === params.grade)?.value,
+  };
+}
+
+interface ChipRowProps<Value> {
+  label: string;
+  options: Option<Value>[];
+  selected: Value | undefined;
+  onSelect: (value: Value | undefined) => void;
+  leadingChip?: ReactNode;
+}
+
+function ChipRow<Value>({ label, options, selected, onSelect, leadingChip }: ChipRowProps<Value>) {
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.row}
+    >
+      {leadingChip}
+      <View role="radiogroup" aria-label={label} style={styles.group}>
+        {options.map(option => (
+          <Chip
+            key={option.label}
+            label={option.label}
+            isSelected={option.value === selected}
+            onPress={() => onSelect(option.value === selected ? undefined : option.value)}
+          />
+        ))}
+      </View>
+    </ScrollView>
+  );
+}
+
+interface FilterChipsProps {
+  filters: Filters;
+  onChange: (changes: Filters) => void;
+  leadingChip?: ReactNode;
+}
+
+export function FilterChips({ filters, onChange, leadingChip }: FilterChipsProps) {
+  return (
+    <View>
+      <ChipRow
+        label="Borough"
+        options={BOROUGH_OPTIONS}
+        selected={filters.borough}
+        onSelect={borough => onChange({ borough })}
+        leadingChip={leadingChip}
+      />
+      <ChipRow
+        label="Grade"
+        options={GRADE_OPTIONS}
+        selected={filters.grade}
+        onSelect={grade => onChange({ grade })}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { gap: SPACING.sm, paddingHorizontal: SPACING.lg },
+  group: { flexDirection: 'row', gap: SPACING.sm },
+});

@@ -1,0 +1,71 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle, useDerivedValue, withTiming } from 'react-native-reanimated';
+import { SPACING, TRANSITION_MS } from '../../constants';
+import { useTheme } from '../../contexts';
+import { AppText } from '../base/AppText';
+import { Touchable } from '../base/Touchable';
+
+interface SegmentedTabsProps<Value extends string> {
+  labels: Record<Value, string>;
+  selected: Value;
+  onSelect: (value: Value) => void;
+}
+
+export function SegmentedTabs<Value extends string>(props: SegmentedTabsProps<Value>) {
+  const { labels, selected, onSelect } = props;
+  const { colors } = useTheme();
+  const values = Object.keys(labels) as Value[];
+  const selectedIndex = values.indexOf(selected);
+  const [tabWidth, setTabWidth] = useState(0);
+
+  const animatedIndex = useDerivedValue(() =>
+    withTiming(selectedIndex, { duration: TRANSITION_MS }),
+  );
+  const indicatorStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: animatedIndex.get() * tabWidth }],
+  }));
+
+  return (
+    <View
+      style={[styles.container, { borderColor: colors.border }]}
+      onLayout={event => setTabWidth(event.nativeEvent.layout.width / values.length)}
+    >
+      <View role="tablist" style={styles.tabs}>
+        {values.map(value => (
+          <Touchable
+            key={value}
+            role="tab"
+            aria-selected={value === selected}
+            onPress={() => onSelect(value)}
+            style={styles.tab}
+          >
+            <AppText
+              variant={values.length > 2 ? 'captionStrong' : 'bodyStrong'}
+              color={value === selected ? 'accent' : 'secondary'}
+              maxFontSizeMultiplier={1.5}
+              style={styles.label}
+            >
+              {labels[value]}
+            </AppText>
+          </Touchable>
+        ))}
+      </View>
+      <Animated.View
+        style={[
+          styles.indicator,
+          { width: tabWidth, backgroundColor: colors.accent },
+          indicatorStyle,
+        ]}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { borderBottomWidth: StyleSheet.hairlineWidth },
+  tabs: { flexDirection: 'row' },
+  tab: { flex: 1, justifyContent: 'center', padding: SPACING.xs },
+  label: { textAlign: 'center' },
+  indicator: { height: 3 },
+});

@@ -1,0 +1,46 @@
+import type { PropsWithChildren } from 'react';
+import { ActivityIndicator, Platform, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ICONS, LAYOUT, SPACING } from '../../constants';
+import type { ManualRefresh } from '../../hooks';
+import { AppText } from '../base/AppText';
+import { IconButton } from '../controls/IconButton';
+
+function RefreshButton({ refreshing, onRefresh }: ManualRefresh) {
+  if (refreshing) return <ActivityIndicator aria-label="Refreshing" style={styles.spinner} />;
+  return <IconButton icon={ICONS.refresh} label="Refresh" color="accent" onPress={onRefresh} />;
+}
+
+interface TabScreenProps extends PropsWithChildren {
+  title: string;
+  /** Rendered as a button in a browser, which has no pull-to-refresh. */
+  refresh?: ManualRefresh;
+}
+
+export function TabScreen({ title, refresh, children }: TabScreenProps) {
+  const insets = useSafeAreaInsets();
+  return (
+    <View style={[styles.screen, { paddingTop: insets.top }]}>
+      <View style={styles.header}>
+        <AppText role="heading" variant="title" maxFontSizeMultiplier={1.3} style={styles.title}>
+          {title}
+        </AppText>
+        {refresh && Platform.OS === 'web' && <RefreshButton {...refresh} />}
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: 56,
+    paddingLeft: SPACING.lg,
+    paddingRight: SPACING.xs,
+  },
+  title: { flex: 1 },
+  spinner: { width: LAYOUT.touchTarget },
+});

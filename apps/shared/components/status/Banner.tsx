@@ -1,0 +1,50 @@
+import { StyleSheet, View } from 'react-native';
+import { type ColorName, RADIUS, SPACING } from '../../constants';
+import { useTheme } from '../../contexts';
+import { AnnouncedText } from '../base/AnnouncedText';
+import { Icon, type IconDefinition } from '../base/Icon';
+import { TextButton } from '../controls/TextButton';
+
+const TONES = {
+  neutral: { text: 'secondary', fill: 'surface' },
+  caution: { text: 'caution', fill: 'cautionSurface' },
+  error: { text: 'danger', fill: 'surface' },
+} satisfies Record<string, Record<string, ColorName>>;
+
+interface BannerProps {
+  icon: IconDefinition;
+  message: string;
+  tone?: keyof typeof TONES;
+  action?: { label: string; onPress: () => void };
+  isRounded?: boolean;
+}
+
+export function Banner({ icon, message, tone = 'neutral', action, isRounded }: BannerProps) {
+  const { colors } = useTheme();
+  const { text, fill } = TONES[tone];
+  return (
+    <View style={[styles.banner, isRounded && styles.rounded, { backgroundColor: colors[fill] }]}>
+      <Icon icon={icon} size={14} color={text} />
+      <AnnouncedText
+        role={tone === 'error' ? 'alert' : 'status'}
+        variant={tone === 'neutral' ? 'caption' : 'captionStrong'}
+        color={text}
+        style={styles.message}
+      >
+        {message}
+      </AnnouncedText>
+      {action && <TextButton {...action} color={tone === 'caution' ? text : 'accent'} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+  },
+  rounded: { borderRadius: RADIUS.control },
+  message: { flex: 1, paddingVertical: SPACING.sm },
+});

@@ -1,0 +1,14 @@
+import type { UseInfiniteQueryResult } from '@tanstack/react-query';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { SPACING } from '../../constants';
+import { InlineError } from './InlineError';
+
+export function NextPageStatus({ query }: { query: UseInfiniteQueryResult }) {
+  if (query.isFetchingNextPage) {
+    return <ActivityIndicator aria-label="Loading more" style={styles.spinner} />;
+  }
+  if (!query.isFetchNextPageError) return null;
+  return <InlineError error={query.error} onRetry={query.fetchNextPage} />;
+}
+
+const styles = StyleSheet.create({ spinner: { padding: SPACING.lg } });

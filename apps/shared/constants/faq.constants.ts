@@ -1,0 +1,54 @@
+export const FAQ = {
+  scores: {
+    question: 'How do scores become grades?',
+    answer:
+      'Each violation adds points, so lower is better: 0–13 points is an A, 14–27 is a B, and 28 or more is a C. Placard always shows the official grade on record and never works one out from a score.',
+  },
+  pending: {
+    question: 'What does Grade Pending mean?',
+    answer:
+      'Usually that a re-inspection scored 14 or more and the restaurant is waiting for its hearing. The hearing can dismiss violations, and the final letter follows from the points that remain. It is also posted after some reopenings.',
+  },
+  ungraded: {
+    question: 'What does Not Yet Graded mean?',
+    answer:
+      'The restaurant has had no graded inspection. It may be waiting for its first visit, or it may have missed an A on that visit and be waiting for the next. Check its history for a score.',
+  },
+  checks: {
+    question: 'What do inspectors check?',
+    answer:
+      'How food is handled and at what temperature, staff hygiene, the upkeep of rooms and equipment, and signs of pests. Visits are unannounced and meant to come at least once a year, sooner after a poor score.',
+  },
+  critical: {
+    question: 'What is a critical violation?',
+    answer:
+      'One of those most likely to make someone ill, such as food at an unsafe temperature or signs of mice. It adds at least 5 points, where a general violation adds at least 2. Most inspections find one, so look at what it was and whether it repeats.',
+  },
+  newerScore: {
+    question: 'Why can an A stand beside a worse score?',
+    answer:
+      'A routine inspection that misses an A gives no new letter. The old grade stays until a re-inspection, which can be months later. Placard shows the newer score next to the grade so that you see both.',
+  },
+  window: {
+    question: 'Why is the card in the window different?',
+    answer:
+      'Until its hearing, a restaurant may post either its B or C or a Grade Pending card. The published records can also run a few days behind an inspection.',
+  },
+  closures: {
+    question: 'Why are restaurants closed?',
+    answer:
+      'For a hazard that cannot be fixed during the visit, for having no valid permit, or for scoring 28 or more three times in a row. A C alone does not close a restaurant. To reopen it has to pass another inspection.',
+  },
+  coverage: {
+    question: 'Which places are not covered?',
+    answer:
+      'Food carts and trucks, groceries, temporary stalls, school and hospital cafeterias and charities get no letter grade. A restaurant that shuts for good drops out of the city’s records.',
+  },
+  complaints: {
+    question: 'How do I report a restaurant?',
+    answer:
+      'Call 311 or use the city’s 311 website, whether you saw something or got sick. Feedback sent through Placard reaches us, not the health department.',
+  },
+};
+
+export type FaqId = keyof typeof FAQ;

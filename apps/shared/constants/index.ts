@@ -1,0 +1,5 @@
+import * as ICONS from './icons.constants';
+
+export * from './faq.constants';
+export * from './theme.constants';
+export { ICONS };

@@ -1,0 +1,2 @@
+export * from './ServicesContext';
+export * from './ThemeContext';

@@ -1,0 +1,10 @@
+import { Linking } from 'react-native';
+import { useServices } from '../contexts';
+
+/** Returns a function that opens `url` in another app, or shows a toast if none handles it. */
+export function useOpenUrl() {
+  const { toasts } = useServices();
+  return (url: string) => {
+    Linking.openURL(url).catch(() => toasts.showToast('No app on this device can open that.'));
+  };
+}

@@ -1,0 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
+import type { StackNavigation } from '../types';
+
+export const useStackNavigation = () => useNavigation<StackNavigation>();

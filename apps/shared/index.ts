@@ -1,0 +1,3 @@
+export { PlacardApp } from './PlacardApp';
+export { buildDirectionsUrl } from './services';
+export type * from './types';

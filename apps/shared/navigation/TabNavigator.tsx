@@ -1,0 +1,89 @@
+import {
+  type BottomTabNavigationOptions,
+  createBottomTabNavigator,
+} from '@react-navigation/bottom-tabs';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { CrashBoundary, Icon, type IconDefinition } from '../components';
+import { ICONS } from '../constants';
+import { useServices, useTheme } from '../contexts';
+import { useFavorites } from '../hooks';
+import { FavoritesScreen, GradeUpdatesScreen, ProfileScreen, SearchScreen } from '../screens';
+import type { TabParams } from '../types';
+
+const Tab = createBottomTabNavigator<TabParams>();
+
+const TAB_BAR_HEIGHT = 56;
+
+function buildTabOptions(title: string, icon: IconDefinition): BottomTabNavigationOptions {
+  return {
+    title,
+    tabBarIcon: ({ focused }) => (
+      <Icon icon={icon} size={24} color={focused ? 'accent' : 'secondary'} />
+    ),
+  };
+}
+
+/** The tint keeps the labels legible over any content, and where the blur does not render. */
+function TabBarBackground() {
+  const { Blur } = useServices().device;
+  const { isDark, colors } = useTheme();
+  return (
+    <>
+      <Blur isDark={isDark} />
+      <View style={[StyleSheet.absoluteFill, { backgroundColor: colors.tabBarTint }]} />
+    </>
+  );
+}
+
+export function TabNavigator() {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const changedCount = useFavorites().favorites.filter(favorite => favorite.changed).length;
+  const favoritesBadge = changedCount > 0 && {
+    tabBarBadge: changedCount,
+    tabBarAccessibilityLabel: `Favorites, ${changedCount} changed`,
+  };
+
+  return (
+    <Tab.Navigator
+      backBehavior="history"
+      screenLayout={({ children }) => <CrashBoundary>{children}</CrashBoundary>}
+      screenOptions={{
+        headerShown: false,
+        tabBarActiveTintColor: colors.accent,
+        tabBarInactiveTintColor: colors.secondary,
+        tabBarAllowFontScaling: false,
+        tabBarLabelStyle: styles.label,
+        tabBarStyle: [styles.tabBar, { height: TAB_BAR_HEIGHT + insets.bottom }],
+        tabBarBackground: () => <TabBarBackground />,
+      }}
+    >
+      <Tab.Screen
+        name="Search"
+        component={SearchScreen}
+        options={buildTabOptions('Search', ICONS.search)}
+      />
+      <Tab.Screen
+        name="GradeUpdates"
+        component={GradeUpdatesScreen}
+        options={buildTabOptions('Grade Updates', ICONS.clipboard)}
+      />
+      <Tab.Screen
+        name="Favorites"
+        component={FavoritesScreen}
+        options={{ ...buildTabOptions('Favorites', ICONS.heart), ...favoritesBadge }}
+      />
+      <Tab.Screen
+        name="Profile"
+        component={ProfileScreen}
+        options={buildTabOptions('Profile', ICONS.user)}
+      />
+    </Tab.Navigator>
+  );
+}
+
+const styles = StyleSheet.create({
+  tabBar: { position: 'absolute', borderTopWidth: 0, elevation: 0 },
+  label: { fontSize: 10, lineHeight: 14, fontWeight: '600' },
+});

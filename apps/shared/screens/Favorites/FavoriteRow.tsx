@@ -1,0 +1,98 @@
+import { changesOf, displayName, type Favorite } from '@placard/domain';
+import { memo, useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Pressable } from 'react-native-gesture-handler';
+import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+import {
+  AppText,
+  ChangeLabel,
+  getSpokenChange,
+  Icon,
+  RestaurantRow,
+  type RestaurantRowProps,
+  Tag,
+  Touchable,
+} from '../../components';
+import { ICONS, LAYOUT, SPACING } from '../../constants';
+import { useTheme } from '../../contexts';
+import { useMemberAction, useNewestListing } from '../../hooks';
+
+const ACCESSIBILITY_ACTIONS = [{ name: 'remove', label: 'Remove from Favorites' }];
+
+interface FavoriteRowProps extends Pick<RestaurantRowProps, 'onOpen' | 'isSelected'> {
+  favorite: Favorite;
+}
+
+export const FavoriteRow = memo(function FavoriteRow({ favorite, ...props }: FavoriteRowProps) {
+  const { colors } = useTheme();
+  const runAction = useMemberAction();
+  const swipeableRef = useRef<SwipeableMethods>(null);
+  const listing = useNewestListing(favorite.restaurant);
+  const changes = changesOf({ ...favorite, restaurant: { ...favorite.restaurant, ...listing } });
+  // The row's status line already states a closure or a removal from the records.
+  const labeledChanges = changes.filter(({ kind }) => kind !== 'closed' && kind !== 'unlisted');
+  const hasChanged = changes.length > 0;
+
+  const removeFavorite = () => runAction({ type: 'removeFavorite', favorite, canUndo: true });
+
+  const renderRemoveButton = () => (
+    <Touchable
+      aria-label={`Remove ${displayName(listing)}`}
+      onPress={removeFavorite}
+      // Reveals the button when it is reached with a keyboard.
+      onFocus={() => swipeableRef.current?.openRight()}
+      style={[styles.removeButton, { backgroundColor: colors.dangerFill }]}
+    >
+      <Icon icon={ICONS.trash} size={18} color="onFill" />
+      <AppText variant="captionStrong" color="onFill" allowFontScaling={false}>
+        Remove
+      </AppText>
+    </Touchable>
+  );
+
+  return (
+    // The key resets the swipe state when FlashList recycles the row.
+    <Swipeable
+      key={favorite.restaurantId}
+      ref={swipeableRef}
+      overshootRight={false}
+      renderRightActions={renderRemoveButton}
+    >
+      <RestaurantRow
+        listing={listing}
+        PressableComponent={Pressable as RestaurantRowProps['PressableComponent']}
+        spokenDetail={
+          hasChanged ? ['changed', ...labeledChanges.map(getSpokenChange)].join(' ') : undefined
+        }
+        accessibilityActions={ACCESSIBILITY_ACTIONS}
+        onAccessibilityAction={removeFavorite}
+        {...props}
+      >
+        {hasChanged && (
+          <View style={styles.changes}>
+            <Tag label="Changed" fill="accentFill" />
+            {labeledChanges.map(change => (
+              <ChangeLabel key={change.kind} change={change} />
+            ))}
+          </View>
+        )}
+      </RestaurantRow>
+    </Swipeable>
+  );
+});
+
+const styles = StyleSheet.create({
+  removeButton: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.xs,
+    width: LAYOUT.swipeActionWidth,
+  },
+  changes: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    marginVertical: 2,
+  },
+});

@@ -1,0 +1,82 @@
+import {
+  Button,
+  DataBanners,
+  EmptyState,
+  ErrorState,
+  RefetchError,
+  RowList,
+  Skeleton,
+  TabScreen,
+} from '../../components';
+import { ICONS } from '../../constants';
+import { useServices } from '../../contexts';
+import {
+  useFavorites,
+  useIsSignedIn,
+  useManualRefresh,
+  useRefetchOnFocus,
+  useStackNavigation,
+} from '../../hooks';
+import type { TabScreenProps } from '../../types';
+import { SplitView } from '../SplitView/SplitView';
+import { useSelection } from '../SplitView/useSelection';
+import { FavoriteRow } from './FavoriteRow';
+
+function SignInPrompt() {
+  const navigation = useStackNavigation();
+  return (
+    <EmptyState
+      icon={ICONS.heart}
+      title="Sign in to save favorites."
+      message="See when one is regraded or closed, on any of your devices."
+    >
+      <Button label="Sign in" onPress={() => navigation.navigate('SignIn')} />
+    </EmptyState>
+  );
+}
+
+export function FavoritesScreen({ navigation }: TabScreenProps<'Favorites'>) {
+  const isSignedIn = useIsSignedIn();
+  const { favorites, query } = useFavorites();
+  const manualRefresh = useManualRefresh(query.refetch);
+  const refresh = isSignedIn ? manualRefresh : undefined;
+  const { selectedId, openRestaurant } = useSelection();
+  useRefetchOnFocus(useServices().queries.favorites.queryKey);
+
+  function renderEmptyState() {
+    if (!isSignedIn) return <SignInPrompt />;
+    if (query.isLoadingError) return <ErrorState error={query.error} onRetry={query.refetch} />;
+    if (!query.data) return <Skeleton rowCount={3} />;
+    return (
+      <EmptyState icon={ICONS.heartOutline} title="Tap the heart on a restaurant to save it.">
+        <Button
+          label="Find a restaurant"
+          variant="outlined"
+          onPress={() => navigation.navigate('Search')}
+        />
+      </EmptyState>
+    );
+  }
+
+  return (
+    <SplitView>
+      <TabScreen title="Favorites" refresh={refresh}>
+        <DataBanners fetchedAt={query.dataUpdatedAt} />
+        {query.data && <RefetchError query={query} />}
+        <RowList
+          data={favorites}
+          keyExtractor={favorite => favorite.restaurantId}
+          renderItem={({ item }) => (
+            <FavoriteRow
+              favorite={item}
+              onOpen={openRestaurant}
+              isSelected={item.restaurantId === selectedId}
+            />
+          )}
+          ListEmptyComponent={renderEmptyState()}
+          {...refresh}
+        />
+      </TabScreen>
+    </SplitView>
+  );
+}

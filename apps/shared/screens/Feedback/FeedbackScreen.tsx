@@ -1,0 +1,93 @@
+import {
+  countOf,
+  displayName,
+  emailProblem,
+  FEEDBACK_LENGTH,
+  feedbackLength,
+  feedbackProblem,
+} from '@placard/domain';
+import { StyleSheet } from 'react-native';
+import {
+  AppText,
+  Banner,
+  Button,
+  EmailField,
+  FormContainer,
+  FormField,
+  InlineError,
+  SuccessScreen,
+} from '../../components';
+import { ICONS, SPACING } from '../../constants';
+import { useRestaurant } from '../../hooks';
+import type { StackScreenProps } from '../../types';
+import { useFeedbackForm } from './useFeedbackForm';
+
+const validateReplyEmail = (value: string) => (value.trim() ? emailProblem(value) : undefined);
+
+function SubjectBanner({ restaurantId, onRemove }: { restaurantId: string; onRemove: () => void }) {
+  const { listing } = useRestaurant(restaurantId, { refetchOnMount: false });
+  return (
+    <Banner
+      icon={ICONS.pin}
+      message={`About ${listing ? displayName(listing) : 'a restaurant'}`}
+      action={{ label: 'Remove', onPress: onRemove }}
+      isRounded
+    />
+  );
+}
+
+export function FeedbackScreen({ navigation, route }: StackScreenProps<'Feedback'>) {
+  const { control, draft, updateDraft, request, submitForm } = useFeedbackForm(
+    route.params?.restaurantId,
+  );
+
+  if (request.isSuccess) {
+    return (
+      <SuccessScreen
+        title="Thank you. Your message was sent."
+        message="If you left an address, any reply will go there."
+        action={{ label: 'Done', onPress: () => navigation.goBack() }}
+      />
+    );
+  }
+  return (
+    <FormContainer>
+      <AppText color="secondary">
+        Questions and corrections reach the Placard team. To report a restaurant to the health
+        department, call 311.
+      </AppText>
+      {draft.restaurantId !== null && (
+        <SubjectBanner
+          restaurantId={draft.restaurantId}
+          onRemove={() => updateDraft({ restaurantId: null })}
+        />
+      )}
+      <FormField
+        control={control}
+        name="message"
+        label="Message"
+        validate={feedbackProblem}
+        onChangeText={message => updateDraft({ message })}
+        multiline
+      />
+      <AppText variant="caption" color="secondary" style={styles.counter}>
+        {feedbackLength(draft.message)} of {countOf(FEEDBACK_LENGTH.max, 'character')}
+      </AppText>
+      <EmailField
+        control={control}
+        name="replyEmail"
+        label="Reply email (optional)"
+        validate={validateReplyEmail}
+        onChangeText={replyEmail => updateDraft({ replyEmail })}
+      />
+      <InlineError error={request.error} isRounded />
+      <Button
+        label={request.isError ? 'Retry' : 'Send'}
+        isLoading={request.isPending}
+        onPress={submitForm}
+      />
+    </FormContainer>
+  );
+}
+
+const styles = StyleSheet.create({ counter: { marginTop: -SPACING.md, textAlign: 'right' } });

@@ -1,0 +1,56 @@
+import { changeOfEvent, formatDate, type GradeEvent } from '@placard/domain';
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import {
+  AppText,
+  ChangeLabel,
+  getSpokenChange,
+  RestaurantRow,
+  type RestaurantRowProps,
+} from '../../components';
+import { SPACING } from '../../constants';
+
+interface GradeEventRowProps extends Pick<RestaurantRowProps, 'onOpen' | 'isSelected'> {
+  event: GradeEvent;
+}
+
+function describeDates({ kind, date, restaurant }: GradeEvent): string {
+  const { reopenedDate } = restaurant;
+  if (kind !== 'closed' || !reopenedDate) return formatDate(date);
+  return `${formatDate(date)} · Reopened ${formatDate(reopenedDate)}`;
+}
+
+export const GradeEventRow = memo(function GradeEventRow({ event, ...props }: GradeEventRowProps) {
+  const { restaurant, stillClosed } = event;
+  const isInStatusLine =
+    event.kind === 'closed' &&
+    !stillClosed &&
+    restaurant.status === 'closed' &&
+    restaurant.closedDate === event.date;
+  if (isInStatusLine) return <RestaurantRow listing={restaurant} {...props} />;
+
+  const change = changeOfEvent(event);
+  const dates = describeDates(event);
+  const spokenDetail = `${stillClosed ? 'Still closed' : getSpokenChange(change)}, ${dates}`;
+  return (
+    <RestaurantRow listing={restaurant} spokenDetail={spokenDetail} {...props}>
+      <View style={styles.line}>
+        {stillClosed ? (
+          <AppText variant="captionStrong" color="danger">
+            Still closed
+          </AppText>
+        ) : (
+          <ChangeLabel change={change} />
+        )}
+        <AppText variant="caption" color="secondary" style={styles.dates}>
+          {dates}
+        </AppText>
+      </View>
+    </RestaurantRow>
+  );
+});
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
+  dates: { flexShrink: 1 },
+});

@@ -1,0 +1,55 @@
+import type { User } from '@placard/domain';
+import { StyleSheet, Switch, View } from 'react-native';
+import { AppText, Banner, Icon } from '../../components';
+import { ICONS, SPACING } from '../../constants';
+import { useTheme } from '../../contexts';
+import { useMemberAction, useRunningActions } from '../../hooks';
+
+export function AlertsRow({ user }: { user: User }) {
+  const { colors } = useTheme();
+  const runAction = useMemberAction();
+  const runningChange = useRunningActions()
+    .filter(action => action.type === 'setAlerts')
+    .pop();
+  const setAlerts = (enabled: boolean) => runAction({ type: 'setAlerts', enabled });
+  // React Native Web has a separate prop for the thumb of a switch that is on.
+  const thumbColors = { thumbColor: colors.onFill, activeThumbColor: colors.onFill };
+
+  return (
+    <View style={styles.container}>
+      <View style={styles.row}>
+        <Icon icon={ICONS.bell} size={18} color="accent" />
+        <View style={styles.lines}>
+          <AppText>Email alerts</AppText>
+          <AppText variant="caption" color="secondary">
+            When a favorite is closed, reopened or regraded
+          </AppText>
+        </View>
+        <Switch
+          aria-label="Email alerts"
+          value={runningChange?.enabled ?? user.alerts}
+          onValueChange={setAlerts}
+          trackColor={{ true: colors.accentFill, false: colors.secondary }}
+          style={styles.switch}
+          {...thumbColors}
+        />
+      </View>
+      {user.alerts && !user.emailConfirmed && (
+        <Banner
+          tone="caution"
+          icon={ICONS.envelope}
+          message={runningChange ? 'Sending…' : 'Open the link we emailed you to start alerts.'}
+          action={{ label: 'Resend', onPress: () => setAlerts(true) }}
+          isRounded
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { gap: SPACING.md, paddingVertical: SPACING.lg },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  lines: { flex: 1 },
+  switch: { height: 28 },
+});

@@ -1,0 +1,61 @@
+import {
+  describeStanding,
+  displayName,
+  fullAddress,
+  type Listing,
+  restaurantLink,
+} from '@placard/domain';
+import { StyleSheet, View } from 'react-native';
+import { ICONS, SPACING } from '../../../constants';
+import { useServices } from '../../../contexts';
+import { useFavorites, useMemberAction, useMeta } from '../../../hooks';
+import { ActionButton } from './ActionButton';
+import { DirectionsButton } from './DirectionsButton';
+
+interface ActionProps {
+  restaurant: Listing;
+}
+
+function SaveButton({ restaurant }: ActionProps) {
+  const runAction = useMemberAction();
+  const favorite = useFavorites().favorites.find(saved => saved.restaurantId === restaurant.id);
+  if (!favorite) {
+    const saveFavorite = () => runAction({ type: 'saveFavorite', restaurant });
+    return <ActionButton icon={ICONS.heartOutline} label="Save" onPress={saveFavorite} />;
+  }
+  const removeFavorite = () => runAction({ type: 'removeFavorite', favorite });
+  return <ActionButton icon={ICONS.heart} label="Saved" color="danger" onPress={removeFavorite} />;
+}
+
+function ShareButton({ restaurant }: ActionProps) {
+  const { device, toasts, apiUrl } = useServices();
+  const publicUrl = useMeta()?.publicUrl ?? apiUrl;
+
+  async function shareRestaurant() {
+    const title = displayName(restaurant);
+    const text = `${title}, ${fullAddress(restaurant)}. ${describeStanding(restaurant)}`;
+    const url = restaurantLink(publicUrl, restaurant.id);
+    try {
+      const result = await device.shareContent({ title, text, url });
+      if (result === 'copied') toasts.showToast('Copied, with a link to this page.');
+    } catch {
+      toasts.showToast(`Sharing did not work. The link is ${url}`);
+    }
+  }
+
+  return <ActionButton icon={ICONS.share} label="Share" onPress={() => void shareRestaurant()} />;
+}
+
+export function ActionBar({ restaurant }: ActionProps) {
+  return (
+    <View style={styles.bar}>
+      <SaveButton restaurant={restaurant} />
+      <DirectionsButton restaurant={restaurant} />
+      <ShareButton restaurant={restaurant} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+});

@@ -1,0 +1,46 @@
+import { closureLine, formatAge, type Listing, STANDING_LABELS } from '@placard/domain';
+import { StyleSheet, View } from 'react-native';
+import { AppText, Icon } from '../../../components';
+import { ICONS, RADIUS, SPACING } from '../../../constants';
+import { useTheme } from '../../../contexts';
+import { useToday } from '../../../hooks';
+
+const UNLISTED_EXPLANATION =
+  'It may have shut for good or changed owners. Its past inspections are below.';
+
+/** Shown for a restaurant that is closed or no longer listed. */
+export function StatusBanner({ restaurant }: { restaurant: Listing }) {
+  const { colors } = useTheme();
+  const today = useToday();
+  const { listed, status, closedDate } = restaurant;
+  if (listed && status !== 'closed') return null;
+
+  const textColor = listed ? 'onFill' : 'text';
+  const closureAge =
+    closedDate && `That was ${formatAge(closedDate, today)}. No reopening is on record.`;
+  return (
+    <View style={[styles.banner, { backgroundColor: listed ? colors.dangerFill : colors.surface }]}>
+      <Icon icon={listed ? ICONS.warning : ICONS.info} size={20} color={textColor} />
+      <View style={styles.lines}>
+        <AppText variant="rowTitle" color={textColor}>
+          {listed ? closureLine(restaurant) : STANDING_LABELS.Unlisted}
+        </AppText>
+        <AppText variant="caption" color={textColor}>
+          {listed ? closureAge : UNLISTED_EXPLANATION}
+        </AppText>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+    borderRadius: RADIUS.card,
+  },
+  lines: { flex: 1, gap: 2 },
+});

@@ -1,0 +1,31 @@
+import { cityDate, type Hours, type Listing } from '@placard/domain';
+import { describeOpening, describeWeek, openingAt } from '@placard/domain/places';
+import { StyleSheet, View } from 'react-native';
+import { AppText, Collapsible } from '../../../components';
+import { SPACING } from '../../../constants';
+import { useNow } from '../../../hooks';
+
+export function OpeningHours({ hours, restaurant }: { hours: Hours; restaurant: Listing }) {
+  const now = useNow();
+  const status = describeOpening(openingAt(hours, restaurant, now));
+  return (
+    <Collapsible header={<AppText variant="bodyStrong">{status}</AppText>}>
+      {describeWeek(hours, cityDate(now)).map(({ day, times, isToday }) => {
+        const variant = isToday ? 'bodyStrong' : 'body';
+        return (
+          <View key={day} accessible style={styles.day}>
+            <AppText variant={variant}>{day}</AppText>
+            <AppText variant={variant} style={styles.times}>
+              {times.replace(/, /g, '\n')}
+            </AppText>
+          </View>
+        );
+      })}
+    </Collapsible>
+  );
+}
+
+const styles = StyleSheet.create({
+  day: { flexDirection: 'row', gap: SPACING.md, paddingVertical: 2 },
+  times: { flex: 1, textAlign: 'right' },
+});

@@ -1,0 +1,24 @@
+import type { SearchCriteria } from '@placard/domain/search';
+import { useMemo, useState } from 'react';
+import { useStore } from 'zustand';
+import { useServices } from '../../contexts';
+import { PAGE_SIZE } from '../../services';
+
+/** Searches the on-device directory. `result` is undefined while disabled or not indexed. */
+export function useDirectorySearch(criteria: SearchCriteria, isEnabled: boolean) {
+  const { directory, searchIndex, isLoading } = useStore(useServices().directory.store);
+  const [paging, setPaging] = useState({ criteria, limit: PAGE_SIZE });
+  const limit = paging.criteria === criteria ? paging.limit : PAGE_SIZE;
+
+  const result = useMemo(
+    () => (isEnabled ? searchIndex?.search(criteria, 0, limit) : undefined),
+    [isEnabled, searchIndex, criteria, limit],
+  );
+
+  return {
+    result,
+    isLoading,
+    checkedAt: directory?.manifest.checkedAt ?? 0,
+    extendLimit: (rowCount: number) => setPaging({ criteria, limit: rowCount + PAGE_SIZE }),
+  };
+}

@@ -1,0 +1,54 @@
+import { QUERY_LENGTH } from '@placard/domain';
+import { useCallback, useEffect, useState } from 'react';
+import { Keyboard } from 'react-native';
+import { useDebouncedCallback } from 'use-debounce';
+import { useServices } from '../../contexts';
+import type { TabScreenProps } from '../../types';
+
+const DEBOUNCE_MS = 300;
+
+/** The route's `q` param holds the query. `draftText` holds keystrokes until the debounce ends. */
+export function useSearchInput({ navigation, route }: TabScreenProps<'Search'>) {
+  const { addSearch } = useServices().recentSearches;
+  const committedText = String(route.params?.q ?? '').slice(0, QUERY_LENGTH.max);
+  const [draftText, setDraftText] = useState<string | null>(null);
+  // Not tied to the field's focus: a browser blurs the field before a recent search gets its click.
+  const [areRecentsOpen, setAreRecentsOpen] = useState(false);
+
+  const commitText = useDebouncedCallback((text: string) => {
+    navigation.setParams({ q: text || undefined });
+    setDraftText(null);
+  }, DEBOUNCE_MS);
+
+  const closeRecents = useCallback(() => setAreRecentsOpen(false), [setAreRecentsOpen]);
+  useEffect(() => navigation.addListener('blur', closeRecents), [navigation, closeRecents]);
+
+  function changeText(text: string) {
+    setDraftText(text);
+    setAreRecentsOpen(text.trim().length < QUERY_LENGTH.min);
+    commitText(text);
+  }
+
+  const submitQuery = useCallback(
+    (text: string) => {
+      commitText(text);
+      commitText.flush();
+      addSearch(text);
+      closeRecents();
+      Keyboard.dismiss();
+    },
+    [commitText, addSearch, closeRecents],
+  );
+
+  return {
+    text: draftText ?? committedText,
+    query: committedText.trim(),
+    areRecentsOpen,
+    openRecents: () => setAreRecentsOpen(true),
+    closeRecents,
+    changeText,
+    submitQuery,
+  };
+}
+
+export type SearchInput = ReturnType<typeof useSearchInput>;

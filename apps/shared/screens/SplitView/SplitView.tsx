@@ -1,0 +1,41 @@
+import type { PropsWithChildren } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { EmptyState } from '../../components';
+import { ICONS, LAYOUT } from '../../constants';
+import { useTheme } from '../../contexts';
+import { RestaurantDetail } from '../RestaurantDetail/RestaurantDetail';
+import { useIsSplitView, useSelection } from './useSelection';
+
+function DetailPane() {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const { selectedId } = useSelection();
+  return (
+    <View style={[styles.detailPane, { borderColor: colors.border, paddingTop: insets.top }]}>
+      {selectedId ? (
+        <RestaurantDetail key={selectedId} id={selectedId} />
+      ) : (
+        <EmptyState icon={ICONS.clipboard} title="Pick a restaurant to read its record." />
+      )}
+    </View>
+  );
+}
+
+/** On a wide screen, shows the selected restaurant beside `children`. */
+export function SplitView({ children }: PropsWithChildren) {
+  const isSplitView = useIsSplitView();
+  return (
+    <View style={styles.container}>
+      <View style={isSplitView ? styles.listPane : styles.fullWidth}>{children}</View>
+      {isSplitView && <DetailPane />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1, flexDirection: 'row' },
+  fullWidth: { flex: 1 },
+  listPane: { width: LAYOUT.listPaneWidth },
+  detailPane: { flex: 1, justifyContent: 'center', borderLeftWidth: StyleSheet.hairlineWidth },
+});

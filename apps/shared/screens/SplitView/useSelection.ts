@@ -1,0 +1,31 @@
+import type { Listing } from '@placard/domain';
+import { type RouteProp, useNavigation, useRoute } from '@react-navigation/native';
+import { useCallback } from 'react';
+import { Keyboard, useWindowDimensions } from 'react-native';
+import { LAYOUT } from '../../constants';
+import { useSavePreview, useStackNavigation } from '../../hooks';
+import type { TabParams, TabScreenProps } from '../../types';
+
+export const useIsSplitView = () => useWindowDimensions().width >= LAYOUT.splitViewMinWidth;
+
+/** `openRestaurant` selects a row in the split view, and pushes Detail on a narrow screen. */
+export function useSelection() {
+  const isSplitView = useIsSplitView();
+  const savePreview = useSavePreview();
+  const stackNavigation = useStackNavigation();
+  // Favorites has exactly the params that all list tabs share.
+  const tabNavigation = useNavigation<TabScreenProps<'Favorites'>['navigation']>();
+  const { params } = useRoute<RouteProp<TabParams, 'Favorites'>>();
+
+  const openRestaurant = useCallback(
+    (listing: Listing) => {
+      Keyboard.dismiss();
+      savePreview(listing);
+      if (isSplitView) tabNavigation.setParams({ selected: listing.id });
+      else stackNavigation.navigate('RestaurantDetail', { id: listing.id });
+    },
+    [isSplitView, savePreview, stackNavigation, tabNavigation],
+  );
+
+  return { selectedId: isSplitView ? params?.selected : undefined, openRestaurant };
+}

@@ -1,0 +1,10 @@
+export { getErrorMessage, hasErrorCode } from './api/api.error';
+export * from './directions.links';
+export { selectNewestListing, type VersionedListing } from './directory/listing-updates.store';
+export * from './member/favorites.prefetch';
+export * from './member/favorites.reducer';
+export * from './member/member-action.service';
+export type * from './member/member-action.types';
+export { GRADE_EVENTS_KEY, PAGE_SIZE } from './queries/query.options';
+export * from './queries/unique.util';
+export * from './services.factory';

@@ -1,0 +1,52 @@
+import type { Services } from '../services.factory';
+import { applyFavoriteAction, getLastSeen } from './favorites.reducer';
+import type { MemberAction } from './member-action.types';
+
+async function removeMemberFromDevice(services: Services) {
+  const { session, feedbackDraft, queryStorage, queryClient, queries } = services;
+  feedbackDraft.clearDraft();
+  await session.endSession();
+  // Prefetched details reveal the favorites, so every stored query is removed and meta rewritten.
+  await queryStorage.clear();
+  queryClient.setQueryData(queries.meta.queryKey, meta => meta);
+}
+
+/** Signs out locally without waiting for the server, so it also works offline. */
+export async function signOut(services: Services) {
+  services.memberApi.logOut().catch(() => undefined);
+  await removeMemberFromDevice(services);
+}
+
+function commitFavoriteAction({ queryClient, queries, session }: Services, action: MemberAction) {
+  if (!session.getToken()) return;
+  const { queryKey } = queries.favorites;
+  queryClient.setQueryData(queryKey, favorites => applyFavoriteAction(favorites ?? [], action));
+  void queryClient.invalidateQueries({ queryKey });
+}
+
+/** Sends `action` to the API and updates the query cache with the result. */
+export async function executeMemberAction(services: Services, action: MemberAction): Promise<void> {
+  const { memberApi, queryClient, queries, toasts } = services;
+  switch (action.type) {
+    case 'saveFavorite':
+      await memberApi.saveFavorite(action.restaurant.id);
+      return commitFavoriteAction(services, action);
+    case 'removeFavorite':
+      await memberApi.removeFavorite(action.favorite.restaurantId);
+      return commitFavoriteAction(services, action);
+    case 'restoreFavorite':
+      await memberApi.saveFavorite(action.favorite.restaurantId);
+      await memberApi.markSeen(action.favorite.restaurantId, getLastSeen(action.favorite));
+      return commitFavoriteAction(services, action);
+    case 'setAlerts':
+      await memberApi.setAlerts(action.enabled);
+      return queryClient.invalidateQueries({ queryKey: queries.user.queryKey });
+    case 'confirmEmail':
+      await memberApi.confirmEmail(action.token);
+      return queryClient.invalidateQueries({ queryKey: queries.user.queryKey });
+    case 'deleteAccount':
+      await memberApi.deleteAccount();
+      await removeMemberFromDevice(services);
+      return toasts.showToast('Your account was deleted.');
+  }
+}

@@ -1,0 +1,73 @@
+import type { AppleCredential, AppleSetup, Clock, Position } from '@placard/domain';
+import type { ComponentType } from 'react';
+
+export const APPEARANCES = ['system', 'light', 'dark'] as const;
+export type Appearance = (typeof APPEARANCES)[number];
+
+export type MapApp = 'apple' | 'google';
+
+export interface TokenStore {
+  readToken: () => Promise<string | null>;
+  writeToken: (token: string) => Promise<void>;
+  deleteToken: () => Promise<void>;
+}
+
+/** A non-interactive map with one marker. It fills its parent. */
+export interface MapViewProps {
+  position: Position;
+  name: string;
+}
+
+/** An embedded browser that loads http and https URLs only. It fills its parent. */
+export interface WebViewProps {
+  url: string;
+  /** `progress` runs from 0 to 1. */
+  onProgress: (progress: number) => void;
+  onError: () => void;
+}
+
+export type AppleResult = AppleCredential | 'cancelled' | 'failed';
+
+export interface AppleSignIn {
+  isAvailable: (setup: AppleSetup) => boolean;
+  /** A browser navigates to Apple, and keeps `resumeState` for `takeRedirectResult`. */
+  requestCredential: (setup: AppleSetup, resumeState: string) => Promise<AppleResult>;
+  /** Browser only. Returns the result of Apple's redirect once, then null. */
+  takeRedirectResult?: () => { result: AppleResult; resumeState: string | null } | null;
+}
+
+export interface ShareContent {
+  title: string;
+  text: string;
+  url: string;
+}
+
+/** A translucent backdrop. It fills its parent. */
+export interface BlurProps {
+  isDark: boolean;
+}
+
+export type PositionResult = Position | 'denied' | 'unavailable';
+
+/** Everything that differs between platforms. Each entry point builds one and passes it in. */
+export interface Device {
+  appVersion: string;
+  clock: Clock;
+  tokenStore: TokenStore;
+  apple: AppleSignIn;
+  /** Null without a Google Maps key. */
+  MapView: ComponentType<MapViewProps> | null;
+  /** Null where websites open in a new tab. */
+  WebView: ComponentType<WebViewProps> | null;
+  Blur: ComponentType<BlurProps>;
+  /** Prompts for the location permission if it is not granted yet. */
+  getPosition: () => Promise<PositionResult>;
+  /** Calls `listener` now and on each change. Returns the unsubscribe function. */
+  watchNetwork: (listener: (isConnected: boolean) => void) => () => void;
+  /** Resolves to `copied` where there is no share sheet and the clipboard was used. */
+  shareContent: (content: ShareContent) => Promise<'shared' | 'copied'>;
+  /** `destination` is "lat,lng" or a URL-encoded address. */
+  openDirections: (app: MapApp, destination: string) => Promise<void>;
+  /** Applies `appearance` to system UI such as the keyboard and scroll bars. */
+  setAppearance: (appearance: Appearance) => void;
+}

@@ -1,0 +1,2 @@
+export * from './device.types';
+export * from './route.types';
