@@ -1,0 +1,8 @@
+appId: com.placardnyc.app
+name: List recent closures in Brooklyn
+---
+- launchApp
+- tapOn: 'Grade Updates.*'
+- tapOn: Recently Closed
+- tapOn: Brooklyn
+- assertVisible: '.*Closed.*Brooklyn'

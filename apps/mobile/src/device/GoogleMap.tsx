@@ -1,0 +1,26 @@
+import type { MapViewProps } from '@placard/shared';
+import { StyleSheet, View } from 'react-native';
+import MapView, { Marker, PROVIDER_GOOGLE } from 'react-native-maps';
+
+/** About five blocks. */
+const SPAN_DEGREES = 0.004;
+
+export function GoogleMap({ position, name }: MapViewProps) {
+  const coordinate = { latitude: position.lat, longitude: position.lng };
+  return (
+    <View accessible role="img" aria-label={`Map of ${name}`} style={styles.container}>
+      <MapView
+        provider={PROVIDER_GOOGLE}
+        initialRegion={{ ...coordinate, latitudeDelta: SPAN_DEGREES, longitudeDelta: SPAN_DEGREES }}
+        liteMode
+        toolbarEnabled={false}
+        style={StyleSheet.absoluteFill}
+      >
+        <Marker coordinate={coordinate} />
+      </MapView>
+    </View>
+  );
+}
+
+// The map ignores touches, so that dragging over it scrolls the screen.
+const styles = StyleSheet.create({ container: { flex: 1, pointerEvents: 'none' } });

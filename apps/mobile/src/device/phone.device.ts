@@ -1,0 +1,42 @@
+import type { Device, ShareContent } from '@placard/shared';
+import NetInfo from '@react-native-community/netinfo';
+import { Appearance, Platform, Share } from 'react-native';
+import { getBuildNumber, getVersion } from 'react-native-device-info';
+import { hasMapsKey } from '../build.settings';
+import { appleSignIn } from './apple.auth';
+import { Blur } from './Blur';
+import { openDirections } from './directions.launcher';
+import { GoogleMap } from './GoogleMap';
+import { InAppBrowser } from './InAppBrowser';
+import { getPosition } from './position.provider';
+import { createTokenStore } from './token.store';
+
+async function shareContent({ title, text, url }: ShareContent) {
+  // Android ignores `url`, so it is appended to the message.
+  await Share.share(
+    Platform.OS === 'ios' ? { message: text, url } : { title, message: `${text} ${url}` },
+    { subject: title },
+  );
+  return 'shared' as const;
+}
+
+export function createPhoneDevice(): Device {
+  return {
+    appVersion: `${getVersion()} (${Platform.OS} ${getBuildNumber()})`,
+    clock: () => new Date(),
+    tokenStore: createTokenStore(),
+    apple: appleSignIn,
+    // Mounting a Google map without a key crashes the app in native code.
+    MapView: hasMapsKey() ? GoogleMap : null,
+    WebView: InAppBrowser,
+    Blur,
+    getPosition,
+    // `isConnected` is null while the state is unknown.
+    watchNetwork: listener =>
+      NetInfo.addEventListener(state => listener(state.isConnected !== false)),
+    shareContent,
+    openDirections,
+    setAppearance: appearance =>
+      Appearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance),
+  };
+}
