@@ -3,7 +3,7 @@ import { fileURLToPath } from 'node:url';
 import type { startServer } from '@placard/api/runtime';
 import { withPreview } from '@placard/api/services/catalog/preview.service';
 import { SetupError } from '@placard/api/support/errors';
-import { reactNativeWeb } from '@placard/web/vite.native';
+import { createReactNativePlugins } from '@placard/web/vite.native';
 import { createServer, type Plugin } from 'vite';
 import { PORTS, WEB_URL } from './options';
 
@@ -45,7 +45,7 @@ export async function startWebServer(
     root: fileURLToPath(new URL('web', import.meta.url)),
     publicDir: fileURLToPath(new URL('../apps/web/public', import.meta.url)),
     logLevel: 'warn',
-    plugins: [reactNativeWeb(), sameOrigin],
+    plugins: [createReactNativePlugins(), sameOrigin],
     server: {
       host: context.settings.server.host,
       port: PORTS.web,

@@ -1,0 +1,98 @@
+import { addClosure, addDowngrade } from '@placard/dev/support/api.client';
+import {
+  getAllRows,
+  getButton,
+  getRow,
+  getText,
+  goBack,
+  logIn,
+  openTab,
+  swipeLeft,
+  waitForStoredKey,
+} from './support/actions';
+import { expect, test } from './support/fixtures';
+
+const NAME = "Vesparello's Pizza";
+
+test.beforeEach(async ({ page, member }) => {
+  await member.callApi('PUT /favorites/90000001');
+  await logIn(page, member);
+  await waitForStoredKey(page, 'placard-queries', '90000001');
+});
+
+async function removeBySwipe(page) {
+  await openTab(page, 'Favorites');
+  await swipeLeft(page, getRow(page, NAME));
+  await getButton(page, `Remove ${NAME}`).click();
+}
+
+test('a swipe removes a favorite', async ({ page, member }) => {
+  await removeBySwipe(page);
+  await expect(getText(page, 'Tap the heart on a restaurant to save it.')).toBeVisible();
+  await expect.poll(async () => (await member.callApi('GET /favorites')).total).toBe(0);
+});
+
+test('Undo restores a removed favorite', async ({ page, world, member }) => {
+  await removeBySwipe(page);
+  await getButton(page, 'Undo').click();
+  await expect(getRow(page, NAME)).toBeVisible();
+  await expect.poll(() => world.api.requests).toContain('PUT /favorites/90000001/seen');
+  expect((await member.callApi('GET /favorites')).total).toBe(1);
+});
+
+test('a favorite can be removed with the keyboard', async ({ page }) => {
+  await openTab(page, 'Favorites');
+  await getButton(page, `Remove ${NAME}`).press('Enter');
+  await expect(getRow(page, NAME)).toHaveCount(0);
+});
+
+test('the heart responds before the server does', async ({ page, world }) => {
+  world.api.fault = { only: 'PUT /favorites', delayMs: 14_000 };
+  await page.goto('/r/90000002');
+  await getButton(page, 'Save').click();
+  await expect(getButton(page, 'Saved')).toBeVisible();
+});
+
+test('a refused save rolls back with a message', async ({ page, world }) => {
+  world.api.fault = { only: 'PUT /favorites', answer: 409 };
+  await page.goto('/r/90000002');
+  await getButton(page, 'Save').click();
+  await expect(page.getByRole('alert')).toHaveText('The server refused that.');
+  await expect(getButton(page, 'Save')).toBeVisible();
+});
+
+test('a closed favorite is listed first and tagged Changed', async ({ page, world, member }) => {
+  await member.callApi('PUT /favorites/90000002');
+  addClosure(world, world.city.gradeA);
+  await world.publish();
+  await openTab(page, 'Favorites');
+  await expect(getAllRows(page)).toHaveText([/Vesparello.*Changed.*Closed by/s, /Drowsy Heron/]);
+});
+
+test('opening Detail clears Changed', async ({ page, world }) => {
+  addDowngrade(world, world.city.gradeA);
+  await world.publish();
+  await openTab(page, 'Favorites');
+  await expect(getRow(page, NAME)).toContainText('Changed');
+  await getRow(page, NAME).click();
+  await goBack(page);
+  await expect(getRow(page, NAME)).not.toContainText('Changed');
+});
+
+test('a stale cached Detail does not clear Changed', async ({ page, world, member }) => {
+  addDowngrade(world, world.city.gradeA);
+  world.api.fault = { only: 'GET /(restaurants|favorites|directory)', answer: 500 };
+  await world.publish();
+  await page.goto('/r/90000001');
+  await expect(getText(page, 'Grade A · 12 points')).toBeVisible();
+  await expect(getButton(page, 'Saved')).toBeVisible();
+  expect((await member.callApi('GET /favorites')).data[0].changed).toBe(true);
+});
+
+test('a favorite that was never opened has its reports offline', async ({ page, world }) => {
+  world.api.fault = { answer: 'drop' };
+  await page.goto('/saved');
+  await getRow(page, NAME).click();
+  await page.getByRole('button', { name: /12 points, Grade A/ }).click();
+  await expect(page.getByTestId('violation')).toHaveCount(3);
+});

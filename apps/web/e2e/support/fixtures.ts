@@ -1,0 +1,46 @@
+import { createApiCaller, TEST_PASSWORD } from '@placard/dev/support/api.client';
+import { startWorld } from '@placard/dev/support/world';
+import { test as base, expect } from '@playwright/test';
+
+export { expect };
+
+/** Chromium logs this for every failed request, including those that a test fails on purpose. */
+const NETWORK_LOG_PATTERN = /^Failed to load resource/;
+
+export const test = base.extend({
+  serverEnv: [{}, { option: true }],
+
+  /** The real server on its own database with the fixture city, behind the API stand-in. */
+  world: async ({ serverEnv }, use) => {
+    const world = await startWorld(serverEnv, process.env.WEB_BUILD_DIRECTORY);
+    await use(world);
+    await world.stop();
+  },
+
+  baseURL: ({ world }, use) => use(world.api.url),
+
+  /** An account that exists on the server and is not signed in in the browser. */
+  member: async ({ world }, use) => {
+    const callApi = createApiCaller(world.server.address);
+    const body = { email: 'member@placard.example', password: TEST_PASSWORD };
+    const { token } = (await callApi('POST /auth/signup', { body })).data;
+    await use({ ...body, callApi: (route, options) => callApi(route, { token, ...options }) });
+  },
+
+  page: async ({ page, context }, use) => {
+    await context.route('https://www.google.com/maps/**', route =>
+      route.fulfill({ contentType: 'text/html', body: '<html lang="en"><title>Map</title>' }),
+    );
+    await context.route('https://maps.apple.com/**', route => route.fulfill({ body: 'Map' }));
+
+    const consoleProblems = [];
+    page.on('pageerror', error => consoleProblems.push(error.message));
+    page.on('console', message => {
+      const isProblem = ['error', 'warning'].includes(message.type());
+      if (isProblem && !NETWORK_LOG_PATTERN.test(message.text()))
+        consoleProblems.push(message.text());
+    });
+    await use(page);
+    expect(consoleProblems).toEqual([]);
+  },
+});

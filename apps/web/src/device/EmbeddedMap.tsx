@@ -1,0 +1,17 @@
+import type { MapViewProps } from '@placard/shared';
+
+export function createEmbeddedMap(key: string) {
+  return function EmbeddedMap({ position, name }: MapViewProps) {
+    const q = `${position.lat.toFixed(5)},${position.lng.toFixed(5)}`;
+    return (
+      <iframe
+        title={`Map of ${name}`}
+        src={`https://www.google.com/maps/embed/v1/place?${new URLSearchParams({ key, q }).toString()}`}
+        // A key that is restricted by referrer needs the origin to be sent.
+        referrerPolicy="strict-origin-when-cross-origin"
+        loading="lazy"
+        style={{ flex: 1, border: 0 }}
+      />
+    );
+  };
+}

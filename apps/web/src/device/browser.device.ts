@@ -1,0 +1,69 @@
+import {
+  buildDirectionsUrl,
+  type Device,
+  type PositionResult,
+  type ShareContent,
+} from '@placard/shared';
+import { version } from '../../package.json';
+import { createAppleRedirect } from './apple.redirect';
+import { Blur } from './Blur';
+import { createEmbeddedMap } from './EmbeddedMap';
+
+const TOKEN_KEY = 'placard.session-token';
+
+function getPosition(): Promise<PositionResult> {
+  return new Promise(resolve => {
+    navigator.geolocation.getCurrentPosition(
+      ({ coords }) => resolve({ lat: coords.latitude, lng: coords.longitude }),
+      error => resolve(error.code === error.PERMISSION_DENIED ? 'denied' : 'unavailable'),
+      { enableHighAccuracy: true, timeout: 10_000, maximumAge: 30_000 },
+    );
+  });
+}
+
+function watchNetwork(listener: (isConnected: boolean) => void) {
+  const controller = new AbortController();
+  const notifyListener = () => listener(navigator.onLine);
+  addEventListener('online', notifyListener, { signal: controller.signal });
+  addEventListener('offline', notifyListener, { signal: controller.signal });
+  notifyListener();
+  return () => controller.abort();
+}
+
+async function shareContent(content: ShareContent) {
+  if (!navigator.canShare?.(content)) {
+    await navigator.clipboard.writeText(`${content.text} ${content.url}`);
+    return 'copied' as const;
+  }
+  await navigator.share(content).catch((error: DOMException) => {
+    // AbortError means that the user dismissed the share sheet.
+    if (error.name !== 'AbortError') throw error;
+  });
+  return 'shared' as const;
+}
+
+export function createBrowserDevice(): Device {
+  const mapsKey = import.meta.env.VITE_GOOGLE_MAPS_KEY as string | undefined;
+  return {
+    appVersion: `${version} (web)`,
+    clock: () => new Date(),
+    tokenStore: {
+      readToken: async () => localStorage.getItem(TOKEN_KEY),
+      writeToken: async token => localStorage.setItem(TOKEN_KEY, token),
+      deleteToken: async () => localStorage.removeItem(TOKEN_KEY),
+    },
+    apple: createAppleRedirect(),
+    MapView: mapsKey ? createEmbeddedMap(mapsKey) : null,
+    WebView: null,
+    Blur,
+    getPosition,
+    watchNetwork,
+    shareContent,
+    async openDirections(app, destination) {
+      window.open(buildDirectionsUrl(app, destination), '_blank', 'noopener,noreferrer');
+    },
+    setAppearance(appearance) {
+      document.documentElement.style.colorScheme = appearance === 'system' ? '' : appearance;
+    },
+  };
+}
