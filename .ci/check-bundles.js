@@ -1,0 +1,108 @@
+// Verifies the production bundles as far as is possible without a phone SDK. Run after `npm run build`.
+import assert from 'node:assert/strict';
+import { execFileSync } from 'node:child_process';
+import { existsSync, mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { dirname, join, relative, resolve } from 'node:path';
+
+const ROOT = resolve(import.meta.dirname, '..');
+const MOBILE = join(ROOT, 'apps/mobile');
+const NODE_MODULES = join(ROOT, 'node_modules');
+const HERMES_BIN = process.platform === 'darwin' ? 'osx-bin' : 'linux64-bin';
+const PLATFORMS = ['ios', 'android'];
+
+const outputDirectory = mkdtempSync(join(tmpdir(), 'placard-bundles-'));
+process.on('exit', () => rmSync(outputDirectory, { recursive: true }));
+
+const readJson = path => JSON.parse(readFileSync(path, 'utf8'));
+
+function runCommand(cwd, command, ...args) {
+  return execFileSync(command, args.flat(), { cwd, encoding: 'utf8', maxBuffer: 2 ** 26 });
+}
+
+function checkSources(name, sourceMapPath) {
+  const sources = readJson(sourceMapPath)
+    .sources.map(source => relative(ROOT, resolve(dirname(sourceMapPath), source)))
+    .filter(source => !source.includes('node_modules'));
+  assert.ok(
+    sources.some(source => source.startsWith('packages/')),
+    `${name}: no project sources`,
+  );
+  const devSources = sources.filter(source => /^dev\/|\/(test|e2e)\//.test(source));
+  assert.deepEqual(devSources, [], `${name}: the bundle contains dev or test sources`);
+  console.info(`${name}: ${sources.length} project files, none from dev/ or test/`);
+}
+
+function checkPhoneBundle(platform) {
+  const bundlePath = join(outputDirectory, `${platform}.js`);
+  runCommand(
+    MOBILE,
+    'npx',
+    ['react-native', 'bundle', '--platform', platform, '--dev', 'false'],
+    ['--entry-file', 'index.js', '--minify', 'false'],
+    ['--bundle-output', bundlePath, '--sourcemap-output', `${bundlePath}.map`],
+  );
+  checkSources(platform, `${bundlePath}.map`);
+
+  // hermes-compiler has no Linux binary for Arm.
+  if (process.platform === 'linux' && process.arch !== 'x64') return;
+  const hermesc = join(NODE_MODULES, 'hermes-compiler/hermesc', HERMES_BIN, 'hermesc');
+  runCommand(MOBILE, hermesc, [
+    '-O',
+    '-w',
+    '-emit-binary',
+    '-out',
+    `${bundlePath}.hbc`,
+    bundlePath,
+  ]);
+  console.info(`${platform}: compiled to Hermes bytecode`);
+}
+
+function checkAutolinking() {
+  const linked = JSON.parse(runCommand(MOBILE, 'npx', ['react-native', 'config'])).dependencies;
+  const nativeLibraries = ['apps/mobile', 'apps/shared']
+    .flatMap(workspace => Object.keys(readJson(join(ROOT, workspace, 'package.json')).dependencies))
+    .filter(name => existsSync(join(NODE_MODULES, name, 'android/src')));
+  for (const name of nativeLibraries) {
+    for (const platform of PLATFORMS) {
+      assert.ok(linked[name]?.platforms[platform], `${name} is not autolinked on ${platform}`);
+    }
+  }
+  console.info(`${new Set(nativeLibraries).size} native libraries are autolinked`);
+}
+
+function checkCodegen(platform) {
+  const codegenDirectory = join(outputDirectory, `codegen-${platform}`);
+  const script = join(NODE_MODULES, 'react-native/scripts/generate-codegen-artifacts.js');
+  runCommand(MOBILE, 'node', [script, '-p', '.', '-t', platform, '-o', codegenDirectory]);
+  const files = readdirSync(codegenDirectory, { recursive: true });
+  assert.ok(
+    files.some(file => file.includes('RNMapsSpecs')),
+    `${platform}: codegen has no RNMapsSpecs`,
+  );
+  console.info(`${platform}: codegen succeeded`);
+}
+
+function checkWebBundle() {
+  const webDirectory = join(outputDirectory, 'web');
+  runCommand(join(ROOT, 'apps/web'), 'npx', [
+    'vite',
+    'build',
+    '--sourcemap',
+    '--outDir',
+    webDirectory,
+  ]);
+  const assetDirectory = join(webDirectory, 'assets');
+  const sourceMaps = readdirSync(assetDirectory).filter(file => file.endsWith('.js.map'));
+  assert.notEqual(sourceMaps.length, 0, 'web: no source maps');
+  for (const file of sourceMaps) checkSources('web', join(assetDirectory, file));
+}
+
+checkSources('server', join(ROOT, 'servers/api/dist/server.js.map'));
+checkSources('import', join(ROOT, 'servers/api/dist/import.js.map'));
+checkWebBundle();
+checkAutolinking();
+for (const platform of PLATFORMS) {
+  checkPhoneBundle(platform);
+  checkCodegen(platform);
+}
