@@ -53,7 +53,9 @@ export class Matcher {
     query = withTypos(query, vocabulary, query.required & ~unknown, 'near');
     query = withTypos(query, vocabulary, unknown, 'far');
     this.matchEveryWord(query, sink);
-    if (this.matches === 0) this.matchSomeWords(query, sink);
+    if (this.matches > 0) return;
+    this.matchSomeWords(query, sink);
+    this.matchShorterNames(query, sink);
   }
 
   private matchEveryWord(query: Query, sink: MatchSink): void {
