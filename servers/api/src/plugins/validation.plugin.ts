@@ -1,15 +1,19 @@
-import { Ajv } from 'ajv';
+import { Ajv, type Options } from 'ajv';
 import addFormats from 'ajv-formats';
 import type { FastifyInstance } from 'fastify';
 
-/** An address is all text and has to be converted. A JSON body has types, and must have ours. */
+function createAjv(options?: Options) {
+  return addFormats(
+    new Ajv({ useDefaults: true, removeAdditional: true, allowUnionTypes: true, ...options }),
+  );
+}
+
+/** URL parameters are strings and are coerced. A JSON body must already have the schema's types. */
 export function addValidation(app: FastifyInstance) {
-  const create = (coerceTypes: boolean) =>
-    addFormats(
-      new Ajv({ coerceTypes, useDefaults: true, removeAdditional: true, allowUnionTypes: true }),
-    );
-  const [exact, converting] = [create(false), create(true)];
+  const bodyAjv = createAjv();
+  // With strictNumbers, Ajv coerces "Infinity" and then skips `minimum` and `maximum` for it.
+  const urlAjv = createAjv({ coerceTypes: true, strictNumbers: false });
   app.setValidatorCompiler(({ schema, httpPart }) =>
-    (httpPart === 'body' ? exact : converting).compile(schema),
+    (httpPart === 'body' ? bodyAjv : urlAjv).compile(schema),
   );
 }
