@@ -1,6 +1,6 @@
 import compress from '@fastify/compress';
 import etag from '@fastify/etag';
-import Fastify, { LogController } from 'fastify';
+import Fastify, { type FastifyBaseLogger, LogController } from 'fastify';
 import { sendFailure } from './plugins/errors.plugin';
 import { addReference } from './plugins/reference.plugin';
 import { addSecurity } from './plugins/security.plugin';
@@ -21,8 +21,9 @@ import { notFound } from './support/errors';
 /** Builds the HTTP app without listening. With `webRoot` it also serves the built web app. */
 export async function buildApp(context: Context, webRoot?: string): Promise<Api> {
   const { settings, log } = context;
+  const loggerInstance: FastifyBaseLogger = log;
   const app: Api = Fastify({
-    loggerInstance: log,
+    loggerInstance,
     // Fastify's request log includes the URL, whose query string holds the search text and position.
     logController: new LogController({ disableRequestLogging: true }),
     trustProxy: settings.server.trustProxy ?? false,
@@ -40,6 +41,10 @@ export async function buildApp(context: Context, webRoot?: string): Promise<Api>
   app.addHook('onRequest', (_request, reply, done) => {
     reply.header('cache-control', 'no-store');
     done();
+  });
+  // Without this, a connection that is busy at shutdown would stay open for the keep-alive timeout.
+  app.addHook('preClose', async () => {
+    app.server.keepAliveTimeout = 1;
   });
   if (log.isLevelEnabled('debug')) {
     app.addHook('onResponse', async ({ method, routeOptions }, { statusCode, elapsedTime }) => {
