@@ -1,4 +1,4 @@
-import { type CronItem, Logger, parseCronItems, run, type TaskList } from 'graphile-worker';
+import { type CronItem, Logger, parseCronItems, type TaskList } from 'graphile-worker';
 import { deleteExpired } from '../db/repositories/expiry.repository';
 import { failAbandonedRuns } from '../db/repositories/import-run.repository';
 import { ATTEMPTS, type Jobs } from '../db/repositories/job.repository';
@@ -8,6 +8,7 @@ import { mailConfirmation, mailReset } from '../services/mail/link.mail';
 import { keepAppleGrant, requireApple } from '../services/members/apple.service';
 import { explain, SetupError } from '../support/errors';
 import { type Importer, queueImportIfStale, runScheduledImport } from './import.job';
+import { superviseRunner } from './runner.supervisor';
 
 type Tasks = { [Name in keyof Jobs]?: (payload: Jobs[Name]) => Promise<void> };
 
@@ -35,50 +36,46 @@ export async function tidy({ db, clock }: Context) {
   await failAbandonedRuns(db, clock());
 }
 
-/** Starts working off the queue in PostgreSQL, and gives a function that stops. */
+/** Starts the job workers. Returns a function that stops them after their current jobs. */
 export async function startJobs(context: Context, importer: Importer) {
-  const { db, log, settings } = context;
-  const stopping = new AbortController();
-  const parsedCronItems = parseSchedule(settings.city.schedule);
+  const { log, settings } = context;
+  const controller = new AbortController();
+  const cronItems = parseSchedule(settings.city.schedule);
   const logger = new Logger(() => (level, message) => {
     if (/^(error|warning)$/.test(level)) log.warn(message.split('\n')[0]);
   });
 
-  // Each outside service has workers of its own, so that one that hangs holds up nothing else.
-  const work = (concurrency: number, tasks: Tasks, schedule: typeof parsedCronItems = []) =>
-    run({
-      pgPool: db,
-      logger,
-      concurrency,
-      noHandleSignals: true,
-      taskList: tasks as TaskList,
-      parsedCronItems: schedule,
-    });
+  // Each external service has its own worker pool, so that its timeouts cannot block other jobs.
+  const supervisors: Promise<void>[] = [];
+  function startPool(concurrency: number, tasks: Tasks, parsedCronItems: typeof cronItems = []) {
+    const options = { logger, concurrency, taskList: tasks as TaskList, parsedCronItems };
+    supervisors.push(superviseRunner(context, options, controller.signal));
+  }
 
   await tidy(context);
-  const chores: Tasks = { tidy: () => tidy(context) };
+  const scheduledTasks: Tasks = { tidy: () => tidy(context) };
   if (settings.city.schedule !== 'off') {
-    chores.import = payload =>
-      runScheduledImport(context, payload, () => importer(stopping.signal));
+    scheduledTasks.import = payload =>
+      runScheduledImport(context, payload, () => importer(controller.signal));
     await queueImportIfStale(context);
   }
-  const runners = await Promise.all([
-    work(2, chores, parsedCronItems),
-    context.mailer &&
-      work(4, {
-        mailAlert: payload => mailAlert(context, payload),
-        mailReset: payload => mailReset(context, payload),
-        mailConfirmation: payload => mailConfirmation(context, payload),
-      }),
-    context.apple &&
-      work(2, {
-        appleExchange: payload => keepAppleGrant(context, payload),
-        appleRevoke: grant => requireApple(context).revoke(grant.clientId, grant.refreshToken),
-      }),
-  ]);
+  startPool(2, scheduledTasks, cronItems);
+  if (context.mailer) {
+    startPool(4, {
+      mailAlert: payload => mailAlert(context, payload),
+      mailReset: payload => mailReset(context, payload),
+      mailConfirmation: payload => mailConfirmation(context, payload),
+    });
+  }
+  if (context.apple) {
+    startPool(2, {
+      appleExchange: payload => keepAppleGrant(context, payload),
+      appleRevoke: grant => requireApple(context).revoke(grant.clientId, grant.refreshToken),
+    });
+  }
 
   return async () => {
-    stopping.abort();
-    await Promise.allSettled(runners.map(async runner => runner?.stop()));
+    controller.abort();
+    await Promise.all(supervisors);
   };
 }

@@ -45,3 +45,8 @@ export async function queueAlerts(tx: Queryable, runId: number) {
     [runId],
   );
 }
+
+/** Releases the jobs of a stopped worker pool. Their locks would otherwise last four hours. */
+export async function unlockJobs(db: Queryable, poolId: string) {
+  await db.query('SELECT graphile_worker.force_unlock_workers(ARRAY[$1])', [poolId]);
+}
