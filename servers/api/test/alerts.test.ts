@@ -1,0 +1,162 @@
+import { addClosure, addDowngrade, takeMailedLink } from '@placard/dev/support/api.client';
+import { DAY_MS } from '@placard/domain';
+import { describe, expect } from 'vitest';
+import { EMAIL, signUp, test, waitForEmptyQueue, waitForFailedJob } from './support/fixtures';
+
+let confirmationToken;
+
+test.beforeEach(async ({ world, callApi, token }) => {
+  await callApi('PUT /favorites/90000001', { token });
+  await callApi('PUT /me/alerts', { token, body: { enabled: true } });
+  confirmationToken = (await takeMailedLink(world, '/confirm-email')).token;
+});
+
+const confirmEmail = async (callApi, token, mailedToken = confirmationToken) =>
+  (await callApi('POST /me/email/confirm', { token, body: { token: mailedToken } })).status;
+
+async function publishDowngrade(world) {
+  addDowngrade(world, world.city.gradeA);
+  await world.publish();
+}
+
+async function listDeliveredMessages(world) {
+  await waitForEmptyQueue(world);
+  return world.inbox.messages;
+}
+
+test('an unconfirmed address gets no alert', async ({ world }) => {
+  await publishDowngrade(world);
+  expect(await listDeliveredMessages(world)).toEqual([]);
+});
+
+describe('a confirmation token is rejected', () => {
+  test('without a session', async ({ callApi }) => {
+    expect(await confirmEmail(callApi, undefined)).toBe(401);
+  });
+
+  test("with another account's session", async ({ callApi }) => {
+    expect(await confirmEmail(callApi, await signUp(callApi, 'other@placard.example'))).toBe(400);
+  });
+
+  test('after 24 hours', async ({ world, callApi, token }) => {
+    world.time.shiftMs = DAY_MS + 60_000;
+    expect(await confirmEmail(callApi, token)).toBe(400);
+  });
+
+  test('when altered', async ({ callApi, token }) => {
+    expect(await confirmEmail(callApi, token, `${confirmationToken}x`)).toBe(400);
+  });
+
+  test('on its second use', async ({ callApi, token }) => {
+    expect(await confirmEmail(callApi, token)).toBe(200);
+    expect(await confirmEmail(callApi, token)).toBe(400);
+  });
+
+  test('as a reset token', async ({ callApi }) => {
+    const body = { token: confirmationToken, password: 'another-password' };
+    expect((await callApi('POST /auth/reset/confirm', { body })).status).toBe(400);
+  });
+});
+
+describe('with a confirmed address', () => {
+  test.beforeEach(({ callApi, token }) => confirmEmail(callApi, token));
+
+  test('one message lists all changed favorites, worst first', async ({
+    world,
+    callApi,
+    token,
+  }) => {
+    await callApi('PUT /favorites/90000006', { token });
+    addClosure(world, world.city.cautioned);
+    await publishDowngrade(world);
+    expect(await listDeliveredMessages(world)).toMatchObject([
+      {
+        recipients: [EMAIL],
+        subject: 'Quillenwick Diner: Closed, and 1 more',
+        text: expect.stringMatching(/r\/90000006.*Vesparello's Pizza: A → B.*r\/90000001/s),
+      },
+    ]);
+  });
+
+  test('a repeated import sends no second message', async ({ world }) => {
+    await publishDowngrade(world);
+    await world.publish();
+    expect(await listDeliveredMessages(world)).toHaveLength(1);
+  });
+
+  test('two replicas send one message', async ({ world }) => {
+    await world.startReplica();
+    await publishDowngrade(world);
+    expect(await listDeliveredMessages(world)).toHaveLength(1);
+  });
+
+  test.for(['refuse', 'hang'])(
+    'the message is delivered after SMTP fault "%s" ends',
+    async (fault, { world }) => {
+      world.inbox.fault = fault;
+      await publishDowngrade(world);
+      await waitForFailedJob(world);
+      world.inbox.fault = null;
+      expect(await listDeliveredMessages(world)).toHaveLength(1);
+    },
+  );
+
+  test('markup in a name is escaped in the HTML body', async ({ world }) => {
+    world.city.gradeA.dba = '<img src=x> Diner';
+    await publishDowngrade(world);
+    const [{ html }] = await listDeliveredMessages(world);
+    expect(html).toContain('&lt;img src=x&gt; Diner');
+  });
+
+  test('a line break in a name adds no header', async ({ world }) => {
+    world.city.gradeA.dba = 'Diner\r\nBcc: other@placard.example';
+    await publishDowngrade(world);
+    expect(await listDeliveredMessages(world)).toMatchObject([
+      { recipients: [EMAIL], subject: 'Diner Bcc: other@placard.example: A → B' },
+    ]);
+  });
+
+  describe('one-click unsubscribe', () => {
+    let link;
+    test.beforeEach(async ({ world }) => {
+      await publishDowngrade(world);
+      link = await takeMailedLink(world, '/unsubscribe');
+    });
+
+    const postUnsubscribe = async url =>
+      (
+        await fetch(url, {
+          method: 'POST',
+          body: new URLSearchParams('List-Unsubscribe=One-Click'),
+        })
+      ).status;
+
+    test('is declared in RFC 8058 headers', () => {
+      expect(
+        Object.fromEntries(link.message.headers.map(({ key, value }) => [key, value])),
+      ).toMatchObject({
+        'list-unsubscribe': `<${link.url}>`,
+        'list-unsubscribe-post': 'List-Unsubscribe=One-Click',
+      });
+    });
+
+    test('turns alerts off', async ({ callApi, token }) => {
+      await postUnsubscribe(link.url);
+      expect((await callApi('GET /me', { token })).data.alerts).toBe(false);
+    });
+
+    test('works once', async () => {
+      expect(await postUnsubscribe(link.url)).toBe(204);
+      expect(await postUnsubscribe(link.url)).toBe(400);
+    });
+
+    test('rejects an altered token', async () => {
+      expect(await postUnsubscribe(`${link.url}x`)).toBe(400);
+    });
+
+    test('expires after a year', async ({ world }) => {
+      world.time.shiftMs = 366 * DAY_MS;
+      expect(await postUnsubscribe(link.url)).toBe(400);
+    });
+  });
+});

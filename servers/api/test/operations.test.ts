@@ -1,0 +1,177 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { join } from 'node:path';
+import { addDowngrade, createApiCaller, waitUntil } from '@placard/dev/support/api.client';
+import { scratchDatabase } from '@placard/dev/support/databases';
+import { DAY_MS } from '@placard/domain';
+import { describe, expect, vi } from 'vitest';
+import { migrate } from '../src/db/migrate';
+import { loadSettings } from '../src/settings/settings.loader';
+import { selectRows, test, waitForEmptyQueue } from './support/fixtures';
+import { startDatabaseProxy } from './support/tcp.proxy';
+
+const SCHEDULE_ENV = { IMPORT_SCHEDULE: '0 0 29 2 *' };
+
+const countRuns = async ({ db }) => (await selectRows(db, 'SELECT id FROM import_runs')).length;
+
+describe('while the database is unreachable', () => {
+  let proxy;
+  let callReplica;
+  const waitForReadyStatus = status =>
+    waitUntil(async () => (await callReplica('GET /health/ready')).status === status);
+
+  test.beforeEach(async ({ world }) => {
+    proxy = await startDatabaseProxy(world.env.DATABASE_URL);
+    callReplica = createApiCaller((await world.startReplica({ DATABASE_URL: proxy.url })).address);
+    proxy.setAvailable(false);
+    await waitForReadyStatus(503);
+  });
+  test.afterEach(() => proxy.setAvailable(true));
+
+  test('member routes respond 503 with a message', async ({ token }) => {
+    expect(await callReplica('GET /favorites', { token })).toMatchObject({
+      status: 503,
+      error: { message: 'Placard cannot reach its database. Try again in a moment.' },
+    });
+  });
+
+  test('search is served from memory', async () => {
+    expect((await callReplica('GET /restaurants?q=pizza')).total).toBe(2);
+  });
+
+  test('an import that was missed is served after recovery', async ({ world }) => {
+    addDowngrade(world, world.city.gradeA);
+    await world.publish();
+    proxy.setAvailable(true);
+    await waitForReadyStatus(200);
+    expect((await callReplica('GET /restaurants/90000001')).data.currentGrade).toBe('B');
+  });
+
+  test('jobs run again after recovery', async ({ world, token }) => {
+    await world.server.stop();
+    proxy.setAvailable(true);
+    await waitForReadyStatus(200);
+    await callReplica('PUT /me/alerts', { token, body: { enabled: true } });
+    await waitForEmptyQueue(world);
+    expect(world.inbox.messages).toHaveLength(1);
+  });
+});
+
+test('a job that was running when the database connection dropped is run again', async ({
+  world,
+}) => {
+  const proxy = await startDatabaseProxy(world.env.DATABASE_URL);
+  const importer = vi.fn().mockImplementationOnce(async () => {
+    proxy.setAvailable(false);
+    setTimeout(() => proxy.setAvailable(true), 500);
+    throw new Error('Connection terminated');
+  });
+  world.time.shiftMs = 2 * DAY_MS;
+  await world.startReplica({ ...SCHEDULE_ENV, DATABASE_URL: proxy.url }, { importer });
+  await waitForEmptyQueue(world);
+  expect(importer).toHaveBeenCalledTimes(2);
+});
+
+test('SIGTERM lets a request in flight finish', async ({ world, token }) => {
+  const entryPath = join(import.meta.dirname, 'support/server.process.ts');
+  const child = spawn(process.execPath, ['--import', 'tsx', entryPath], {
+    env: { ...process.env, ...world.env },
+  });
+  const exited = once(child, 'exit');
+  const callChild = createApiCaller(String(await once(child.stdout, 'data')).trim());
+
+  const lockHolder = await world.db.connect();
+  await lockHolder.query('BEGIN; LOCK favorites');
+  const response = callChild('GET /favorites', { token });
+  await waitUntil(
+    async () =>
+      (
+        await world.db.query(
+          `SELECT FROM pg_locks WHERE NOT granted AND relation = 'favorites'::regclass`,
+        )
+      ).rowCount,
+  );
+  child.kill('SIGTERM');
+  await waitUntil(() =>
+    callChild('GET /health/live').then(
+      () => false,
+      () => true,
+    ),
+  );
+  await lockHolder.query('ROLLBACK');
+  lockHolder.release();
+
+  expect((await response).status).toBe(200);
+  expect(await exited).toEqual([0, null]);
+});
+
+describe('replicas', () => {
+  test('apply each migration once', async () => {
+    const { db, drop } = await scratchDatabase({ migrated: false });
+    const applied = await Promise.all([migrate(db), migrate(db)]).finally(drop);
+    expect(applied.flat()).toEqual(['001_city', '002_members', '003_places']);
+  });
+
+  test('share sessions', async ({ world, token }) => {
+    const callReplica = createApiCaller((await world.startReplica()).address);
+    expect((await callReplica('GET /me', { token })).status).toBe(200);
+  });
+
+  test('that start together on stale data run one import', async ({ world }) => {
+    world.time.shiftMs = 2 * DAY_MS;
+    await Promise.all([world.startReplica(SCHEDULE_ENV), world.startReplica(SCHEDULE_ENV)]);
+    await waitForEmptyQueue(world);
+    expect(await countRuns(world)).toBe(2);
+  });
+});
+
+describe('the import at start', () => {
+  test('does not run on fresh data', async ({ world }) => {
+    await world.startReplica(SCHEDULE_ENV);
+    await waitForEmptyQueue(world);
+    expect(await countRuns(world)).toBe(1);
+  });
+
+  test('does not run with IMPORT_SCHEDULE=off', async ({ world }) => {
+    world.time.shiftMs = 2 * DAY_MS;
+    await world.startReplica({ IMPORT_SCHEDULE: 'off' });
+    await waitForEmptyQueue(world);
+    expect(await countRuns(world)).toBe(1);
+  });
+
+  test('is retried after a failure', async ({ world }) => {
+    world.time.shiftMs = 2 * DAY_MS;
+    const importer = vi.fn().mockRejectedValueOnce(new Error('Portal is down'));
+    await world.startReplica(SCHEDULE_ENV, { importer });
+    await waitForEmptyQueue(world);
+    expect(importer).toHaveBeenCalledTimes(2);
+  });
+});
+
+test('concurrent imports run one after the other', async ({ world }) => {
+  addDowngrade(world, world.city.gradeA);
+  const tallies = await Promise.all([world.publish(), world.publish()]);
+  expect(tallies.map(tally => tally.events).sort()).toEqual([0, 1]);
+});
+
+test('exceeding RATE_LIMIT_PER_MINUTE responds 429 with Retry-After', async ({ world }) => {
+  const callApi = createApiCaller(
+    (await world.startReplica({ RATE_LIMIT_PER_MINUTE: '1' })).address,
+  );
+  await callApi('GET /meta');
+  const response = await callApi('GET /restaurants?q=pizza');
+  expect(response).toMatchObject({ status: 429, error: { code: 'RATE_LIMITED' } });
+  expect(Number(response.headers.get('retry-after'))).toBeGreaterThan(0);
+});
+
+test.for([
+  [{ DATABASE_URL: '' }, 'DATABASE_URL'],
+  [{ PORT: 'eighty' }, 'PORT'],
+  [{ IMPORT_SCHEDULE: 'daily' }, 'IMPORT_SCHEDULE'],
+  [{ SMTP_URL: 'smtp://mail.example' }, 'MAIL_FROM'],
+  [{ PUBLIC_URL: 'https://placard.example' }, 'TRUST_PROXY'],
+])('settings %j are rejected with an error that names %s', ([env, expectedName]) => {
+  expect(() => loadSettings({ DATABASE_URL: 'postgres://db.example/placard', ...env })).toThrow(
+    new RegExp(`^${expectedName} must`),
+  );
+});
