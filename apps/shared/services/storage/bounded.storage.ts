@@ -1,7 +1,7 @@
 import type { AsyncStorage } from '@react-native-async-storage/async-storage';
 
-/** Lengths are in UTF-16 code units. 500,000 of them stay below Android's 2 MB per value. */
-export const CACHE_LIMITS = { valueLength: 500_000, totalLength: 12_000_000, entryCount: 1500 };
+/** Lengths are in UTF-16 code units. 650,000 of them stay below Android's 2 MB per value. */
+export const CACHE_LIMITS = { valueLength: 650_000, totalLength: 12_000_000, entryCount: 1500 };
 
 const INDEX_KEY = 'index';
 
@@ -42,6 +42,12 @@ export function createBoundedStorage(storage: AsyncStorage, limits = CACHE_LIMIT
 
   const indexLoaded = loadIndex().catch(removeAll);
 
+  async function removeItem(key: string): Promise<void> {
+    await indexLoaded;
+    lengthsByKey.delete(key);
+    await storage.removeItem(key).catch(removeAll);
+  }
+
   return {
     async getItem(key: string): Promise<string | null> {
       await indexLoaded;
@@ -53,7 +59,7 @@ export function createBoundedStorage(storage: AsyncStorage, limits = CACHE_LIMIT
     },
 
     async setItem(key: string, value: string): Promise<void> {
-      if (value.length > limits.valueLength) return;
+      if (value.length > limits.valueLength) return removeItem(key);
       await indexLoaded;
       markUsed(key, value.length);
       const evictedKeys = evictEntries();
@@ -63,11 +69,7 @@ export function createBoundedStorage(storage: AsyncStorage, limits = CACHE_LIMIT
       ]).catch(removeAll);
     },
 
-    async removeItem(key: string): Promise<void> {
-      await indexLoaded;
-      lengthsByKey.delete(key);
-      await storage.removeItem(key).catch(removeAll);
-    },
+    removeItem,
 
     async clear(): Promise<void> {
       await indexLoaded;

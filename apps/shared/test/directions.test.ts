@@ -1,0 +1,14 @@
+import { expect, test } from 'vitest';
+import { buildDirectionsUrl, getDestination } from '../services/directions.links';
+
+const WITHOUT_POSITION = { lat: null, lng: null, building: '1', borough: null, zip: null };
+
+test('without a position, the destination is the address as one URL parameter', () => {
+  const destination = getDestination({ ...WITHOUT_POSITION, street: 'Pier "A" & Slip #2' });
+  const url = new URL(buildDirectionsUrl('google', destination));
+  expect(url.searchParams.get('destination')).toBe('1 Pier "A" & Slip #2, New York, NY');
+});
+
+test('without a position or a street, there is no destination', () => {
+  expect(getDestination({ ...WITHOUT_POSITION, street: null })).toBeNull();
+});

@@ -1,0 +1,40 @@
+import { expect, test } from 'vitest';
+import { inventCity } from '../sample-city/city';
+import { ACTIONS } from '../support/city.rows';
+
+const NEXT_DATE = '2027-01-09';
+
+const city = inventCity('2027-01-08');
+const nextCity = new Map(inventCity(NEXT_DATE).map(restaurant => [restaurant.camis, restaurant]));
+const newVisits = [...nextCity.values()]
+  .flatMap(({ visits }) => visits)
+  .filter(({ date }) => date === NEXT_DATE);
+
+test('has over 27,000 restaurants', () => {
+  expect(nextCity.size).toBeGreaterThan(27_000);
+});
+
+test('ids keep their names from day to day', () => {
+  expect(
+    city.filter(({ camis, dba }) => nextCity.has(camis) && nextCity.get(camis).dba !== dba),
+  ).toEqual([]);
+});
+
+test.each([{ action: ACTIONS.closed }, { action: ACTIONS.reopened }, { grade: 'Z' }])(
+  'the next day adds an inspection with %j',
+  fields => {
+    expect(newVisits).toContainEqual(expect.objectContaining(fields));
+  },
+);
+
+test('the next day rewrites a pending grade to B', () => {
+  const hasHearing = ({ camis, visits }) =>
+    visits.some(
+      (visit, index) => visit.grade === 'Z' && nextCity.get(camis)?.visits[index]?.grade === 'B',
+    );
+  expect(city.some(hasHearing)).toBe(true);
+});
+
+test('the next day removes a restaurant', () => {
+  expect(city.some(({ camis }) => !nextCity.has(camis))).toBe(true);
+});
