@@ -16,6 +16,8 @@ const RESTAURANTS = [
   { name: 'SOLAVURA', building: '4006', street: 'MAIN STREET', borough: 'Queens', cuisine: 'Thai' },
   { name: 'SOLAVURO', cuisine: 'Thai', currentGrade: 'B' },
   { name: 'MOONTERN' },
+  { name: 'SAN TORVEO' },
+  { name: 'TORVO ESPRESSO', cuisine: 'Sandwiches' },
   ...Array.from({ length: BRANCH_COUNT }, (_, index) => ({
     name: "DIPPIN'",
     zip: String(11200 + index),
@@ -56,6 +58,22 @@ test.each([
 
 test.each(['qzxwvk', '?!...', '川菜馆', 'constructor', '__proto__'])('"%s" matches nothing', q => {
   expect(searchHits({ q })).toEqual([]);
+});
+
+test('two unfinished words do not outrank one typo', () => {
+  expect(searchHits({ q: 'san torvoe' })[0].restaurant.name).toBe('SAN TORVEO');
+});
+
+test('one edit is corrected at every index of a word', () => {
+  const word = 'tansy';
+  const misspellings = Array.from(word).flatMap((letter, letterIndex) =>
+    ['', 'x', `x${letter}`].map(
+      replacement => word.slice(0, letterIndex) + replacement + word.slice(letterIndex + 1),
+    ),
+  );
+  expect(misspellings.filter(q => searchHits({ q })[0]?.restaurant.name !== 'J.Q. TANSY')).toEqual(
+    [],
+  );
 });
 
 test('a corrected typo is marked similar', () => {

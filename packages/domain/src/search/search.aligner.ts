@@ -1,4 +1,4 @@
-import { type Corpus, TOKEN_SIZE } from './search.corpus';
+import { type Corpus, getTermBit, TOKEN_SIZE } from './search.corpus';
 import { COST } from './search.costs';
 import type { Query, Reading } from './search.query';
 import { ANY_FIELD, CUISINE, HOUSE, NAME, NAMES_STREET, spanOf, STREET } from './search.tokens';
@@ -37,6 +37,10 @@ export class Aligner {
   /** By term: the typed words that it can stand for, and the head of its list of readings. */
   private readonly wordsOf: Int32Array;
   private readonly firstLink: Int32Array;
+  /** By term: the most query words that one token can match. */
+  private readonly maxWordCounts: Uint8Array;
+  /** For each required word, a Bloom filter of the terms that can match it. */
+  private requiredFilters: number[] = [];
   private readonly nextLink: number[] = [0];
   private readonly linkedReading: number[] = [0];
   private readonly pairTokens: number[] = [];
@@ -45,33 +49,44 @@ export class Aligner {
   constructor(private readonly corpus: Corpus) {
     this.wordsOf = new Int32Array(corpus.vocabulary.size);
     this.firstLink = new Int32Array(corpus.vocabulary.size);
+    this.maxWordCounts = new Uint8Array(corpus.vocabulary.size);
   }
 
   load(query: Query): void {
-    const { wordsOf, firstLink, nextLink, linkedReading } = this;
+    const { wordsOf, firstLink, nextLink, linkedReading, maxWordCounts } = this;
     for (const { terms } of this.query.readings) {
-      for (const term of terms) wordsOf[term] = firstLink[term] = 0;
+      for (const term of terms) wordsOf[term] = firstLink[term] = maxWordCounts[term] = 0;
     }
     this.query = query;
+    const filters = query.words.map(() => 0);
     let link = 0;
     query.readings.forEach(({ terms, first, count }, index) => {
+      let filter = 0;
       for (const term of terms) {
+        filter |= getTermBit(term);
         wordsOf[term]! |= spanOf(first, count);
+        maxWordCounts[term] = Math.max(maxWordCounts[term]!, count);
         nextLink[++link] = firstLink[term]!;
         linkedReading[link] = index;
         firstLink[term] = link;
       }
+      for (let word = first; word < first + count; word++) filters[word]! |= filter;
     });
+    this.requiredFilters = filters.filter((_, word) => query.required & (1 << word));
   }
 
-  /** A quick upper bound on `found`. */
-  mayFind(row: number): number {
-    const { tokens, tokenStarts } = this.corpus;
+  /** A cheap necessary condition for `align` to find every required word. */
+  canMatchAllWords(row: number): boolean {
+    const { tokens, tokenStarts, termFilters } = this.corpus;
+    for (const filter of this.requiredFilters) if (!(filter & termFilters[row]!)) return false;
+
     let words = 0;
+    let maxWordCount = 0;
     for (let at = tokenStarts[row]!, end = tokenStarts[row + 1]!; at < end; at += TOKEN_SIZE) {
       words |= this.wordsOf[tokens[at]!]!;
+      maxWordCount += this.maxWordCounts[tokens[at]!]!;
     }
-    return words;
+    return (this.query.required & ~words) === 0 && maxWordCount >= this.requiredFilters.length;
   }
 
   align(row: number): void {
@@ -138,6 +153,8 @@ export class Aligner {
       this.fullCost += bestTyping + bestPlacing;
     }
 
+    // Several inexact words together are as uncertain as one typo.
+    this.isLoose ||= this.typingCost >= COST.typo;
     this.priceAddress(fields, usedElsewhere);
     this.priceLeftovers(row, usedInName, fields);
   }

@@ -13,6 +13,9 @@ const SHORT_NAME_WORDS = 2;
 /** A token is three numbers in a row: term, field, span. */
 export const TOKEN_SIZE = 3;
 
+/** A term's bit in a row's Bloom filter. */
+export const getTermBit = (term: number) => 1 << (term % 32);
+
 async function invert(tokens: Int32Array, tokenStarts: Int32Array, termCount: number) {
   const eachToken = (visit: (term: number, row: number) => void) =>
     inSlices(tokenStarts.length - 1, row => {
@@ -41,6 +44,8 @@ export async function buildCorpus(restaurants: readonly Listing[]) {
   const rowsByName = new Map<string, number[]>();
   const columns = {
     tokenStarts: new Int32Array(size + 1),
+    /** A 32-bit Bloom filter of each row's terms. */
+    termFilters: new Int32Array(size),
     nameWords: new Int32Array(size),
     nameKeyWords: new Int32Array(size),
     /** YYMMDD, or 0. */
@@ -73,6 +78,9 @@ export async function buildCorpus(restaurants: readonly Listing[]) {
       else rowsByName.set(name, [row]);
     }
     columns.tokenStarts[row + 1] = length;
+    for (let offset = columns.tokenStarts[row]!; offset < length; offset += TOKEN_SIZE) {
+      columns.termFilters[row]! |= getTermBit(buffer[offset]!);
+    }
     columns.nameWords[row] = spanOf(0, words.length);
     columns.nameKeyWords[row] = keyWordsOf(words);
     columns.inspectedOn[row] = Number(restaurant.lastInspectionDate?.slice(2).replace(/-/g, ''));

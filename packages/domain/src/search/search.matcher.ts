@@ -69,11 +69,12 @@ export class Matcher {
 
     aligner.load(query);
     this.eachRowWith(query, 1 << rarest, row => {
-      if (required & ~aligner.mayFind(row)) return;
+      if (!aligner.canMatchAllWords(row)) return;
       aligner.align(row);
       if (required & ~aligner.found) return;
       this.matches++;
-      this.sawConvincing ||= aligner.coversName || (aligner.opensName && aligner.typingCost === 0);
+      this.sawConvincing ||=
+        (aligner.coversName && !aligner.isLoose) || (aligner.opensName && aligner.typingCost === 0);
       this.sawName ||= aligner.foundInName !== 0;
       this.sawAllInName ||= !(required & ~aligner.foundInName);
       sink.accept(row, aligner.isLoose, aligner);

@@ -127,7 +127,7 @@ export function withTypos(
     const [terms, cost] =
       reach === 'far'
         ? [vocabulary.farCorrections(word), COST.farTypo]
-        : [vocabulary.corrections(word), COST.typo];
+        : [vocabulary.findCorrections(word), COST.typo];
     readings.push({ first, count: 1, terms, cost, fields: ANY_FIELD });
   });
   return { ...query, readings: [...query.readings, ...readings] };

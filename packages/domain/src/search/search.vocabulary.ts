@@ -1,9 +1,23 @@
 import SearchableMap from 'minisearch/SearchableMap';
 
+const reverseText = (text: string) => text.split('').reverse().join('');
+
+/** Finds the keys that start with the first `prefixLength` characters of `word` and are one edit from it. */
+function findByExactPrefix(
+  tree: SearchableMap<number>,
+  word: string,
+  prefixLength: number,
+): number[] {
+  // On a prefix view, fuzzyGet compares only the part of each key after the prefix.
+  const matches = tree.atPrefix(word.slice(0, prefixLength)).fuzzyGet(word.slice(prefixLength), 1);
+  return Array.from(matches.values(), ([term]) => term);
+}
+
 /** Numbers every word in the records, and finds the ones that a typed word may stand for. */
 export class Vocabulary {
   private readonly terms = new Map<string, number>();
   private readonly words = new SearchableMap<number>();
+  private readonly reversedWords = new SearchableMap<number>();
   private readonly isWord: boolean[] = [];
   /** The first two words of each name run together, for "burgerk" and "burgerkng". */
   private readonly openings = new SearchableMap<number>();
@@ -27,7 +41,9 @@ export class Vocabulary {
 
   addWord(word: string): number {
     const term = this.addExact(word);
-    if (!this.isWord[term]) this.words.set(word, term);
+    if (this.isWord[term]) return term;
+    this.words.set(word, term);
+    this.reversedWords.set(reverseText(word), term);
     this.isWord[term] = true;
     return term;
   }
@@ -63,13 +79,19 @@ export class Vocabulary {
     return found;
   }
 
-  /** Words one slip away. Two swapped letters are one slip, though two edits. */
-  corrections(word: string): number[] {
+  /** Returns the words at edit distance 1, counting a transposition as one edit. */
+  findCorrections(word: string): number[] {
     const swaps = Array.from(
       word.slice(1),
       (letter, at) => word.slice(0, at) + letter + word.charAt(at) + word.slice(at + 2),
     );
-    return this.findAll([...this.words.fuzzyGet(word, 1).keys(), ...swaps]);
+    // One edit leaves one half of the word intact, so two small subtrees cover every candidate.
+    const halfLength = Math.floor(word.length / 2);
+    return [
+      ...findByExactPrefix(this.words, word, halfLength),
+      ...findByExactPrefix(this.reversedWords, reverseText(word), word.length - halfLength),
+      ...this.findAll(swaps),
+    ];
   }
 
   /** For a long word: two slips, or one slip and a missing space. Slow, so a last resort. */
