@@ -15,7 +15,8 @@ export type Importer = (signal: AbortSignal) => Promise<unknown>;
 /** Runs the import command in a process of its own, at low priority, so that no request waits for it. */
 export function importInChildProcess(entry: URL, log: Log, env = process.env): Importer {
   return async signal => {
-    const child = fork(entry, { env, signal, silent: true });
+    // An empty execArgv keeps the server's heap limit from applying to the import.
+    const child = fork(entry, { env, signal, silent: true, execArgv: [] });
     if (child.pid) setPriority(child.pid, constants.priority.PRIORITY_LOW);
     let lastComplaint = 'The import was stopped.';
     createInterface(child.stdout!).on('line', line => log.info(line));

@@ -1,3 +1,5 @@
+import { IncomingMessage, ServerResponse } from 'node:http';
+import { Socket } from 'node:net';
 import cors from '@fastify/cors';
 import rateLimit from '@fastify/rate-limit';
 import type { FastifyInstance } from 'fastify';
@@ -6,12 +8,18 @@ import { publicUrlOf } from '../settings/settings.loader';
 import type { Settings } from '../settings/settings.schema';
 import { tooMany } from '../support/errors';
 
-export async function addSecurity(app: FastifyInstance, settings: Settings) {
+/** The headers are constant, so helmet runs once here instead of on every request. */
+function buildSecurityHeaders(settings: Settings) {
   const isHttps = publicUrlOf(settings).startsWith('https:');
   const artwork = [settings.places.logoUrl, settings.places.starsUrl];
-  // Fastify's helmet plugin would build this anew for every request.
   const setHeaders = helmet({
     strictTransportSecurity: isHttps,
+    // These are for Internet Explorer and Flash, or repeat a browser default.
+    xDownloadOptions: false,
+    xPermittedCrossDomainPolicies: false,
+    xXssProtection: false,
+    xDnsPrefetchControl: false,
+    originAgentCluster: false,
     contentSecurityPolicy: {
       useDefaults: false,
       directives: {
@@ -26,9 +34,18 @@ export async function addSecurity(app: FastifyInstance, settings: Settings) {
       },
     },
   });
-  app.addHook('onRequest', (request, reply, done) =>
-    setHeaders(request.raw, reply.raw, () => done()),
-  );
+  const request = new IncomingMessage(new Socket());
+  const response = new ServerResponse(request);
+  setHeaders(request, response, () => undefined);
+  return { ...response.getHeaders() };
+}
+
+export async function addSecurity(app: FastifyInstance, settings: Settings) {
+  const securityHeaders = buildSecurityHeaders(settings);
+  app.addHook('onRequest', (_request, reply, done) => {
+    reply.headers(securityHeaders);
+    done();
+  });
 
   const { corsOrigin } = settings.server;
   if (corsOrigin) {
@@ -43,6 +60,12 @@ export async function addSecurity(app: FastifyInstance, settings: Settings) {
     max: settings.limits.perMinute,
     timeWindow: 60_000,
     cache: 50_000,
+    // A shared cache would serve one client's counters to others.
+    addHeadersOnExceeding: {
+      'x-ratelimit-limit': false,
+      'x-ratelimit-remaining': false,
+      'x-ratelimit-reset': false,
+    },
     errorResponseBuilder: (_request, { ttl }) => tooMany(ttl),
   });
 }

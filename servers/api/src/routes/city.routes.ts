@@ -32,7 +32,7 @@ function dropEmptyParameters(
 }
 
 /** Sends a body that is JSON already. */
-function sendJson(reply: FastifyReply, json: string | Buffer) {
+function sendJson(reply: FastifyReply, json: Buffer) {
   reply.header('content-type', 'application/json; charset=utf-8').send(json);
 }
 

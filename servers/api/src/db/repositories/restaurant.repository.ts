@@ -78,22 +78,29 @@ export async function loadHeld(db: Queryable, ids: string[]) {
   );
 }
 
-type StoredRestaurant = Omit<Restaurant, 'placeId'> & { history: string };
+interface StoredRestaurant {
+  restaurant: Restaurant;
+  history: string;
+}
 
-/** Reads the whole table a batch at a time, neighbours together. Call it inside a transaction. */
+/**
+ * Reads the table in batches, ordered by address. Requires a transaction. Each restaurant is read
+ * as JSON, because JSON.parse deduplicates short strings and gives all objects one hidden class.
+ */
 export async function* streamRestaurants(tx: Connection): AsyncGenerator<StoredRestaurant[]> {
   await tx.query(`
     DECLARE city NO SCROLL CURSOR FOR
-    SELECT id, name, building, street, borough, zip, phone, cuisine, lat, lng,
-           current_grade AS "currentGrade", grade_date AS "gradeDate",
-           latest_score AS "latestScore", last_inspection_date AS "lastInspectionDate",
-           CASE WHEN caution_date IS NOT NULL
-             THEN json_build_object('score', caution_score, 'date', caution_date) END AS caution,
-           status, closed_date AS "closedDate", reopened_date AS "reopenedDate", listed,
-           ${isoInstant('updated_at')} AS "updatedAt",
-           ${PACKED_HISTORY} AS history
-    FROM restaurants r
-    ORDER BY zip COLLATE "C", street COLLATE "C", length(building), building COLLATE "C", id`);
+    SELECT row_to_json(fields) AS restaurant, ${PACKED_HISTORY} AS history
+    FROM restaurants r, LATERAL (
+      SELECT id, name, building, street, borough, zip, phone, cuisine, lat, lng,
+             current_grade AS "currentGrade", grade_date AS "gradeDate",
+             latest_score AS "latestScore", last_inspection_date AS "lastInspectionDate",
+             CASE WHEN caution_date IS NOT NULL
+               THEN json_build_object('score', caution_score, 'date', caution_date) END AS caution,
+             status, closed_date AS "closedDate", reopened_date AS "reopenedDate", listed,
+             ${isoInstant('updated_at')} AS "updatedAt", NULL AS "placeId"
+    ) fields
+    ORDER BY r.zip COLLATE "C", r.street COLLATE "C", length(r.building), r.building COLLATE "C", r.id`);
   const fetchBatch = () => tx.query<StoredRestaurant>('FETCH 500 FROM city');
   for (let { rows } = await fetchBatch(); rows.length > 0; { rows } = await fetchBatch())
     yield rows;

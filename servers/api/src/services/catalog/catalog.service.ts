@@ -24,10 +24,11 @@ export async function openCatalog(
   log: Log,
   hasRatings: boolean,
 ): Promise<Catalog> {
-  const load = () => loadSnapshot(db, cityDate(clock()), hasRatings);
+  const loadNextSnapshot = (previous?: Snapshot) =>
+    loadSnapshot(db, cityDate(clock()), hasRatings, previous?.entries);
   const closing = new AbortController();
   const catalog: Catalog = {
-    snapshot: await load(),
+    snapshot: await loadNextSnapshot(),
     isConnected: true,
     async after(runId) {
       const deadline = Date.now() + MAX_WAIT_MS;
@@ -50,7 +51,7 @@ export async function openCatalog(
         const run = await findLastGoodRun(db);
         const { runId, lastRefreshedAt } = catalog.snapshot;
         if (run && (run.id !== runId || run.finishedAt.toISOString() !== lastRefreshedAt)) {
-          catalog.snapshot = await load();
+          catalog.snapshot = await loadNextSnapshot(catalog.snapshot);
           log.info({ runId: catalog.snapshot.runId }, 'Serving a new import');
         }
         if (!catalog.isConnected) log.warn('The database is back');

@@ -1,27 +1,35 @@
 import { addDays, type CalendarDate, FEED_DAYS, type FeedQuery } from '@placard/domain';
-import { pageBounds, restaurantFields, writePage } from './page.writer';
-import type { Snapshot } from './snapshot.loader';
+import { getPageRange, writePage } from './page.writer';
+import { type FeedItem, getFeedKey, type Snapshot } from './snapshot.loader';
 
-/** A page of grade events, as JSON. */
+const EVENT_SUFFIX = Buffer.from('}}');
+
+/** Binary search over `items`, which are sorted by date, newest first. */
+function countItemsAfter(items: FeedItem[], date: CalendarDate): number {
+  let low = 0;
+  let high = items.length;
+  while (low < high) {
+    const middle = Math.floor((low + high) / 2);
+    if (items[middle]!.date > date) low = middle + 1;
+    else high = middle;
+  }
+  return low;
+}
+
+/** Returns a page of grade events as JSON. */
 export function listGradeEvents(
   { feeds }: Snapshot,
   query: FeedQuery,
   today: CalendarDate,
-): string {
+): Buffer {
   const { kind = 'graded', days = FEED_DAYS, borough, grade } = query;
-  const since = addDays(today, -days);
-  const { offset, limit } = pageBounds(query);
-  const items: string[] = [];
-  let total = 0;
+  const { offset, limit } = getPageRange(query);
+  const feed = feeds.get(getFeedKey(kind, borough, grade)) ?? [];
+  const start = countItemsAfter(feed, today);
+  const end = countItemsAfter(feed, addDays(today, -days - 1));
 
-  for (const { event, restaurant } of feeds[kind]) {
-    if (event.date < since) break;
-    if (borough && restaurant.borough !== borough) continue;
-    if ((grade && restaurant.currentGrade !== grade) || event.date > today) continue;
-    if (total++ < offset || items.length === limit) continue;
-    items.push(
-      `${JSON.stringify(event).slice(0, -1)},"restaurant":{${restaurantFields(restaurant)}}}`,
-    );
-  }
-  return writePage(items, offset, total);
+  const items = feed
+    .slice(start + offset, Math.min(start + offset + limit, end))
+    .map(item => [item.jsonPrefix, item.restaurantJson, EVENT_SUFFIX]);
+  return writePage(items, offset, end - start);
 }

@@ -1,19 +1,18 @@
-import type { Restaurant } from '@placard/domain';
 import { DEFAULT_PAGE_SIZE } from '@placard/domain/schemas';
 
-// Turning restaurants into JSON would take longer than finding them, so each is written once
-// and lists are put together from that text.
-const written = new WeakMap<Restaurant, string>();
+// Serializing restaurants takes longer than searching them. Each is serialized once per import,
+// and a page is a concatenation of those buffers.
 
-/** A restaurant's fields as JSON, without the braces. */
-export function restaurantFields(restaurant: Restaurant): string {
-  let fields = written.get(restaurant);
-  if (!fields) written.set(restaurant, (fields = JSON.stringify(restaurant).slice(1, -1)));
-  return fields;
+const PAGE_PREFIX = Buffer.from('{"data":[');
+const SEPARATOR = Buffer.from(',');
+
+/** Returns the JSON of `value` without its closing brace, so that more fields can follow. */
+export function serializeOpenObject(value: object): Buffer {
+  return Buffer.from(JSON.stringify(value).slice(0, -1));
 }
 
-/** A cursor is the number of items already given. */
-export function pageBounds({
+/** `cursor` is the offset of the page's first item. */
+export function getPageRange({
   cursor,
   limit = DEFAULT_PAGE_SIZE,
 }: {
@@ -23,7 +22,15 @@ export function pageBounds({
   return { offset: Number(cursor ?? 0), limit };
 }
 
-export function writePage(items: string[], offset: number, total: number): string {
-  const given = offset + items.length;
-  return `{"data":[${items.join(',')}],"total":${total},"nextCursor":${given < total ? `"${given}"` : null}}`;
+/** Each element of `items` is the list of chunks that make up one item's JSON. */
+export function writePage(items: Buffer[][], offset: number, total: number): Buffer {
+  const nextOffset = offset + items.length;
+  const nextCursor = nextOffset < total ? `"${nextOffset}"` : null;
+  const chunks: Buffer[] = [PAGE_PREFIX];
+  for (const item of items) {
+    if (chunks.length > 1) chunks.push(SEPARATOR);
+    chunks.push(...item);
+  }
+  chunks.push(Buffer.from(`],"total":${total},"nextCursor":${nextCursor}}`));
+  return Buffer.concat(chunks);
 }

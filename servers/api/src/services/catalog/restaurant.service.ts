@@ -46,7 +46,9 @@ export function getRestaurant(snapshot: Snapshot, id: string): RestaurantDetail 
   const { restaurant, history, building } = requireEntry(snapshot, id);
   return {
     neighborCount: building.length - Number(restaurant.listed),
-    inspections: unpackHistory(id, history).map(record => toInspection(snapshot, record)),
+    inspections: unpackHistory(id, history.toString()).map(record =>
+      toInspection(snapshot, record),
+    ),
     ...restaurant,
   };
 }
@@ -54,7 +56,8 @@ export function getRestaurant(snapshot: Snapshot, id: string): RestaurantDetail 
 export function getInspection(snapshot: Snapshot, id: string): Inspection {
   const entry = ownerOf(snapshot, id);
   const record =
-    entry && unpackHistory(entry.restaurant.id, entry.history).find(held => held.id === id);
+    entry &&
+    unpackHistory(entry.restaurant.id, entry.history.toString()).find(held => held.id === id);
   if (!record) throw notFound('inspection');
   return toInspection(snapshot, record);
 }

@@ -1,10 +1,16 @@
 import { QUERY_LENGTH, type SearchQuery } from '@placard/domain';
 import { invalid } from '../../support/errors';
-import { pageBounds, restaurantFields, writePage } from './page.writer';
+import { getPageRange, writePage } from './page.writer';
 import type { Snapshot } from './snapshot.loader';
 
-/** A page of search results, as JSON. */
-export function searchRestaurants({ index }: Snapshot, query: SearchQuery): string {
+function serializeMatchFields(similar: boolean, distanceMeters: number | null): Buffer {
+  return Buffer.from(`,"similar":${similar},"distanceMeters":${distanceMeters}}`);
+}
+
+const EXACT_MATCH_FIELDS = serializeMatchFields(false, null);
+
+/** Returns a page of search results as JSON. */
+export function searchRestaurants({ index, entries }: Snapshot, query: SearchQuery): Buffer {
   const { q, borough, grade, lat, lng } = query;
   if ((lat === undefined) !== (lng === undefined))
     throw invalid('Give both lat and lng, or neither.');
@@ -13,11 +19,11 @@ export function searchRestaurants({ index }: Snapshot, query: SearchQuery): stri
     throw invalid(`Type at least ${QUERY_LENGTH.min} characters, or give a filter or a position.`);
   }
 
-  const { offset, limit } = pageBounds(query);
+  const { offset, limit } = getPageRange(query);
   const { hits, total } = index.search({ q, borough, grade, position }, offset, limit);
-  const items = hits.map(
-    ({ restaurant, similar, distanceMeters }) =>
-      `{${restaurantFields(restaurant)},"similar":${similar},"distanceMeters":${distanceMeters}}`,
-  );
+  const items = hits.map(({ restaurant, similar, distanceMeters }) => [
+    entries.get(restaurant.id)!.restaurantJson,
+    similar || position ? serializeMatchFields(similar, distanceMeters) : EXACT_MATCH_FIELDS,
+  ]);
   return writePage(items, offset, total);
 }

@@ -9,12 +9,15 @@ import { diffInspections } from './diff.step';
 
 const BATCH_SIZE = 1000;
 
-async function writeBatch(tx: Connection, batch: DerivedRestaurant[], runId: number, now: Date) {
+async function writeBatch(
+  tx: Connection,
+  batch: DerivedRestaurant[],
+  existingIds: string[],
+  runId: number,
+  now: Date,
+) {
   const [today, updatedAt] = [cityDate(now), now.toISOString()];
-  const allHeld = await restaurants.loadHeld(
-    tx,
-    batch.map(({ listing }) => listing.id),
-  );
+  const allHeld = await restaurants.loadHeld(tx, existingIds);
 
   const plans = batch.map(({ listing, history, fingerprint }) => {
     const held = allHeld.get(listing.id) ?? { history: [], lastLetter: null };
@@ -57,15 +60,18 @@ export async function applyCity(
   await addDescriptions(tx, groups.descriptions);
 
   const batch: DerivedRestaurant[] = [];
-  const flush = async () => (counts.events += await writeBatch(tx, batch.splice(0), runId, now));
+  async function flushBatch() {
+    const existingIds = batch.map(({ listing }) => listing.id).filter(id => fingerprints.has(id));
+    counts.events += await writeBatch(tx, batch.splice(0), existingIds, runId, now);
+  }
   for (const group of groups.restaurants.values()) {
     if (incomplete.has(group.id)) continue;
     const derived = deriveRestaurant(group);
     if (derived.fingerprint === fingerprints.get(group.id)) continue;
     counts[fingerprints.has(group.id) ? 'changed' : 'added']++;
-    if (batch.push(derived) === BATCH_SIZE) await flush();
+    if (batch.push(derived) === BATCH_SIZE) await flushBatch();
   }
-  await flush();
+  await flushBatch();
 
   const vanished = [...fingerprints.keys()].filter(
     id => !groups.restaurants.has(id) && !incomplete.has(id) && fingerprints.get(id),
