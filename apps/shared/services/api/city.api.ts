@@ -13,8 +13,6 @@ import type {
 } from '@placard/domain';
 import type { HttpClient, RequestOptions } from './http.client';
 
-const DIRECTORY_TIMEOUT_MS = 120_000;
-
 const buildRestaurantPath = (id: string) => `/restaurants/${encodeURIComponent(id)}`;
 
 /** The public routes. `onRestaurants` receives every restaurant that a response contains. */
@@ -28,6 +26,18 @@ export function createCityApi(
 
   async function fetchPage<Item>(options: RequestOptions) {
     return (await sendRequest<Page<Item>>(options)).data;
+  }
+
+  async function fetchDirectoryBlock(block: number, knownEtag?: string) {
+    const response = await sendRequest<Reply<Directory>>({
+      url: '/directory',
+      params: { block },
+      headers: { 'If-None-Match': knownEtag },
+      validateStatus: status => status === 200 || status === 304,
+      isOptional: true,
+    });
+    if (response.status === 304) return null;
+    return { directory: response.data.data, etag: String(response.headers.etag ?? '') };
   }
 
   return {
@@ -63,17 +73,24 @@ export function createCityApi(
     fetchPlace: (placeId: string) =>
       fetchData<PlaceInfo>({ url: `/place/${placeId}`, isOptional: true }),
 
-    /** Resolves to null if the directory still has `etag`. */
-    async fetchDirectory(etag: string | undefined) {
-      const response = await sendRequest<Reply<Directory>>({
-        url: '/directory',
-        headers: { 'If-None-Match': etag },
-        timeout: DIRECTORY_TIMEOUT_MS,
-        validateStatus: status => status === 200 || status === 304,
-        isOptional: true,
-      });
-      if (response.status === 304) return null;
-      return { directory: response.data.data, etag: String(response.headers.etag ?? '') };
+    /**
+     * Resolves to null if the directory still has `knownEtag`. Blocks are requested one at a time,
+     * because parsing the whole directory at once would block the JavaScript thread.
+     */
+    async fetchDirectory(knownEtag: string | undefined) {
+      const first = await fetchDirectoryBlock(0, knownEtag);
+      if (!first) return null;
+      const { directory, etag } = first;
+      for (let index = 1; index < directory.blockCount; index++) {
+        const next = await fetchDirectoryBlock(index);
+        if (next?.directory.lastRefreshedAt !== directory.lastRefreshedAt) {
+          throw new Error(
+            `Directory block ${index} is not from import ${directory.lastRefreshedAt}`,
+          );
+        }
+        directory.blocks.push(...next.directory.blocks);
+      }
+      return { directory, etag };
     },
   };
 }

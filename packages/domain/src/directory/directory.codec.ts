@@ -1,10 +1,10 @@
-import { BOROUGHS, GRADES, inSlices, STATUSES } from '../core';
+import { BOROUGHS, GRADES, inSlices, nextTurn, STATUSES } from '../core';
 import type { Listing } from '../schemas';
 
 export const DIRECTORY_FORMAT = 1;
 
 /** Small enough to store as one value and to split within a frame, large enough to compress well. */
-const BLOCK_ROWS = 2000;
+const BLOCK_ROWS = 1500;
 const FIELD_COUNT = 19;
 const DEGREE_STEPS = 1e5;
 
@@ -61,6 +61,7 @@ async function decodeBlock(block: string, into: Listing[]): Promise<void> {
     throw new Error('The directory is damaged.');
   }
   const [lat, lng] = [coordinateColumn(), coordinateColumn()];
+  await nextTurn();
   await inSlices(rows, row => {
     const text = (field: number) => columns[field]![row] || null;
     const number = (field: number) => (text(field) === null ? null : Number(text(field)));

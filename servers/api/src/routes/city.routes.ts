@@ -4,7 +4,7 @@ import { cityDate } from '@placard/domain';
 import * as schemas from '@placard/domain/schemas';
 import type { FastifyReply, FastifyRequest, HookHandlerDoneFunction } from 'fastify';
 import Type from 'typebox';
-import { gzippedDirectory } from '../services/catalog/directory.service';
+import { getGzippedDirectory } from '../services/catalog/directory.service';
 import { listGradeEvents } from '../services/catalog/feed.service';
 import {
   getInspection,
@@ -126,11 +126,12 @@ export function cityRoutes(api: Api, context: Context) {
       schema: {
         tags,
         summary: 'Every listed restaurant, for searching offline',
+        querystring: schemas.DirectoryQuerySchema,
         response: answers(Reply(schemas.DirectorySchema)),
       },
     },
     async (request, reply) => {
-      const gzipped = await gzippedDirectory(publicSnapshot(reply));
+      const gzipped = await getGzippedDirectory(publicSnapshot(reply), request.query.block);
       const takesGzip = /\bgzip\b(?!;\s*q=0(?![.\d]*[1-9]))/.test(
         request.headers['accept-encoding'] ?? '',
       );
