@@ -3,6 +3,7 @@ export * from './useBottomInset';
 export * from './useFavorites';
 export * from './useIsOffline';
 export * from './useIsSlow';
+export * from './useIsSplitView';
 export * from './useMemberAction';
 export * from './useMeta';
 export * from './useNewestListing';

@@ -1,16 +1,25 @@
-import { focusManager, useQuery } from '@tanstack/react-query';
+import { focusManager, type Query, useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { useServices } from '../contexts';
-import { prefetchFavoriteDetails } from '../services';
+import { hasErrorCode, prefetchFavoriteDetails } from '../services';
 import { useFavorites } from './useFavorites';
 import { useIsOffline } from './useIsOffline';
 import { useUser } from './useSession';
 
 const OFFLINE_POLL_INTERVAL_MS = 4000;
+const RECONNECT_STALE_TIME_MS = 60_000;
 const ONLINE_POLL_INTERVAL_MS = 600_000;
 /** Leaves the network and the JavaScript thread to the first screen. */
 const DIRECTORY_SYNC_DELAY_MS = 1000;
+
+/** Refetching every query would loop while one route is unreachable and another responds. */
+function shouldRefetchOnReconnect(query: Query): boolean {
+  const { error } = query.state;
+  return error
+    ? hasErrorCode(error, 'NETWORK_ERROR')
+    : query.isStaleByTime(RECONNECT_STALE_TIME_MS);
+}
 
 function useConnectionRecovery() {
   const { device, connectionStore, queryClient, queries } = useServices();
@@ -28,7 +37,10 @@ function useConnectionRecovery() {
     () =>
       connectionStore.subscribe((state, previous) => {
         if (!previous.isOffline || state.isOffline) return;
-        void queryClient.refetchQueries({ type: 'active' }, { cancelRefetch: false });
+        void queryClient.refetchQueries(
+          { type: 'active', predicate: shouldRefetchOnReconnect },
+          { cancelRefetch: false },
+        );
       }),
     [connectionStore, queryClient],
   );

@@ -1,13 +1,12 @@
-import { cityDate } from '@placard/domain';
+import { cityDate, type Clock } from '@placard/domain';
 import { focusManager } from '@tanstack/react-query';
 import { useEffect, useMemo, useState } from 'react';
 import { useServices } from '../contexts';
 
 const TICK_INTERVAL_MS = 30_000;
 
-/** The current time, updated periodically and when the app returns to the foreground. */
-export function useNow(): Date {
-  const { clock } = useServices().device;
+/** The time of `clock`, updated periodically and when the app returns to the foreground. */
+export function useNow(clock: Clock): Date {
   const [now, setNow] = useState(clock);
 
   useEffect(() => {
@@ -25,6 +24,6 @@ export function useNow(): Date {
 
 /** The current date in New York. */
 export function useToday(): string {
-  const now = useNow();
+  const now = useNow(useServices().device.clock);
   return useMemo(() => cityDate(now), [now]);
 }

@@ -23,10 +23,13 @@ export function useRestaurant(id: string, { refetchOnMount = true } = {}) {
     () => queryClient.getQueryData<Listing>(getPreviewKey(id)),
     [queryClient, id],
   );
-  const directoryListing = useStore(directory.store, state =>
-    state.directory?.listingsById.get(id),
-  );
-  return { query, listing: query.data ?? preview ?? directoryListing };
+  const fallback = useStore(directory.store, state => (query.data ? null : state));
+  return {
+    query,
+    listing: query.data ?? preview ?? fallback?.directory?.listingsById.get(id),
+    fetchedAt: query.dataUpdatedAt || fallback?.directory?.manifest.checkedAt,
+    isAwaitingDirectory: fallback?.isLoading ?? false,
+  };
 }
 
 export type RestaurantQuery = ReturnType<typeof useRestaurant>['query'];

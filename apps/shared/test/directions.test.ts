@@ -12,3 +12,8 @@ test('without a position, the destination is the address as one URL parameter', 
 test('without a position or a street, there is no destination', () => {
   expect(getDestination({ ...WITHOUT_POSITION, street: null })).toBeNull();
 });
+
+test('without a borough, the ZIP alone locates the address', () => {
+  const destination = getDestination({ ...WITHOUT_POSITION, street: 'Brook Lane', zip: '08512' });
+  expect(decodeURIComponent(destination)).toBe('1 Brook Lane, 08512');
+});

@@ -14,7 +14,7 @@ import { expect, test } from './support/fixtures';
 const DAY_MS = 86_400_000;
 
 const countDirectoryRequests = world =>
-  world.api.requests.filter(line => line === 'GET /directory').length;
+  world.api.requests.filter(line => line === 'GET /directory?block=0').length;
 
 test.beforeEach(async ({ page }) => {
   await page.goto('/');
@@ -62,6 +62,13 @@ test('the app recovers without user action when the API returns', async ({ page,
   world.api.fault = null;
   await expect(page.getByRole('button', { name: /12 points, Grade A/ })).toBeVisible();
   await expect(page.getByText(/^Offline/)).toHaveCount(0);
+});
+
+test("Detail from the directory shows the directory's age", async ({ page, world }) => {
+  world.api.fault = { answer: 'drop' };
+  await page.clock.install({ time: Date.now() + 3.5 * DAY_MS });
+  await page.goto('/r/90000003');
+  await expect(getText(page, 'Offline · data saved 3 days ago')).toBeVisible();
 });
 
 test('a newer directory overrides a cached detail', async ({ page, world }) => {

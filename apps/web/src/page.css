@@ -23,7 +23,11 @@ body {
  */
 #root [aria-hidden='true'][style*='display: none'] {
   display: flex !important;
-  visibility: hidden;
+  content-visibility: hidden;
+
+  @supports not (content-visibility: hidden) {
+    visibility: hidden;
+  }
 }
 
 /* An outline outside the element would be clipped by scroll containers. */

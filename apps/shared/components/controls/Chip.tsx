@@ -29,7 +29,7 @@ export function Chip({ label, isSelected, onPress, role = 'radio', icon }: ChipP
 }
 
 const styles = StyleSheet.create({
-  target: { justifyContent: 'center' },
+  target: { justifyContent: 'center', paddingVertical: SPACING.xs },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -2,6 +2,7 @@ import { type Borough, BOROUGHS, type Grade } from '@placard/domain';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants';
+import { useIsSplitView } from '../../hooks';
 import { Chip } from './Chip';
 
 export interface Filters {
@@ -45,15 +46,21 @@ interface ChipRowProps<Value> {
 }
 
 function ChipRow<Value>({ label, options, selected, onSelect, leadingChip }: ChipRowProps<Value>) {
+  // A wide screen often has a mouse, which cannot scroll horizontally.
+  const shouldWrap = useIsSplitView();
   return (
     <ScrollView
-      horizontal
+      horizontal={!shouldWrap}
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.row}
     >
       {leadingChip}
-      <View role="radiogroup" aria-label={label} style={styles.group}>
+      <View
+        role="radiogroup"
+        aria-label={label}
+        style={[styles.group, shouldWrap && styles.wrapped]}
+      >
         {options.map(option => (
           <Chip
             key={option.label}
@@ -94,6 +101,12 @@ export function FilterChips({ filters, onChange, leadingChip }: FilterChipsProps
 }
 
 const styles = StyleSheet.create({
-  row: { gap: SPACING.sm, paddingHorizontal: SPACING.lg },
-  group: { flexDirection: 'row', gap: SPACING.sm },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+  },
+  group: { flexDirection: 'row', columnGap: SPACING.sm },
+  wrapped: { flex: 1, flexWrap: 'wrap' },
 });

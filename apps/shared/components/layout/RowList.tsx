@@ -9,6 +9,8 @@ interface RowListProps<Item> extends FlashListProps<Item> {
   scrollResetKey?: string;
 }
 
+/** About two rows. Every off-screen row that is mounted delays the paint of new results. */
+const DRAW_DISTANCE = 180;
 const NO_SCROLL_ANCHORING = { disabled: true };
 
 // React Native Web dismisses the keyboard on programmatic scrolls too, which would interrupt typing.
@@ -28,6 +30,7 @@ export function RowList<Item>({ scrollResetKey, ...props }: RowListProps<Item>) 
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode={KEYBOARD_DISMISS_MODE}
       maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
+      drawDistance={DRAW_DISTANCE}
       onEndReachedThreshold={1}
       contentContainerStyle={{ paddingBottom }}
       {...props}

@@ -28,10 +28,16 @@ interface GradeBadgeProps {
   standing: Standing;
   /** `small` fits a letter only. */
   size?: keyof typeof SIZES;
+  /** Hides the badge from screen readers where its parent's label includes the grade. */
+  isDecorative?: boolean;
 }
 
 /** Behaves as an image: it has a fixed size, and the text next to it scales instead. */
-export const GradeBadge = memo(function GradeBadge({ standing, size = 'medium' }: GradeBadgeProps) {
+export const GradeBadge = memo(function GradeBadge({
+  standing,
+  size = 'medium',
+  isDecorative,
+}: GradeBadgeProps) {
   const { letterSize, wordSize, ...frameSize } = SIZES[size];
   const frameColor = getFrameColor(standing);
   const isFilled = standing === 'Closed';
@@ -39,7 +45,8 @@ export const GradeBadge = memo(function GradeBadge({ standing, size = 'medium' }
   const fontSize = isLetter ? letterSize : wordSize;
   return (
     <View
-      accessible
+      accessible={!isDecorative}
+      aria-hidden={isDecorative}
       role="img"
       aria-label={STANDING_LABELS[standing]}
       style={[

@@ -90,9 +90,7 @@ export const RestaurantRow = memo(function RestaurantRow({
       ]}
       {...accessibilityProps}
     >
-      <View aria-hidden>
-        <GradeBadge standing={standingOf(restaurant)} />
-      </View>
+      <GradeBadge standing={standingOf(restaurant)} isDecorative />
       <View style={styles.lines}>
         <AppText variant="rowTitle" numberOfLines={3}>
           {name}

@@ -24,10 +24,8 @@ export function ScoreScale({ label, score, detail }: ScoreScaleProps) {
 
   return (
     <View style={styles.container}>
-      <View style={styles.heading}>
-        <AppText variant="bodyStrong" style={styles.title}>
-          {title}
-        </AppText>
+      <View>
+        <AppText variant="bodyStrong">{title}</AppText>
         <AppText variant="caption" color="secondary">
           {detail ? `${detail} · lower is better` : 'Lower is better'}
         </AppText>
@@ -61,14 +59,6 @@ export function ScoreScale({ label, score, detail }: ScoreScaleProps) {
 
 const styles = StyleSheet.create({
   container: { gap: SPACING.xs },
-  heading: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'baseline',
-    justifyContent: 'space-between',
-    columnGap: SPACING.sm,
-  },
-  title: { flexShrink: 1 },
   track: { flexDirection: 'row', alignItems: 'center', gap: 2, height: MARKER_SIZE + 2 },
   band: { flex: 1, height: 6, borderRadius: 3 },
   marker: {

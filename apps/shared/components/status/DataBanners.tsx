@@ -5,6 +5,9 @@ import { Banner } from './Banner';
 
 const MAX_FRESH_DAYS = 3;
 
+/** The query cache stamps `fetchedAt` with the system time. */
+const getSystemTime = () => new Date();
+
 interface DataBannersProps {
   /** Epoch milliseconds at which the data on screen was fetched; 0 if there is none. */
   fetchedAt?: number;
@@ -14,7 +17,7 @@ interface DataBannersProps {
 
 function ConnectionBanner({ fetchedAt, isSlow }: DataBannersProps) {
   const isOffline = useIsOffline();
-  const now = useNow();
+  const now = useNow(getSystemTime);
   if (!isOffline && !(isSlow && fetchedAt)) return null;
   const state = isOffline ? 'Offline' : 'Slow connection';
   const age = fetchedAt ? ` · data saved ${formatElapsed(now.getTime() - fetchedAt)}` : '';

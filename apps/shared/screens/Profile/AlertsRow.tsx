@@ -1,5 +1,5 @@
 import type { User } from '@placard/domain';
-import { StyleSheet, Switch, View } from 'react-native';
+import { Platform, StyleSheet, Switch, View } from 'react-native';
 import { AppText, Banner, Icon } from '../../components';
 import { ICONS, SPACING } from '../../constants';
 import { useTheme } from '../../contexts';
@@ -51,5 +51,6 @@ const styles = StyleSheet.create({
   container: { gap: SPACING.md, paddingVertical: SPACING.lg },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   lines: { flex: 1 },
-  switch: { height: 28 },
+  // A native switch has an intrinsic size. The web's default is below the minimum target size.
+  switch: { height: Platform.select({ web: 28 }) },
 });

@@ -44,7 +44,11 @@ function DetailContent({ listing, query, isSlow }: DetailContentProps) {
   return (
     <ScrollContainer>
       <StatusBanner restaurant={restaurant} />
-      <HeaderCard restaurant={restaurant} inspections={detail?.inspections} />
+      <HeaderCard
+        restaurant={restaurant}
+        inspections={detail?.inspections}
+        isSummaryOnly={!isHeaderPainted}
+      />
       {isHeaderPainted && (
         <>
           <ActionBar restaurant={restaurant} />
@@ -64,9 +68,8 @@ function DetailContent({ listing, query, isSlow }: DetailContentProps) {
   );
 }
 
-function DetailPlaceholder({ query }: { query: RestaurantQuery }) {
+function DetailError({ query }: { query: RestaurantQuery }) {
   const { error, refetch } = query;
-  if (!error) return <Skeleton rowCount={3} />;
   if (hasErrorCode(error, 'NOT_FOUND') || hasErrorCode(error, 'INVALID_REQUEST')) {
     return <NotFoundState title="We could not find that restaurant." />;
   }
@@ -75,17 +78,21 @@ function DetailPlaceholder({ query }: { query: RestaurantQuery }) {
 
 /** The content of the Detail screen and of the split view's detail pane. */
 export function RestaurantDetail({ id }: { id: string }) {
-  const { query, listing } = useRestaurant(id);
+  const { query, listing, fetchedAt, isAwaitingDirectory } = useRestaurant(id);
   const isSlow = useIsSlow(query.isFetching);
   return (
     <>
-      <DataBanners fetchedAt={query.dataUpdatedAt} isSlow={isSlow} />
+      <DataBanners fetchedAt={fetchedAt} isSlow={isSlow} />
       {query.data && <RefetchError query={query} />}
       {listing ? (
         <DetailContent listing={listing} query={query} isSlow={isSlow} />
       ) : (
         <ScrollContainer>
-          <DetailPlaceholder query={query} />
+          {query.error && !isAwaitingDirectory ? (
+            <DetailError query={query} />
+          ) : (
+            <Skeleton rowCount={3} />
+          )}
         </ScrollContainer>
       )}
     </>

@@ -1,13 +1,13 @@
 import { type Listing, QUERY_LENGTH } from '@placard/domain';
 import { useCallback, useMemo } from 'react';
-import { Chip, FilterChips, type Filters, parseFilters, TabScreen } from '../../components';
-import { ICONS } from '../../constants';
+import { parseFilters, TabScreen } from '../../components';
 import { useServices } from '../../contexts';
 import type { TabScreenProps } from '../../types';
 import { SplitView } from '../SplitView/SplitView';
 import { useSelection } from '../SplitView/useSelection';
 import { NearMeBanner } from './NearMeBanner';
 import { SearchField } from './SearchField';
+import { SearchFilters } from './SearchFilters';
 import { SearchResults } from './SearchResults';
 import { useNearMe } from './useNearMe';
 import { useSearchInput } from './useSearchInput';
@@ -33,32 +33,16 @@ export function SearchScreen({ navigation, route }: TabScreenProps<'Search'>) {
     [q, addSearch, closeRecents, openRestaurant],
   );
 
-  function changeFilters(changes: Filters) {
-    closeRecents();
-    navigation.setParams(changes);
-  }
-
-  function toggleNearMe() {
-    closeRecents();
-    nearMe.toggleNearMe();
-  }
-
   return (
     <SplitView>
       <TabScreen title="Placard">
         <SearchField input={input} />
-        <FilterChips
-          filters={criteria}
-          onChange={changeFilters}
-          leadingChip={
-            <Chip
-              role="checkbox"
-              label="Near me"
-              icon={ICONS.locationArrow}
-              isSelected={nearMe.isOn}
-              onPress={toggleNearMe}
-            />
-          }
+        <SearchFilters
+          borough={borough}
+          grade={grade}
+          isNearMeOn={nearMe.isOn}
+          onToggleNearMe={nearMe.toggleNearMe}
+          onChange={closeRecents}
         />
         <NearMeBanner status={nearMe.status} />
         <SearchResults

@@ -6,19 +6,20 @@ import { PAGE_SIZE } from '../../services';
 
 /** Searches the on-device directory. `result` is undefined while disabled or not indexed. */
 export function useDirectorySearch(criteria: SearchCriteria, isEnabled: boolean) {
-  const { directory, searchIndex, isLoading } = useStore(useServices().directory.store);
+  const state = useStore(useServices().directory.store, current => (isEnabled ? current : null));
+  const searchIndex = state?.searchIndex;
   const [paging, setPaging] = useState({ criteria, limit: PAGE_SIZE });
   const limit = paging.criteria === criteria ? paging.limit : PAGE_SIZE;
 
   const result = useMemo(
-    () => (isEnabled ? searchIndex?.search(criteria, 0, limit) : undefined),
-    [isEnabled, searchIndex, criteria, limit],
+    () => searchIndex?.search(criteria, 0, limit),
+    [searchIndex, criteria, limit],
   );
 
   return {
     result,
-    isLoading,
-    checkedAt: directory?.manifest.checkedAt ?? 0,
+    isLoading: state?.isLoading ?? false,
+    checkedAt: state?.directory?.manifest.checkedAt ?? 0,
     extendLimit: (rowCount: number) => setPaging({ criteria, limit: rowCount + PAGE_SIZE }),
   };
 }

@@ -1,5 +1,6 @@
 import { coarsen, isInCityBounds, type Position } from '@placard/domain';
 import { useMutation } from '@tanstack/react-query';
+import { useCallback } from 'react';
 import { useServices } from '../../contexts';
 
 export type NearMeStatus = 'off' | 'locating' | 'on' | 'denied' | 'unavailable' | 'outsideCity';
@@ -19,6 +20,6 @@ export function useNearMe() {
 
   const status = isPending ? 'locating' : (data?.status ?? 'off');
   const isOn = status === 'on' || status === 'locating';
-  const toggleNearMe = () => (isOn ? reset() : mutate());
+  const toggleNearMe = useCallback(() => (isOn ? reset() : mutate()), [isOn, reset, mutate]);
   return { status, isOn, position: data?.position, toggleNearMe };
 }

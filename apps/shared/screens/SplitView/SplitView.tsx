@@ -4,8 +4,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { EmptyState } from '../../components';
 import { ICONS, LAYOUT } from '../../constants';
 import { useTheme } from '../../contexts';
+import { useIsSplitView } from '../../hooks';
 import { RestaurantDetail } from '../RestaurantDetail/RestaurantDetail';
-import { useIsSplitView, useSelection } from './useSelection';
+import { useSelection } from './useSelection';
 
 function DetailPane() {
   const { colors } = useTheme();

@@ -1,12 +1,9 @@
 import type { Listing } from '@placard/domain';
 import { type RouteProp, useNavigation, useRoute } from '@react-navigation/native';
 import { useCallback } from 'react';
-import { Keyboard, useWindowDimensions } from 'react-native';
-import { LAYOUT } from '../../constants';
-import { useSavePreview, useStackNavigation } from '../../hooks';
+import { Keyboard } from 'react-native';
+import { useIsSplitView, useSavePreview, useStackNavigation } from '../../hooks';
 import type { TabParams, TabScreenProps } from '../../types';
-
-export const useIsSplitView = () => useWindowDimensions().width >= LAYOUT.splitViewMinWidth;
 
 /** `openRestaurant` selects a row in the split view, and pushes Detail on a narrow screen. */
 export function useSelection() {

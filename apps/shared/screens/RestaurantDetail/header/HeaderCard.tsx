@@ -6,7 +6,7 @@ import {
   STANDING_LABELS,
   standingOf,
 } from '@placard/domain';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText, Card, GradeBadge, ScoreScale, Touchable } from '../../../components';
 import { type FaqId, SPACING } from '../../../constants';
 import { useOpenFaq, useToday } from '../../../hooks';
@@ -25,18 +25,16 @@ const FAQ_BY_STANDING: Record<Standing, FaqId> = {
   Unlisted: 'coverage',
 };
 
-/** At font scale 1. A narrower text column wraps below the badge. */
-const MIN_TEXT_WIDTH = 130;
-
 interface HeaderCardProps {
   restaurant: Listing;
   inspections: Inspection[] | undefined;
+  /** Omits the score scale and the contact lines. */
+  isSummaryOnly: boolean;
 }
 
-export function HeaderCard({ restaurant, inspections = [] }: HeaderCardProps) {
+export function HeaderCard({ restaurant, inspections = [], isSummaryOnly }: HeaderCardProps) {
   const openFaq = useOpenFaq();
   const today = useToday();
-  const { fontScale } = useWindowDimensions();
   const standing = standingOf(restaurant);
   const grade = describeGrade(restaurant, inspections, today);
 
@@ -54,7 +52,7 @@ export function HeaderCard({ restaurant, inspections = [] }: HeaderCardProps) {
             What it means
           </AppText>
         </Touchable>
-        <View style={[styles.lines, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
+        <View style={styles.lines}>
           <AppText role="heading" variant="name" selectable>
             {displayName(restaurant)}
           </AppText>
@@ -70,14 +68,14 @@ export function HeaderCard({ restaurant, inspections = [] }: HeaderCardProps) {
         </View>
       </View>
       {restaurant.listed && <CautionNotes restaurant={restaurant} today={today} />}
-      {restaurant.listed && restaurant.latestScore !== null && (
+      {!isSummaryOnly && restaurant.listed && restaurant.latestScore !== null && (
         <ScoreScale
           label="Latest score"
           score={restaurant.latestScore}
           detail={describeLatestScore(restaurant, inspections)}
         />
       )}
-      <ContactLines restaurant={restaurant} />
+      {!isSummaryOnly && <ContactLines restaurant={restaurant} />}
     </Card>
   );
 }
@@ -85,6 +83,7 @@ export function HeaderCard({ restaurant, inspections = [] }: HeaderCardProps) {
 const styles = StyleSheet.create({
   summary: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', gap: SPACING.lg },
   badge: { alignItems: 'center', gap: SPACING.xs },
-  lines: { flexGrow: 1, flexShrink: 1, gap: 2 },
+  // With large text the badge's link widens, and this column wraps below it.
+  lines: { flexGrow: 1, flexBasis: '55%', gap: 2 },
   grade: { marginTop: SPACING.sm },
 });

@@ -1,7 +1,7 @@
 import { closureLine, formatAge, type Listing, STANDING_LABELS } from '@placard/domain';
 import { StyleSheet, View } from 'react-native';
-import { AppText, Icon } from '../../../components';
-import { ICONS, RADIUS, SPACING } from '../../../constants';
+import { AppText } from '../../../components';
+import { RADIUS, SPACING } from '../../../constants';
 import { useTheme } from '../../../contexts';
 import { useToday } from '../../../hooks';
 
@@ -20,27 +20,21 @@ export function StatusBanner({ restaurant }: { restaurant: Listing }) {
     closedDate && `That was ${formatAge(closedDate, today)}. No reopening is on record.`;
   return (
     <View style={[styles.banner, { backgroundColor: listed ? colors.dangerFill : colors.surface }]}>
-      <Icon icon={listed ? ICONS.warning : ICONS.info} size={20} color={textColor} />
-      <View style={styles.lines}>
-        <AppText variant="rowTitle" color={textColor}>
-          {listed ? closureLine(restaurant) : STANDING_LABELS.Unlisted}
-        </AppText>
-        <AppText variant="caption" color={textColor}>
-          {listed ? closureAge : UNLISTED_EXPLANATION}
-        </AppText>
-      </View>
+      <AppText variant="bodyStrong" color={textColor}>
+        {listed ? closureLine(restaurant) : STANDING_LABELS.Unlisted}
+      </AppText>
+      <AppText variant="caption" color={textColor}>
+        {listed ? closureAge : UNLISTED_EXPLANATION}
+      </AppText>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   banner: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
+    gap: 2,
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.md,
     borderRadius: RADIUS.card,
   },
-  lines: { flex: 1, gap: 2 },
 });

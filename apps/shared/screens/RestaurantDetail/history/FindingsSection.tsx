@@ -10,7 +10,8 @@ function describeFrequency({ count, inLatest }: Finding, visitCount: number): st
   if (visitCount === 1) return 'At the only inspection';
   const frequency = `${count} of the last ${visitCount} inspections`;
   if (count === visitCount) return frequency;
-  return `${frequency}, ${inLatest ? 'including' : 'not'} the latest`;
+  if (!inLatest) return `${frequency}, not the latest`;
+  return count === 1 ? `${frequency}: the latest` : `${frequency}, including the latest`;
 }
 
 export const FindingsSection = memo(function FindingsSection(props: { inspections: Inspection[] }) {

@@ -4,6 +4,7 @@ import { AppText, Card, Section } from '../../../components';
 import { SPACING } from '../../../constants';
 import { useServices } from '../../../contexts';
 import { useIsOffline } from '../../../hooks';
+import { formatLocality } from '../../../services';
 
 /** The minimum size of a Maps Embed API frame. */
 const MAP_HEIGHT = 200;
@@ -23,7 +24,7 @@ export function LocationSection({ restaurant }: { restaurant: Listing }) {
         <View style={styles.address}>
           <AppText variant="bodyStrong">{streetAddress(restaurant)}</AppText>
           <AppText variant="caption" color="secondary">
-            {restaurant.borough ?? 'New York'}, NY {restaurant.zip}
+            {formatLocality(restaurant)}
           </AppText>
         </View>
       </Card>

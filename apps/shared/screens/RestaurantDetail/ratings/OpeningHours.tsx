@@ -3,10 +3,11 @@ import { describeOpening, describeWeek, openingAt } from '@placard/domain/places
 import { StyleSheet, View } from 'react-native';
 import { AppText, Collapsible } from '../../../components';
 import { SPACING } from '../../../constants';
+import { useServices } from '../../../contexts';
 import { useNow } from '../../../hooks';
 
 export function OpeningHours({ hours, restaurant }: { hours: Hours; restaurant: Listing }) {
-  const now = useNow();
+  const now = useNow(useServices().device.clock);
   const status = describeOpening(openingAt(hours, restaurant, now));
   return (
     <Collapsible header={<AppText variant="bodyStrong">{status}</AppText>}>
