@@ -57,6 +57,12 @@ test('day-first dates are rejected by name', async () => {
   await expect(importCsv(csv)).rejects.toThrow('day-first dates');
 });
 
+test('coordinates that are not numbers are rejected by name', async () => {
+  await expect(importCsv(CSV.replaceAll('-73.987', '(73.987)'))).rejects.toThrow(
+    'LONGITUDE is "(73.987)"',
+  );
+});
+
 test('missing required columns are named', async () => {
   const csv = CSV.replace('dba', 'other').replace('action', 'another');
   await expect(importCsv(csv)).rejects.toThrow('lacks required columns: DBA, ACTION.');

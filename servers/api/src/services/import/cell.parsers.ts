@@ -22,7 +22,8 @@ export function parseBorough(text: string) {
 
 export function parseCoordinate(text: string) {
   const degrees = Number(text.replace(',', '.').replace('−', '-'));
-  return degrees && Math.abs(degrees) <= 180 ? degrees : null;
+  if (Number.isNaN(degrees) || Math.abs(degrees) > 180) return undefined;
+  return degrees === 0 ? null : degrees;
 }
 
 export function parseScore(text: string) {
