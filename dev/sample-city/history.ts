@@ -21,7 +21,7 @@ export function simulateHistory(dice: Dice, { opened, today, doomed }: Span): Si
   const visits: SimulatedVisit[] = [];
   const sloppiness = 0.1 + dice.fraction() * 0.6;
   const failingScore = () =>
-    dice.chance(0.58) ? dice.between(14, 27) : 28 + Math.floor(dice.fraction() ** 3 * 70);
+    dice.chance(0.72) ? dice.between(14, 27) : 28 + Math.floor(dice.fraction() ** 3 * 70);
   const rollScore = (risk: number) =>
     dice.chance(risk) ? failingScore() : dice.pick([0, 2, 5, 7, 9, 10, 11, 12, 12, 13, 13]);
 
@@ -38,7 +38,7 @@ export function simulateHistory(dice: Dice, { opened, today, doomed }: Span): Si
   /** Gives the day that it reopens. */
   function close(day: number, type: string) {
     visit(day, type, dice.between(40, 120), { action: ACTIONS.closed });
-    if (day !== doomed && dice.chance(0.25)) return Infinity;
+    if (day !== doomed && dice.chance(0.14)) return Infinity;
     let next = day + 4;
     for (; day !== doomed && dice.chance(0.25); next += dice.between(2, 9)) {
       visit(next, TYPES.reopening, dice.between(15, 45), { action: ACTIONS.reclosed });
@@ -72,7 +72,7 @@ export function simulateHistory(dice: Dice, { opened, today, doomed }: Span): Si
 
   /** Gives the day of the next cycle. */
   function cycle(day: number, isFirst: boolean) {
-    const score = rollScore(sloppiness);
+    const score = rollScore(isFirst ? sloppiness + 0.2 : sloppiness);
     if (score >= 28 && dice.chance(0.05)) return close(day, TYPES.initial) + dice.between(90, 330);
     if (score <= 13) {
       visit(day, TYPES.initial, score, { grade: 'A' });
@@ -80,11 +80,11 @@ export function simulateHistory(dice: Dice, { opened, today, doomed }: Span): Si
       return day + dice.between(350, 640);
     }
     visit(day, TYPES.initial, score, { grade: isFirst && dice.chance(0.998) ? 'N' : undefined });
-    return reinspect(day + dice.between(20, 300)) + dice.between(150, 450);
+    return reinspect(day + dice.between(20, isFirst ? 1100 : 300)) + dice.between(150, 450);
   }
 
   if (doomed >= opened) close(doomed, TYPES.initial);
-  const first = opened + dice.between(10, 130);
+  const first = opened + dice.between(10, 150);
   for (let day = first; day <= today;) day = cycle(day, day === first);
   return visits.filter(past => past.day <= today);
 }

@@ -46,21 +46,17 @@ interface ChipRowProps<Value> {
 }
 
 function ChipRow<Value>({ label, options, selected, onSelect, leadingChip }: ChipRowProps<Value>) {
-  // A wide screen often has a mouse, which cannot scroll horizontally.
-  const shouldWrap = useIsSplitView();
+  // A wide screen often has a mouse, which needs a scroll bar to scroll horizontally.
+  const isWide = useIsSplitView();
   return (
     <ScrollView
-      horizontal={!shouldWrap}
-      showsHorizontalScrollIndicator={false}
+      horizontal
+      showsHorizontalScrollIndicator={isWide}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.row}
     >
       {leadingChip}
-      <View
-        role="radiogroup"
-        aria-label={label}
-        style={[styles.group, shouldWrap && styles.wrapped]}
-      >
+      <View role="radiogroup" aria-label={label} style={styles.group}>
         {options.map(option => (
           <Chip
             key={option.label}
@@ -102,11 +98,8 @@ export function FilterChips({ filters, onChange, leadingChip }: FilterChipsProps
 
 const styles = StyleSheet.create({
   row: {
-    flexDirection: 'row',
-    alignItems: 'flex-start',
     gap: SPACING.sm,
     paddingHorizontal: SPACING.lg,
   },
   group: { flexDirection: 'row', columnGap: SPACING.sm },
-  wrapped: { flex: 1, flexWrap: 'wrap' },
 });
