@@ -1,7 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { cityDate } from '@placard/domain';
 import { ACTIONS, type InventedRestaurant, TYPES } from './city.rows';
-import type { World } from './world';
+import type { TestEnvironment } from './test.environment';
 
 // Helpers that the server tests and the browser tests share.
 
@@ -48,7 +48,7 @@ export async function waitUntil<Value>(getValue: () => Value | Promise<Value>) {
 }
 
 /** Waits for a message that links to `path`, and removes it from the inbox. */
-export async function takeMailedLink({ inbox }: World, path: string) {
+export async function takeMailedLink({ inbox }: TestEnvironment, path: string) {
   const pattern = new RegExp(`http\\S+${path}\\?token=(\\S+)`);
   const message = await waitUntil(() =>
     inbox.messages.find(({ text }) => pattern.test(text ?? '')),
@@ -58,14 +58,14 @@ export async function takeMailedLink({ inbox }: World, path: string) {
   return { url, token, message };
 }
 
-/** Adds a re-inspection dated today with grade B. It takes effect at the next `world.publish()`. */
-export function addDowngrade(world: World, restaurant: InventedRestaurant) {
-  const date = cityDate(world.clock());
+/** Adds a re-inspection dated today with grade B. It takes effect at the next `testEnv.runImport()`. */
+export function addDowngrade(testEnv: TestEnvironment, restaurant: InventedRestaurant) {
+  const date = cityDate(testEnv.clock());
   restaurant.visits.push({ date, type: TYPES.again, score: 20, grade: 'B', codes: ['04L'] });
 }
 
-/** Adds a closure dated today. It takes effect at the next `world.publish()`. */
-export function addClosure(world: World, restaurant: InventedRestaurant) {
-  const date = cityDate(world.clock());
+/** Adds a closure dated today. It takes effect at the next `testEnv.runImport()`. */
+export function addClosure(testEnv: TestEnvironment, restaurant: InventedRestaurant) {
+  const date = cityDate(testEnv.clock());
   restaurant.visits.push({ date, score: 70, action: ACTIONS.closed, codes: ['04K'] });
 }

@@ -69,13 +69,13 @@ test('5: a favorite saved on one device is listed on another', async ({
 
 test('6: a favorite regraded from A to B is tagged Changed, and the feed shows A → B', async ({
   page,
-  world,
+  testEnv,
   member,
 }) => {
   await member.callApi('PUT /favorites/90000001');
   await logIn(page, member);
-  addDowngrade(world, world.city.gradeA);
-  await world.publish();
+  addDowngrade(testEnv, testEnv.city.gradeA);
+  await testEnv.runImport();
 
   await openTab(page, 'Favorites');
   await expect(getRow(page, "Vesparello's Pizza")).toContainText(/Changed.*A → B/);
@@ -139,7 +139,7 @@ test('10: recent searches survive a tab switch until Clear all empties them', as
 
 test('11: feedback of 5 characters is blocked, and of 20 is sent and confirmed', async ({
   page,
-  world,
+  testEnv,
 }) => {
   await page.goto('/profile');
   await getButton(page, 'Send feedback').click();
@@ -150,19 +150,22 @@ test('11: feedback of 5 characters is blocked, and of 20 is sent and confirmed',
   await getField(page, 'Message').fill('Twenty characters ok');
   await getButton(page, 'Send').click();
   await expect(getText(page, 'Thank you. Your message was sent.')).toBeVisible();
-  const { rows } = await world.db.query('SELECT message FROM feedback');
+  const { rows } = await testEnv.db.query('SELECT message FROM feedback');
   expect(rows).toEqual([{ message: 'Twenty characters ok' }]);
 });
 
-test('12: after a failed import the old data and refresh time remain', async ({ page, world }) => {
+test('12: after a failed import the old data and refresh time remain', async ({
+  page,
+  testEnv,
+}) => {
   await page.goto('/about');
   const refreshTime = page.getByText(/^\w{3} \d+, \d{4} at /);
   const expectedTime = await refreshTime.textContent();
 
-  world.time.shiftMs = 3_600_000;
-  addDowngrade(world, world.city.gradeA);
-  world.portal.faults.push('cut');
-  await expect(world.publish()).rejects.toThrow('changed nothing');
+  testEnv.time.shiftMs = 3_600_000;
+  addDowngrade(testEnv, testEnv.city.gradeA);
+  testEnv.portal.faults.push('cut');
+  await expect(testEnv.runImport()).rejects.toThrow('changed nothing');
 
   await page.reload();
   await expect(refreshTime).toHaveText(expectedTime);

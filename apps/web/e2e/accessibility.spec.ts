@@ -61,11 +61,11 @@ for (const colorScheme of ['light', 'dark']) {
       expect(await listViolations(page, SIGNED_OUT_SCREENS)).toEqual([]);
     });
 
-    test('signed-in screens meet WCAG 2.2 AA', async ({ page, world, member }) => {
+    test('signed-in screens meet WCAG 2.2 AA', async ({ page, testEnv, member }) => {
       await member.callApi('PUT /favorites/90000001');
       await member.callApi('PUT /me/alerts', { body: { enabled: true } });
-      addDowngrade(world, world.city.gradeA);
-      await world.publish();
+      addDowngrade(testEnv, testEnv.city.gradeA);
+      await testEnv.runImport();
       await logIn(page, member);
       await submitSearch(page, 'pizza');
       expect(await listViolations(page, SIGNED_IN_SCREENS)).toEqual([]);

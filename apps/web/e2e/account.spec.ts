@@ -21,7 +21,7 @@ test('a wrong password shows an error and is not treated as an expired session',
   await expect(page.getByText('Your session has ended')).toHaveCount(0);
 });
 
-test('cancelling Sign In drops the pending save', async ({ page, world, member }) => {
+test('cancelling Sign In drops the pending save', async ({ page, testEnv, member }) => {
   await page.goto('/?q=vesparello');
   await page.getByRole('button', { name: /^Vesparello/ }).click();
   await getButton(page, 'Save').click();
@@ -31,55 +31,55 @@ test('cancelling Sign In drops the pending save', async ({ page, world, member }
   await getButton(page, 'Sign in').click();
   await submitLogin(page, member);
   await expect(getText(page, 'Tap the heart on a restaurant to save it.')).toBeVisible();
-  expect(world.api.requests).not.toContain('PUT /favorites/90000001');
+  expect(testEnv.api.requests).not.toContain('PUT /favorites/90000001');
 });
 
 test('an expired session opens Sign In and then completes the save', async ({
   page,
-  world,
+  testEnv,
   member,
 }) => {
   await logIn(page, member);
   await page.goto('/r/90000001');
   await expect(getText(page, 'From Sample Reviews')).toBeVisible();
-  await world.db.query('DELETE FROM sessions');
+  await testEnv.db.query('DELETE FROM sessions');
 
   await getButton(page, 'Save').click();
   await expect(page.getByText('Your session has ended')).toBeVisible();
   await submitLogin(page, member);
   await expect(getButton(page, 'Saved')).toBeVisible();
-  await expect.poll(async () => (await world.db.query('SELECT FROM favorites')).rowCount).toBe(1);
+  await expect.poll(async () => (await testEnv.db.query('SELECT FROM favorites')).rowCount).toBe(1);
 });
 
 test('a pending deletion is dropped when another account signs in', async ({
   page,
-  world,
+  testEnv,
   member,
 }) => {
   const other = { email: 'other@placard.example', password: member.password };
   await member.callApi('POST /auth/signup', { body: other });
   await logIn(page, member);
   await openTab(page, 'Profile');
-  world.api.fault = { only: 'DELETE /me', answer: 401 };
+  testEnv.api.fault = { only: 'DELETE /me', answer: 401 };
   await getButton(page, 'Delete account').click();
   await getButton(page, 'Delete for good').click();
   await expect(page.getByRole('dialog')).toHaveCount(0);
   await expect(page.getByText('Your session has ended')).toBeVisible();
 
-  world.api.fault = null;
+  testEnv.api.fault = null;
   await submitLogin(page, other);
   await expect(getText(page, other.email)).toBeVisible();
-  expect(world.api.requests.filter(line => line === 'DELETE /me')).toHaveLength(1);
+  expect(testEnv.api.requests.filter(line => line === 'DELETE /me')).toHaveLength(1);
 });
 
-test('a mailed link resets the password', async ({ page, world, member }) => {
+test('a mailed link resets the password', async ({ page, testEnv, member }) => {
   await page.goto('/sign-in');
   await getButton(page, 'Forgot your password?').click();
   await getField(page, 'Email').fill(member.email);
   await getButton(page, 'Send reset link').click();
   await expect(getText(page, 'Check your email.')).toBeVisible();
 
-  await page.goto((await takeMailedLink(world, '/reset-password')).url);
+  await page.goto((await takeMailedLink(testEnv, '/reset-password')).url);
   await getField(page, 'New password').fill('another-password');
   await getButton(page, 'Change password').click();
   await getButton(page, 'Log in').click();
@@ -107,23 +107,23 @@ test.describe('Sign in with Apple', () => {
     await expect(page.getByRole('alert')).toHaveCount(0);
   });
 
-  test('rejects a response with another state', async ({ page, world }) => {
+  test('rejects a response with another state', async ({ page, testEnv }) => {
     await page.goto('/sign-in');
     await getButton(page, 'Sign in with Apple').click();
     await page.locator('[name=state]').evaluate(input => (input.value = 'other-state'));
     await getButton(page, 'Continue').click();
     await expect(page.getByRole('alert')).toContainText('did not finish');
-    expect(world.api.requests).not.toContain('POST /auth/apple');
+    expect(testEnv.api.requests).not.toContain('POST /auth/apple');
   });
 });
 
 test.describe('alerts', () => {
-  test.beforeEach(async ({ page, world, member }) => {
+  test.beforeEach(async ({ page, testEnv, member }) => {
     await member.callApi('PUT /favorites/90000001');
     await logIn(page, member);
     await openTab(page, 'Profile');
     await page.getByRole('switch', { name: 'Email alerts' }).click();
-    await page.goto((await takeMailedLink(world, '/confirm-email')).url);
+    await page.goto((await takeMailedLink(testEnv, '/confirm-email')).url);
   });
 
   test('opening the confirmation link confirms nothing by itself', async ({ page, member }) => {
@@ -131,13 +131,13 @@ test.describe('alerts', () => {
     expect((await member.callApi('GET /me')).data.emailConfirmed).toBe(false);
   });
 
-  test("an alert's unsubscribe link turns alerts off", async ({ page, world }) => {
+  test("an alert's unsubscribe link turns alerts off", async ({ page, testEnv }) => {
     await getButton(page, 'Confirm my address').click();
     await expect(getText(page, 'Your address is confirmed.')).toBeVisible();
-    addClosure(world, world.city.gradeA);
-    await world.publish();
+    addClosure(testEnv, testEnv.city.gradeA);
+    await testEnv.runImport();
 
-    await page.goto((await takeMailedLink(world, '/unsubscribe')).url);
+    await page.goto((await takeMailedLink(testEnv, '/unsubscribe')).url);
     await getButton(page, 'Unsubscribe').click();
     await getButton(page, 'Done').click();
     await expect(page.getByRole('switch', { name: 'Email alerts' })).not.toBeChecked();
@@ -157,31 +157,31 @@ test('signing out leaves no member data on the device', async ({ page, member })
   expect(await page.evaluate(() => localStorage.length)).toBe(0);
 });
 
-test('Delete account removes the user after a confirmation', async ({ page, world, member }) => {
+test('Delete account removes the user after a confirmation', async ({ page, testEnv, member }) => {
   await logIn(page, member);
   await openTab(page, 'Profile');
   await getButton(page, 'Delete account').click();
   await getButton(page, 'Delete for good').click();
   await expect(getText(page, 'Your account was deleted.')).toBeVisible();
-  expect((await world.db.query('SELECT FROM users')).rowCount).toBe(0);
+  expect((await testEnv.db.query('SELECT FROM users')).rowCount).toBe(0);
 });
 
 test('feedback retried after a lost response and a restart is stored once', async ({
   page,
-  world,
+  testEnv,
 }) => {
-  world.api.fault = { only: 'POST /feedback', answer: 'lose-reply' };
+  testEnv.api.fault = { only: 'POST /feedback', answer: 'lose-reply' };
   await page.goto('/profile/feedback');
   await getField(page, 'Message').fill('A message worth keeping.');
   await getButton(page, 'Send').click();
   await expect(getButton(page, 'Retry')).toBeVisible();
 
-  world.api.fault = null;
+  testEnv.api.fault = null;
   await page.reload();
   await expect(getField(page, 'Message')).toHaveValue('A message worth keeping.');
   await getButton(page, 'Send').click();
   await expect(getButton(page, 'Done')).toBeVisible();
-  expect((await world.db.query('SELECT FROM feedback')).rowCount).toBe(1);
+  expect((await testEnv.db.query('SELECT FROM feedback')).rowCount).toBe(1);
 });
 
 test('the appearance setting survives a restart', async ({ page }) => {

@@ -10,14 +10,14 @@ test('a closed restaurant shows the closure banner without scrolling', async ({ 
   await expect(page.getByText(/^Closed by health department on/).first()).toBeInViewport();
 });
 
-test('an open restaurant shows its opening status', async ({ page, world }) => {
-  world.ratings.overrides = { hours: ALWAYS_OPEN };
+test('an open restaurant shows its opening status', async ({ page, testEnv }) => {
+  testEnv.ratings.overrides = { hours: ALWAYS_OPEN };
   await page.goto('/r/90000001');
   await expect(getButton(page, 'Open now · 24 hours')).toBeVisible();
 });
 
-test('a closed restaurant is never "Open now"', async ({ page, world }) => {
-  world.ratings.overrides = { hours: ALWAYS_OPEN };
+test('a closed restaurant is never "Open now"', async ({ page, testEnv }) => {
+  testEnv.ratings.overrides = { hours: ALWAYS_OPEN };
   await page.goto('/r/90000007');
   await expect(getButton(page, 'Closed')).toBeVisible();
   await expect(page.getByText('Open now')).toHaveCount(0);
@@ -33,9 +33,9 @@ test('a restaurant not inspected for two years says so', async ({ page }) => {
   await expect(page.getByText(/^No inspection since/)).toBeVisible();
 });
 
-test('an unlisted restaurant shows no current grade', async ({ page, world }) => {
-  delete world.city.gradeA;
-  await world.publish();
+test('an unlisted restaurant shows no current grade', async ({ page, testEnv }) => {
+  delete testEnv.city.gradeA;
+  await testEnv.runImport();
   await page.goto('/r/90000001');
   await expect(getText(page, "No longer in the city's records")).toBeVisible();
   await expect(page.getByRole('link', { name: /^Grade A/ })).toHaveCount(0);
@@ -85,9 +85,9 @@ test('Website opens in a new tab', async ({ page, context }) => {
 for (const fault of ['fail', 'hang', 'malformed']) {
   test(`with ratings fault "${fault}", only the ratings block is missing`, async ({
     page,
-    world,
+    testEnv,
   }) => {
-    world.ratings.fault = fault;
+    testEnv.ratings.fault = fault;
     await Promise.all([page.waitForResponse('**/place/*'), page.goto('/r/90000001')]);
     await expect(page.getByRole('button', { name: /12 points, Grade A/ })).toBeVisible();
     await expect(page.getByText(/Sample Reviews|Retry|Offline/)).toHaveCount(0);
@@ -105,20 +105,20 @@ test('Share copies a name with markup as plain text', async ({ page, context, ba
   expect(text).toMatch(new RegExp(`Grade A \\(.+\\)\\. ${baseURL}/r/90000014$`));
 });
 
-test('Report a problem sends feedback about the restaurant', async ({ page, world }) => {
+test('Report a problem sends feedback about the restaurant', async ({ page, testEnv }) => {
   await page.goto('/r/90000001');
   await getButton(page, 'Report a problem').click();
   await getField(page, 'Message').fill('The phone number is wrong.');
   await getButton(page, 'Send').click();
   await expect(getButton(page, 'Done')).toBeVisible();
-  const { rows } = await world.db.query('SELECT restaurant_id FROM feedback');
+  const { rows } = await testEnv.db.query('SELECT restaurant_id FROM feedback');
   expect(rows).toEqual([{ restaurant_id: '90000001' }]);
 });
 
 test.describe('a report', () => {
-  test('shows a revision by the city', async ({ page, world }) => {
-    Object.assign(world.city.pending.visits[1], { score: 12, grade: 'A' });
-    await world.publish();
+  test('shows a revision by the city', async ({ page, testEnv }) => {
+    Object.assign(testEnv.city.pending.visits[1], { score: 12, grade: 'A' });
+    await testEnv.runImport();
     await page.goto('/r/90000004');
     await page.getByRole('button', { name: /12 points, Grade A/ }).click();
     await expect(
@@ -126,17 +126,20 @@ test.describe('a report', () => {
     ).toBeVisible();
   });
 
-  test('says that the official grade stands when the score disagrees', async ({ page, world }) => {
-    world.city.gradeC.visits[0].score = 2;
-    await world.publish();
+  test('says that the official grade stands when the score disagrees', async ({
+    page,
+    testEnv,
+  }) => {
+    testEnv.city.gradeC.visits[0].score = 2;
+    await testEnv.runImport();
     await page.goto('/r/90000003');
     await page.getByRole('button', { name: /2 points, Grade C/ }).click();
     await expect(page.getByText('The official grade stands.')).toBeVisible();
   });
 
-  test('has an empty state', async ({ page, world }) => {
-    world.city.gradeA.visits[1].codes = [];
-    await world.publish();
+  test('has an empty state', async ({ page, testEnv }) => {
+    testEnv.city.gradeA.visits[1].codes = [];
+    await testEnv.runImport();
     await page.goto('/r/90000001');
     await page.getByRole('button', { name: /12 points, Grade A/ }).click();
     await expect(getText(page, 'No violations recorded.')).toBeVisible();

@@ -32,11 +32,11 @@ test('a swipe removes a favorite', async ({ page, member }) => {
   await expect.poll(async () => (await member.callApi('GET /favorites')).total).toBe(0);
 });
 
-test('Undo restores a removed favorite', async ({ page, world, member }) => {
+test('Undo restores a removed favorite', async ({ page, testEnv, member }) => {
   await removeBySwipe(page);
   await getButton(page, 'Undo').click();
   await expect(getRow(page, NAME)).toBeVisible();
-  await expect.poll(() => world.api.requests).toContain('PUT /favorites/90000001/seen');
+  await expect.poll(() => testEnv.api.requests).toContain('PUT /favorites/90000001/seen');
   expect((await member.callApi('GET /favorites')).total).toBe(1);
 });
 
@@ -46,32 +46,32 @@ test('a favorite can be removed with the keyboard', async ({ page }) => {
   await expect(getRow(page, NAME)).toHaveCount(0);
 });
 
-test('the heart responds before the server does', async ({ page, world }) => {
-  world.api.fault = { only: 'PUT /favorites', delayMs: 14_000 };
+test('the heart responds before the server does', async ({ page, testEnv }) => {
+  testEnv.api.fault = { only: 'PUT /favorites', delayMs: 14_000 };
   await page.goto('/r/90000002');
   await getButton(page, 'Save').click();
   await expect(getButton(page, 'Saved')).toBeVisible();
 });
 
-test('a refused save rolls back with a message', async ({ page, world }) => {
-  world.api.fault = { only: 'PUT /favorites', answer: 409 };
+test('a refused save rolls back with a message', async ({ page, testEnv }) => {
+  testEnv.api.fault = { only: 'PUT /favorites', answer: 409 };
   await page.goto('/r/90000002');
   await getButton(page, 'Save').click();
   await expect(page.getByRole('alert')).toHaveText('The server refused that.');
   await expect(getButton(page, 'Save')).toBeVisible();
 });
 
-test('a closed favorite is listed first and tagged Changed', async ({ page, world, member }) => {
+test('a closed favorite is listed first and tagged Changed', async ({ page, testEnv, member }) => {
   await member.callApi('PUT /favorites/90000002');
-  addClosure(world, world.city.gradeA);
-  await world.publish();
+  addClosure(testEnv, testEnv.city.gradeA);
+  await testEnv.runImport();
   await openTab(page, 'Favorites');
   await expect(getAllRows(page)).toHaveText([/Vesparello.*Changed.*Closed by/s, /Drowsy Heron/]);
 });
 
-test('opening Detail clears Changed', async ({ page, world }) => {
-  addDowngrade(world, world.city.gradeA);
-  await world.publish();
+test('opening Detail clears Changed', async ({ page, testEnv }) => {
+  addDowngrade(testEnv, testEnv.city.gradeA);
+  await testEnv.runImport();
   await openTab(page, 'Favorites');
   await expect(getRow(page, NAME)).toContainText('Changed');
   await getRow(page, NAME).click();
@@ -79,18 +79,18 @@ test('opening Detail clears Changed', async ({ page, world }) => {
   await expect(getRow(page, NAME)).not.toContainText('Changed');
 });
 
-test('a stale cached Detail does not clear Changed', async ({ page, world, member }) => {
-  addDowngrade(world, world.city.gradeA);
-  world.api.fault = { only: 'GET /(restaurants|favorites|directory)', answer: 500 };
-  await world.publish();
+test('a stale cached Detail does not clear Changed', async ({ page, testEnv, member }) => {
+  addDowngrade(testEnv, testEnv.city.gradeA);
+  testEnv.api.fault = { only: 'GET /(restaurants|favorites|directory)', answer: 500 };
+  await testEnv.runImport();
   await page.goto('/r/90000001');
   await expect(getText(page, 'Grade A · 12 points')).toBeVisible();
   await expect(getButton(page, 'Saved')).toBeVisible();
   expect((await member.callApi('GET /favorites')).data[0].changed).toBe(true);
 });
 
-test('a favorite that was never opened has its reports offline', async ({ page, world }) => {
-  world.api.fault = { answer: 'drop' };
+test('a favorite that was never opened has its reports offline', async ({ page, testEnv }) => {
+  testEnv.api.fault = { answer: 'drop' };
   await page.goto('/saved');
   await getRow(page, NAME).click();
   await page.getByRole('button', { name: /12 points, Grade A/ }).click();

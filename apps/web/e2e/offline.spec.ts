@@ -13,8 +13,8 @@ import { expect, test } from './support/fixtures';
 
 const DAY_MS = 86_400_000;
 
-const countDirectoryRequests = world =>
-  world.api.requests.filter(line => line === 'GET /directory?block=0').length;
+const countDirectoryRequests = testEnv =>
+  testEnv.api.requests.filter(line => line === 'GET /directory?block=0').length;
 
 test.beforeEach(async ({ page }) => {
   await page.goto('/');
@@ -23,9 +23,9 @@ test.beforeEach(async ({ page }) => {
 
 test('after a restart without the API, a never-seen restaurant is found with a typo', async ({
   page,
-  world,
+  testEnv,
 }) => {
-  world.api.fault = { answer: 'drop' };
+  testEnv.api.fault = { answer: 'drop' };
   await page.reload();
   await submitSearch(page, 'lanzulin noodle');
   await getRow(page, 'Lanzhulin Noodle Shop').click();
@@ -33,9 +33,9 @@ test('after a restart without the API, a never-seen restaurant is found with a t
   await expect(getText(page, 'Inspection reports need a connection.')).toBeVisible();
 });
 
-test('the page loads when the whole server is unreachable', async ({ page, world }) => {
+test('the page loads when the whole server is unreachable', async ({ page, testEnv }) => {
   await page.evaluate(() => navigator.serviceWorker.ready);
-  world.api.fault = { only: '.', answer: 'drop' };
+  testEnv.api.fault = { only: '.', answer: 'drop' };
   await page.goto('/r/90000003');
   await expect(page.getByRole('heading', { name: 'Lanzhulin Noodle Shop' })).toBeVisible();
 });
@@ -48,61 +48,61 @@ test('Near me works offline', async ({ page, context }) => {
   await expect(getAllRows(page).first()).toContainText('Quillenwick Diner');
 });
 
-test('a slow server is replaced by the directory before the timeout', async ({ page, world }) => {
-  world.api.fault = { delayMs: 14_000 };
+test('a slow server is replaced by the directory before the timeout', async ({ page, testEnv }) => {
+  testEnv.api.fault = { delayMs: 14_000 };
   await submitSearch(page, 'noodle');
   await expect(getRow(page, 'Lanzhulin Noodle Shop')).toBeVisible();
   await expect(getText(page, 'Slow connection · data saved just now')).toBeVisible();
 });
 
-test('the app recovers without user action when the API returns', async ({ page, world }) => {
-  world.api.fault = { answer: 'drop' };
+test('the app recovers without user action when the API returns', async ({ page, testEnv }) => {
+  testEnv.api.fault = { answer: 'drop' };
   await page.goto('/r/90000001');
   await expect(getText(page, 'Inspection reports need a connection.')).toBeVisible();
-  world.api.fault = null;
+  testEnv.api.fault = null;
   await expect(page.getByRole('button', { name: /12 points, Grade A/ })).toBeVisible();
   await expect(page.getByText(/^Offline/)).toHaveCount(0);
 });
 
-test("Detail from the directory shows the directory's age", async ({ page, world }) => {
-  world.api.fault = { answer: 'drop' };
+test("Detail from the directory shows the directory's age", async ({ page, testEnv }) => {
+  testEnv.api.fault = { answer: 'drop' };
   await page.clock.install({ time: Date.now() + 3.5 * DAY_MS });
   await page.goto('/r/90000003');
   await expect(getText(page, 'Offline · data saved 3 days ago')).toBeVisible();
 });
 
-test('a newer directory overrides a cached detail', async ({ page, world }) => {
+test('a newer directory overrides a cached detail', async ({ page, testEnv }) => {
   await page.goto('/r/90000001');
   await waitForStoredKey(page, 'placard-queries', '90000001');
-  addClosure(world, world.city.gradeA);
-  await world.publish();
+  addClosure(testEnv, testEnv.city.gradeA);
+  await testEnv.runImport();
   await page.clock.install({ time: Date.now() + DAY_MS + 1000 });
   await page.goto('/');
-  const { lastRefreshedAt } = world.server.context.catalog.snapshot;
+  const { lastRefreshedAt } = testEnv.server.context.catalog.snapshot;
   await expect
     .poll(async () => (await accessDatabase(page, 'placard-directory')).manifest)
     .toContain(lastRefreshedAt);
 
-  world.api.fault = { answer: 'drop' };
+  testEnv.api.fault = { answer: 'drop' };
   await page.goto('/r/90000001');
   await expect(page.getByText(/^Closed by health department on/)).toBeVisible();
 });
 
-test('a newer cached detail overrides the directory', async ({ page, world }) => {
-  addClosure(world, world.city.gradeA);
-  await world.publish();
+test('a newer cached detail overrides the directory', async ({ page, testEnv }) => {
+  addClosure(testEnv, testEnv.city.gradeA);
+  await testEnv.runImport();
   await page.goto('/r/90000001');
   await waitForStoredKey(page, 'placard-directory', 'listing-updates');
 
-  world.api.fault = { answer: 'drop' };
+  testEnv.api.fault = { answer: 'drop' };
   await page.goto('/?q=vesparello');
   await expect(getAllRows(page)).toContainText('Closed by health department');
 });
 
-test('the directory is not requested again on the same day', async ({ page, world }) => {
+test('the directory is not requested again on the same day', async ({ page, testEnv }) => {
   await page.reload();
   await page.waitForTimeout(2000);
-  expect(countDirectoryRequests(world)).toBe(1);
+  expect(countDirectoryRequests(testEnv)).toBe(1);
 });
 
 test.describe('with corrupt cache databases', () => {
@@ -121,8 +121,8 @@ test.describe('with corrupt cache databases', () => {
     await expect(getButton(page, 'pizza')).toBeVisible();
   });
 
-  test('the directory is downloaded again', async ({ world }) => {
-    await expect.poll(() => countDirectoryRequests(world)).toBe(2);
+  test('the directory is downloaded again', async ({ testEnv }) => {
+    await expect.poll(() => countDirectoryRequests(testEnv)).toBe(2);
   });
 });
 

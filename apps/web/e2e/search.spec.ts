@@ -27,12 +27,12 @@ test('a closed restaurant leads with Closed and shows its A as the last grade', 
   );
 });
 
-test('one character sends no request', async ({ page, world }) => {
+test('one character sends no request', async ({ page, testEnv }) => {
   await page.goto('/');
   await submitSearch(page, 'p');
   await submitSearch(page, 'pi');
   await expect(getAllRows(page)).toHaveCount(2);
-  expect(world.api.requests.filter(line => line.includes('/restaurants'))).toEqual([
+  expect(testEnv.api.requests.filter(line => line.includes('/restaurants'))).toEqual([
     'GET /restaurants?q=pi&limit=30',
   ]);
 });
@@ -50,8 +50,8 @@ test('the empty state clears the filters', async ({ page }) => {
   await expect(getAllRows(page)).toHaveCount(2);
 });
 
-test('a slow response does not replace a newer one', async ({ page, world }) => {
-  world.api.fault = { only: 'restaurants\\?q=pizza', delayMs: 800 };
+test('a slow response does not replace a newer one', async ({ page, testEnv }) => {
+  testEnv.api.fault = { only: 'restaurants\\?q=pizza', delayMs: 800 };
   await page.goto('/');
   await submitSearch(page, 'pizza');
   await submitSearch(page, 'noodle');
@@ -59,11 +59,11 @@ test('a slow response does not replace a newer one', async ({ page, world }) => 
   await expect(getAllRows(page)).toHaveText([/Lanzhulin/]);
 });
 
-test('a refused search offers an inline retry', async ({ page, world }) => {
-  world.api.fault = { only: '/restaurants|/directory', answer: 500 };
+test('a refused search offers an inline retry', async ({ page, testEnv }) => {
+  testEnv.api.fault = { only: '/restaurants|/directory', answer: 500 };
   await page.goto('/?q=pizza');
   await expect(getText(page, 'The server refused that.')).toBeVisible();
-  world.api.fault = null;
+  testEnv.api.fault = null;
   await getButton(page, 'Retry').click();
   await expect(getAllRows(page)).toHaveCount(2);
 });
@@ -121,11 +121,11 @@ test.describe('recent searches', () => {
 });
 
 test.describe('a long list', () => {
-  test.beforeEach(async ({ page, world }) => {
+  test.beforeEach(async ({ page, testEnv }) => {
     for (let index = 100; index < 300; index++) {
-      world.city[index] = invent(`90000${index}`, 'BRISKET BARGE', []);
+      testEnv.city[index] = invent(`90000${index}`, 'BRISKET BARGE', []);
     }
-    await world.publish();
+    await testEnv.runImport();
     await page.goto('/?q=brisket');
     await getAllRows(page).first().hover();
     await expect(async () => {
@@ -161,10 +161,10 @@ test.describe('Near me', () => {
     await expect(getAllRows(page).first()).toHaveText(/Quillenwick Diner.*50 ft/s);
   });
 
-  test('sends the position rounded to four decimals', async ({ page, world }) => {
+  test('sends the position rounded to four decimals', async ({ page, testEnv }) => {
     await enableNearMe(page, 40.753123456, -73.987123456);
     await expect
-      .poll(() => world.api.requests)
+      .poll(() => testEnv.api.requests)
       .toContain('GET /restaurants?lat=40.7531&lng=-73.9871&limit=30');
   });
 

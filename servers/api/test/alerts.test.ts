@@ -5,28 +5,28 @@ import { EMAIL, signUp, test, waitForEmptyQueue, waitForFailedJob } from './supp
 
 let confirmationToken;
 
-test.beforeEach(async ({ world, callApi, token }) => {
+test.beforeEach(async ({ testEnv, callApi, token }) => {
   await callApi('PUT /favorites/90000001', { token });
   await callApi('PUT /me/alerts', { token, body: { enabled: true } });
-  confirmationToken = (await takeMailedLink(world, '/confirm-email')).token;
+  confirmationToken = (await takeMailedLink(testEnv, '/confirm-email')).token;
 });
 
 const confirmEmail = async (callApi, token, mailedToken = confirmationToken) =>
   (await callApi('POST /me/email/confirm', { token, body: { token: mailedToken } })).status;
 
-async function publishDowngrade(world) {
-  addDowngrade(world, world.city.gradeA);
-  await world.publish();
+async function publishDowngrade(testEnv) {
+  addDowngrade(testEnv, testEnv.city.gradeA);
+  await testEnv.runImport();
 }
 
-async function listDeliveredMessages(world) {
-  await waitForEmptyQueue(world);
-  return world.inbox.messages;
+async function listDeliveredMessages(testEnv) {
+  await waitForEmptyQueue(testEnv);
+  return testEnv.inbox.messages;
 }
 
-test('an unconfirmed address gets no alert', async ({ world }) => {
-  await publishDowngrade(world);
-  expect(await listDeliveredMessages(world)).toEqual([]);
+test('an unconfirmed address gets no alert', async ({ testEnv }) => {
+  await publishDowngrade(testEnv);
+  expect(await listDeliveredMessages(testEnv)).toEqual([]);
 });
 
 describe('a confirmation token is rejected', () => {
@@ -38,8 +38,8 @@ describe('a confirmation token is rejected', () => {
     expect(await confirmEmail(callApi, await signUp(callApi, 'other@placard.example'))).toBe(400);
   });
 
-  test('after 24 hours', async ({ world, callApi, token }) => {
-    world.time.shiftMs = DAY_MS + 60_000;
+  test('after 24 hours', async ({ testEnv, callApi, token }) => {
+    testEnv.time.shiftMs = DAY_MS + 60_000;
     expect(await confirmEmail(callApi, token)).toBe(400);
   });
 
@@ -62,14 +62,14 @@ describe('with a confirmed address', () => {
   test.beforeEach(({ callApi, token }) => confirmEmail(callApi, token));
 
   test('one message lists all changed favorites, worst first', async ({
-    world,
+    testEnv,
     callApi,
     token,
   }) => {
     await callApi('PUT /favorites/90000006', { token });
-    addClosure(world, world.city.cautioned);
-    await publishDowngrade(world);
-    expect(await listDeliveredMessages(world)).toMatchObject([
+    addClosure(testEnv, testEnv.city.cautioned);
+    await publishDowngrade(testEnv);
+    expect(await listDeliveredMessages(testEnv)).toMatchObject([
       {
         recipients: [EMAIL],
         subject: 'Quillenwick Diner: Closed, and 1 more',
@@ -78,49 +78,49 @@ describe('with a confirmed address', () => {
     ]);
   });
 
-  test('a repeated import sends no second message', async ({ world }) => {
-    await publishDowngrade(world);
-    await world.publish();
-    expect(await listDeliveredMessages(world)).toHaveLength(1);
+  test('a repeated import sends no second message', async ({ testEnv }) => {
+    await publishDowngrade(testEnv);
+    await testEnv.runImport();
+    expect(await listDeliveredMessages(testEnv)).toHaveLength(1);
   });
 
-  test('two replicas send one message', async ({ world }) => {
-    await world.startReplica();
-    await publishDowngrade(world);
-    expect(await listDeliveredMessages(world)).toHaveLength(1);
+  test('two replicas send one message', async ({ testEnv }) => {
+    await testEnv.startReplica();
+    await publishDowngrade(testEnv);
+    expect(await listDeliveredMessages(testEnv)).toHaveLength(1);
   });
 
   test.for(['refuse', 'hang'])(
     'the message is delivered after SMTP fault "%s" ends',
-    async (fault, { world }) => {
-      world.inbox.fault = fault;
-      await publishDowngrade(world);
-      await waitForFailedJob(world);
-      world.inbox.fault = null;
-      expect(await listDeliveredMessages(world)).toHaveLength(1);
+    async (fault, { testEnv }) => {
+      testEnv.inbox.fault = fault;
+      await publishDowngrade(testEnv);
+      await waitForFailedJob(testEnv);
+      testEnv.inbox.fault = null;
+      expect(await listDeliveredMessages(testEnv)).toHaveLength(1);
     },
   );
 
-  test('markup in a name is escaped in the HTML body', async ({ world }) => {
-    world.city.gradeA.dba = '<img src=x> Diner';
-    await publishDowngrade(world);
-    const [{ html }] = await listDeliveredMessages(world);
+  test('markup in a name is escaped in the HTML body', async ({ testEnv }) => {
+    testEnv.city.gradeA.dba = '<img src=x> Diner';
+    await publishDowngrade(testEnv);
+    const [{ html }] = await listDeliveredMessages(testEnv);
     expect(html).toContain('&lt;img src=x&gt; Diner');
   });
 
-  test('a line break in a name adds no header', async ({ world }) => {
-    world.city.gradeA.dba = 'Diner\r\nBcc: other@placard.example';
-    await publishDowngrade(world);
-    expect(await listDeliveredMessages(world)).toMatchObject([
+  test('a line break in a name adds no header', async ({ testEnv }) => {
+    testEnv.city.gradeA.dba = 'Diner\r\nBcc: other@placard.example';
+    await publishDowngrade(testEnv);
+    expect(await listDeliveredMessages(testEnv)).toMatchObject([
       { recipients: [EMAIL], subject: 'Diner Bcc: other@placard.example: A → B' },
     ]);
   });
 
   describe('one-click unsubscribe', () => {
     let link;
-    test.beforeEach(async ({ world }) => {
-      await publishDowngrade(world);
-      link = await takeMailedLink(world, '/unsubscribe');
+    test.beforeEach(async ({ testEnv }) => {
+      await publishDowngrade(testEnv);
+      link = await takeMailedLink(testEnv, '/unsubscribe');
     });
 
     const postUnsubscribe = async url =>
@@ -154,8 +154,8 @@ describe('with a confirmed address', () => {
       expect(await postUnsubscribe(`${link.url}x`)).toBe(400);
     });
 
-    test('expires after a year', async ({ world }) => {
-      world.time.shiftMs = 366 * DAY_MS;
+    test('expires after a year', async ({ testEnv }) => {
+      testEnv.time.shiftMs = 366 * DAY_MS;
       expect(await postUnsubscribe(link.url)).toBe(400);
     });
   });

@@ -116,8 +116,8 @@ test.for([
   ['truncated JSON', '{"message":'],
   ['deeply nested JSON', `{"message":${'['.repeat(15_000)}${']'.repeat(15_000)}}`],
   ['a __proto__ key', '{"__proto__":{"admin":true},"message":"A valid message."}'],
-])('a body with %s is rejected with status 400', async ([, body], { world }) => {
-  const response = await fetch(`${world.server.address}/feedback`, {
+])('a body with %s is rejected with status 400', async ([, body], { testEnv }) => {
+  const response = await fetch(`${testEnv.server.address}/feedback`, {
     method: 'POST',
     headers: { 'content-type': 'application/json' },
     body,

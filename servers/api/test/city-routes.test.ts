@@ -88,12 +88,12 @@ describe('caching', () => {
     }
   });
 
-  test('an import invalidates the ETag', async ({ world, callApi }) => {
+  test('an import invalidates the ETag', async ({ testEnv, callApi }) => {
     const headers = {
       'if-none-match': (await callApi('GET /restaurants/90000001')).headers.get('etag'),
     };
-    addDowngrade(world, world.city.gradeA);
-    await world.publish();
+    addDowngrade(testEnv, testEnv.city.gradeA);
+    await testEnv.runImport();
     expect((await callApi('GET /restaurants/90000001', { headers })).data.currentGrade).toBe('B');
   });
 
@@ -113,13 +113,13 @@ describe('caching', () => {
 });
 
 describe('when the city rewrites its records', () => {
-  test('a 60-day-old Z rewritten to B is A → B dated today', async ({ world, callApi }) => {
-    const today = cityDate(world.clock());
+  test('a 60-day-old Z rewritten to B is A → B dated today', async ({ testEnv, callApi }) => {
+    const today = cityDate(testEnv.clock());
     const visit = { date: addDays(today, -60), type: TYPES.again, score: 25, grade: 'Z' };
-    world.city.nameless.visits.push(visit);
-    await world.publish();
+    testEnv.city.nameless.visits.push(visit);
+    await testEnv.runImport();
     visit.grade = 'B';
-    await world.publish();
+    await testEnv.runImport();
     expect(await findEvent(callApi, 'graded', '90000012')).toMatchObject({
       fromGrade: 'A',
       toGrade: 'B',
@@ -127,57 +127,57 @@ describe('when the city rewrites its records', () => {
     });
   });
 
-  test('a dismissed violation is removed', async ({ world, callApi }) => {
-    world.city.gradeA.visits[1].codes = ['10F'];
-    await world.publish();
+  test('a dismissed violation is removed', async ({ testEnv, callApi }) => {
+    testEnv.city.gradeA.visits[1].codes = ['10F'];
+    await testEnv.runImport();
     const [inspection] = (await callApi('GET /restaurants/90000001')).data.inspections;
     expect(inspection).toMatchObject({ hasCritical: false, violations: [{ code: '10F' }] });
   });
 
-  test('an administrative row on the closing day reopens nothing', async ({ world, callApi }) => {
-    const { visits } = world.city.closed;
+  test('an administrative row on the closing day reopens nothing', async ({ testEnv, callApi }) => {
+    const { visits } = testEnv.city.closed;
     visits.push({ date: visits[1].date, type: TYPES.paperwork, codes: ['20-04'] });
-    await world.publish();
+    await testEnv.runImport();
     expect((await callApi('GET /restaurants/90000007')).data.status).toBe('closed');
     expect(await findEvent(callApi, 'reopened', '90000007')).toBeUndefined();
   });
 
-  test('the B filter finds one late B among 600 new As', async ({ world, callApi }) => {
-    const visits = [{ date: cityDate(world.clock()), score: 5, grade: 'A' }];
-    for (let id = 1000; id < 1600; id++) world.city[id] = invent(`8000${id}`, 'NEWCOMER', visits);
-    world.city.pending.visits[1].grade = 'B';
-    await world.publish();
+  test('the B filter finds one late B among 600 new As', async ({ testEnv, callApi }) => {
+    const visits = [{ date: cityDate(testEnv.clock()), score: 5, grade: 'A' }];
+    for (let id = 1000; id < 1600; id++) testEnv.city[id] = invent(`8000${id}`, 'NEWCOMER', visits);
+    testEnv.city.pending.visits[1].grade = 'B';
+    await testEnv.runImport();
     const { data } = await callApi('GET /grade-events?grade=B');
     expect(data[0]).toMatchObject({ restaurantId: '90000004', toGrade: 'B' });
   });
 
   describe('a removed restaurant', () => {
-    async function removeRestaurant(world) {
-      const { gradeB } = world.city;
-      delete world.city.gradeB;
-      await world.publish();
+    async function removeRestaurant(testEnv) {
+      const { gradeB } = testEnv.city;
+      delete testEnv.city.gradeB;
+      await testEnv.runImport();
       return gradeB;
     }
 
-    test('keeps its detail and inspections', async ({ world, callApi }) => {
-      await removeRestaurant(world);
+    test('keeps its detail and inspections', async ({ testEnv, callApi }) => {
+      await removeRestaurant(testEnv);
       expect((await callApi('GET /restaurants/90000002')).data).toMatchObject({
         listed: false,
         inspections: [{ grade: 'B' }, { grade: 'A' }],
       });
     });
 
-    test('leaves search, the feed and the directory', async ({ world, callApi }) => {
-      await removeRestaurant(world);
+    test('leaves search, the feed and the directory', async ({ testEnv, callApi }) => {
+      await removeRestaurant(testEnv);
       const directory = await decodeDirectory((await callApi('GET /directory')).data.blocks);
       expect(directory.map(({ id }) => id)).not.toContain('90000002');
       expect((await callApi('GET /restaurants?q=drowsy')).total).toBe(0);
       expect(await findEvent(callApi, 'graded', '90000002')).toBeUndefined();
     });
 
-    test('returns without new events', async ({ world }) => {
-      world.city.gradeB = await removeRestaurant(world);
-      expect(await world.publish()).toMatchObject({ added: 0, changed: 1, events: 0 });
+    test('returns without new events', async ({ testEnv }) => {
+      testEnv.city.gradeB = await removeRestaurant(testEnv);
+      expect(await testEnv.runImport()).toMatchObject({ added: 0, changed: 1, events: 0 });
     });
   });
 });

@@ -37,9 +37,9 @@ describe('favorites', () => {
     expect(await listFavorites(callApi, token)).toEqual(expected);
   });
 
-  test('saving again does not clear a change', async ({ world, callApi, token }) => {
-    addDowngrade(world, world.city.gradeA);
-    await world.publish();
+  test('saving again does not clear a change', async ({ testEnv, callApi, token }) => {
+    addDowngrade(testEnv, testEnv.city.gradeA);
+    await testEnv.runImport();
     await callApi('PUT /favorites/90000001', { token });
     expect(await listFavorites(callApi, token)).toMatchObject([
       { gradeAtSave: 'A', changed: true },
@@ -51,9 +51,9 @@ describe('favorites', () => {
     ['B', false],
   ])(
     'after a downgrade to B, marking %s as seen leaves changed=%s',
-    async ([seenGrade, expected], { world, callApi, token }) => {
-      addDowngrade(world, world.city.gradeA);
-      await world.publish();
+    async ([seenGrade, expected], { testEnv, callApi, token }) => {
+      addDowngrade(testEnv, testEnv.city.gradeA);
+      await testEnv.runImport();
       await markSeen(callApi, token, seenGrade);
       expect(await listFavorites(callApi, token)).toMatchObject([{ changed: expected }]);
     },
@@ -65,10 +65,10 @@ describe('favorites', () => {
     expect(await listFavorites(callApi, token)).toEqual([]);
   });
 
-  test('are limited to 1,000', async ({ world, callApi, token }) => {
-    for (let id = 1; id <= 999; id++) world.city[id] = invent(String(id), 'FILLER', []);
-    await world.publish();
-    await world.db.query(
+  test('are limited to 1,000', async ({ testEnv, callApi, token }) => {
+    for (let id = 1; id <= 999; id++) testEnv.city[id] = invent(String(id), 'FILLER', []);
+    await testEnv.runImport();
+    await testEnv.db.query(
       `INSERT INTO favorites SELECT u.id, r.id, 'A', 'A', 'open', true FROM users u, restaurants r WHERE name = 'FILLER'`,
     );
     expect((await callApi('PUT /favorites/90000002', { token })).error.code).toBe(
@@ -77,9 +77,9 @@ describe('favorites', () => {
     expect(await listFavorites(callApi, token)).toHaveLength(1000);
   });
 
-  test('are deleted with the account', async ({ world, callApi, token }) => {
+  test('are deleted with the account', async ({ testEnv, callApi, token }) => {
     await callApi('DELETE /me', { token });
-    expect(await selectRows(world.db, 'SELECT * FROM favorites')).toEqual([]);
+    expect(await selectRows(testEnv.db, 'SELECT * FROM favorites')).toEqual([]);
   });
 });
 
@@ -90,24 +90,24 @@ describe('feedback', () => {
     ).toBe('Write at least 10 characters.');
   });
 
-  test('with a repeated id is stored once', async ({ world, callApi }) => {
+  test('with a repeated id is stored once', async ({ testEnv, callApi }) => {
     const body = { id: randomUUID(), message: MESSAGE };
     await callApi('POST /feedback', { body });
     await callApi('POST /feedback', { body });
-    expect(await selectRows(world.db, 'SELECT message FROM feedback')).toEqual([
+    expect(await selectRows(testEnv.db, 'SELECT message FROM feedback')).toEqual([
       { message: MESSAGE },
     ]);
   });
 
   test('loses its user and reply address when the account is deleted', async ({
-    world,
+    testEnv,
     callApi,
     token,
   }) => {
     await callApi('POST /feedback', { token, body: { message: MESSAGE, replyEmail: EMAIL } });
     await callApi('DELETE /me', { token });
     expect(
-      await selectRows(world.db, 'SELECT user_id, reply_email, message FROM feedback'),
+      await selectRows(testEnv.db, 'SELECT user_id, reply_email, message FROM feedback'),
     ).toEqual([{ user_id: null, reply_email: null, message: MESSAGE }]);
   });
 

@@ -20,9 +20,11 @@ describe('while the database is unreachable', () => {
   const waitForReadyStatus = status =>
     waitUntil(async () => (await callReplica('GET /health/ready')).status === status);
 
-  test.beforeEach(async ({ world }) => {
-    proxy = await startDatabaseProxy(world.env.DATABASE_URL);
-    callReplica = createApiCaller((await world.startReplica({ DATABASE_URL: proxy.url })).address);
+  test.beforeEach(async ({ testEnv }) => {
+    proxy = await startDatabaseProxy(testEnv.env.DATABASE_URL);
+    callReplica = createApiCaller(
+      (await testEnv.startReplica({ DATABASE_URL: proxy.url })).address,
+    );
     proxy.setAvailable(false);
     await waitForReadyStatus(503);
   });
@@ -39,54 +41,54 @@ describe('while the database is unreachable', () => {
     expect((await callReplica('GET /restaurants?q=pizza')).total).toBe(2);
   });
 
-  test('an import that was missed is served after recovery', async ({ world }) => {
-    addDowngrade(world, world.city.gradeA);
-    await world.publish();
+  test('an import that was missed is served after recovery', async ({ testEnv }) => {
+    addDowngrade(testEnv, testEnv.city.gradeA);
+    await testEnv.runImport();
     proxy.setAvailable(true);
     await waitForReadyStatus(200);
     expect((await callReplica('GET /restaurants/90000001')).data.currentGrade).toBe('B');
   });
 
-  test('jobs run again after recovery', async ({ world, token }) => {
-    await world.server.stop();
+  test('jobs run again after recovery', async ({ testEnv, token }) => {
+    await testEnv.server.stop();
     proxy.setAvailable(true);
     await waitForReadyStatus(200);
     await callReplica('PUT /me/alerts', { token, body: { enabled: true } });
-    await waitForEmptyQueue(world);
-    expect(world.inbox.messages).toHaveLength(1);
+    await waitForEmptyQueue(testEnv);
+    expect(testEnv.inbox.messages).toHaveLength(1);
   });
 });
 
 test('a job that was running when the database connection dropped is run again', async ({
-  world,
+  testEnv,
 }) => {
-  const proxy = await startDatabaseProxy(world.env.DATABASE_URL);
+  const proxy = await startDatabaseProxy(testEnv.env.DATABASE_URL);
   const importer = vi.fn().mockImplementationOnce(async () => {
     proxy.setAvailable(false);
     setTimeout(() => proxy.setAvailable(true), 500);
     throw new Error('Connection terminated');
   });
-  world.time.shiftMs = 2 * DAY_MS;
-  await world.startReplica({ ...SCHEDULE_ENV, DATABASE_URL: proxy.url }, { importer });
-  await waitForEmptyQueue(world);
+  testEnv.time.shiftMs = 2 * DAY_MS;
+  await testEnv.startReplica({ ...SCHEDULE_ENV, DATABASE_URL: proxy.url }, { importer });
+  await waitForEmptyQueue(testEnv);
   expect(importer).toHaveBeenCalledTimes(2);
 });
 
-test('SIGTERM lets a request in flight finish', async ({ world, token }) => {
+test('SIGTERM lets a request in flight finish', async ({ testEnv, token }) => {
   const entryPath = join(import.meta.dirname, 'support/server.process.ts');
   const child = spawn(process.execPath, ['--import', 'tsx', entryPath], {
-    env: { ...process.env, ...world.env },
+    env: { ...process.env, ...testEnv.env },
   });
   const exited = once(child, 'exit');
   const callChild = createApiCaller(String(await once(child.stdout, 'data')).trim());
 
-  const lockHolder = await world.db.connect();
+  const lockHolder = await testEnv.db.connect();
   await lockHolder.query('BEGIN; LOCK favorites');
   const response = callChild('GET /favorites', { token });
   await waitUntil(
     async () =>
       (
-        await world.db.query(
+        await testEnv.db.query(
           `SELECT FROM pg_locks WHERE NOT granted AND relation = 'favorites'::regclass`,
         )
       ).rowCount,
@@ -112,51 +114,51 @@ describe('replicas', () => {
     expect(applied.flat()).toEqual(['001_city', '002_members', '003_places']);
   });
 
-  test('share sessions', async ({ world, token }) => {
-    const callReplica = createApiCaller((await world.startReplica()).address);
+  test('share sessions', async ({ testEnv, token }) => {
+    const callReplica = createApiCaller((await testEnv.startReplica()).address);
     expect((await callReplica('GET /me', { token })).status).toBe(200);
   });
 
-  test('that start together on stale data run one import', async ({ world }) => {
-    world.time.shiftMs = 2 * DAY_MS;
-    await Promise.all([world.startReplica(SCHEDULE_ENV), world.startReplica(SCHEDULE_ENV)]);
-    await waitForEmptyQueue(world);
-    expect(await countRuns(world)).toBe(2);
+  test('that start together on stale data run one import', async ({ testEnv }) => {
+    testEnv.time.shiftMs = 2 * DAY_MS;
+    await Promise.all([testEnv.startReplica(SCHEDULE_ENV), testEnv.startReplica(SCHEDULE_ENV)]);
+    await waitForEmptyQueue(testEnv);
+    expect(await countRuns(testEnv)).toBe(2);
   });
 });
 
 describe('the import at start', () => {
-  test('does not run on fresh data', async ({ world }) => {
-    await world.startReplica(SCHEDULE_ENV);
-    await waitForEmptyQueue(world);
-    expect(await countRuns(world)).toBe(1);
+  test('does not run on fresh data', async ({ testEnv }) => {
+    await testEnv.startReplica(SCHEDULE_ENV);
+    await waitForEmptyQueue(testEnv);
+    expect(await countRuns(testEnv)).toBe(1);
   });
 
-  test('does not run with IMPORT_SCHEDULE=off', async ({ world }) => {
-    world.time.shiftMs = 2 * DAY_MS;
-    await world.startReplica({ IMPORT_SCHEDULE: 'off' });
-    await waitForEmptyQueue(world);
-    expect(await countRuns(world)).toBe(1);
+  test('does not run with IMPORT_SCHEDULE=off', async ({ testEnv }) => {
+    testEnv.time.shiftMs = 2 * DAY_MS;
+    await testEnv.startReplica({ IMPORT_SCHEDULE: 'off' });
+    await waitForEmptyQueue(testEnv);
+    expect(await countRuns(testEnv)).toBe(1);
   });
 
-  test('is retried after a failure', async ({ world }) => {
-    world.time.shiftMs = 2 * DAY_MS;
+  test('is retried after a failure', async ({ testEnv }) => {
+    testEnv.time.shiftMs = 2 * DAY_MS;
     const importer = vi.fn().mockRejectedValueOnce(new Error('Portal is down'));
-    await world.startReplica(SCHEDULE_ENV, { importer });
-    await waitForEmptyQueue(world);
+    await testEnv.startReplica(SCHEDULE_ENV, { importer });
+    await waitForEmptyQueue(testEnv);
     expect(importer).toHaveBeenCalledTimes(2);
   });
 });
 
-test('concurrent imports run one after the other', async ({ world }) => {
-  addDowngrade(world, world.city.gradeA);
-  const tallies = await Promise.all([world.publish(), world.publish()]);
-  expect(tallies.map(tally => tally.events).sort()).toEqual([0, 1]);
+test('concurrent imports run one after the other', async ({ testEnv }) => {
+  addDowngrade(testEnv, testEnv.city.gradeA);
+  const results = await Promise.all([testEnv.runImport(), testEnv.runImport()]);
+  expect(results.map(result => result.events).sort()).toEqual([0, 1]);
 });
 
-test('exceeding RATE_LIMIT_PER_MINUTE responds 429 with Retry-After', async ({ world }) => {
+test('exceeding RATE_LIMIT_PER_MINUTE responds 429 with Retry-After', async ({ testEnv }) => {
   const callApi = createApiCaller(
-    (await world.startReplica({ RATE_LIMIT_PER_MINUTE: '1' })).address,
+    (await testEnv.startReplica({ RATE_LIMIT_PER_MINUTE: '1' })).address,
   );
   await callApi('GET /meta');
   const response = await callApi('GET /restaurants?q=pizza');

@@ -9,14 +9,14 @@ async function fetchPlace(callApi, restaurantId = '90000001') {
   return callApi(`GET /place/${placeId}`);
 }
 
-const startReplicaCaller = async (world, env) =>
-  createApiCaller((await world.startReplica(env)).address);
+const startReplicaCaller = async (testEnv, env) =>
+  createApiCaller((await testEnv.startReplica(env)).address);
 
 test("a match returns the provider's rating, review count and price", async ({
-  world,
+  testEnv,
   callApi,
 }) => {
-  world.ratings.overrides = { rating: 4.3, review_count: 212, price: '$$' };
+  testEnv.ratings.overrides = { rating: 4.3, review_count: 212, price: '$$' };
   expect((await fetchPlace(callApi)).data).toMatchObject({
     rating: 4.3,
     reviewCount: 212,
@@ -26,93 +26,96 @@ test("a match returns the provider's rating, review count and price", async ({
 });
 
 test('simultaneous requests share one match call and one detail call', async ({
-  world,
+  testEnv,
   callApi,
 }) => {
   await Promise.all(Array.from({ length: 8 }, () => fetchPlace(callApi)));
-  expect(world.ratings.calls).toHaveLength(2);
+  expect(testEnv.ratings.calls).toHaveLength(2);
 });
 
-test('content is served from the cache within 24 hours', async ({ world, callApi }) => {
+test('content is served from the cache within 24 hours', async ({ testEnv, callApi }) => {
   await fetchPlace(callApi);
-  world.time.shiftMs = 23 * 3_600_000;
-  world.ratings.fault = 'fail';
+  testEnv.time.shiftMs = 23 * 3_600_000;
+  testEnv.ratings.fault = 'fail';
   expect((await fetchPlace(callApi)).status).toBe(200);
 });
 
-test('expired content is not a fallback for a failure', async ({ world, callApi }) => {
+test('expired content is not a fallback for a failure', async ({ testEnv, callApi }) => {
   await fetchPlace(callApi);
-  world.time.shiftMs = DAY_MS;
-  world.ratings.fault = 'fail';
+  testEnv.time.shiftMs = DAY_MS;
+  testEnv.ratings.fault = 'fail';
   expect((await fetchPlace(callApi)).status).toBe(502);
 });
 
-test('expired content is deleted', async ({ world, callApi }) => {
+test('expired content is deleted', async ({ testEnv, callApi }) => {
   await fetchPlace(callApi);
-  world.time.shiftMs = DAY_MS;
-  await tidy(world.server.context);
-  expect(await selectRows(world.db, 'SELECT * FROM place_infos')).toEqual([]);
+  testEnv.time.shiftMs = DAY_MS;
+  await tidy(testEnv.server.context);
+  expect(await selectRows(testEnv.db, 'SELECT * FROM place_infos')).toEqual([]);
 });
 
 test.for([
   { name: 'Previous Tenant' },
   { location: { address1: '99 Broadway' } },
   { is_closed: true },
-])('a candidate with %o is not a match', async (overrides, { world, callApi }) => {
-  world.ratings.overrides = overrides;
+])('a candidate with %o is not a match', async (overrides, { testEnv, callApi }) => {
+  testEnv.ratings.overrides = overrides;
   expect((await fetchPlace(callApi)).status).toBe(404);
 });
 
 test.for([
   [6, 404],
   [8, 200],
-])('%i days after a miss the status is %i', async ([days, expectedStatus], { world, callApi }) => {
-  world.ratings.overrides = { name: 'Previous Tenant' };
-  await fetchPlace(callApi);
-  world.ratings.overrides = {};
-  world.time.shiftMs = days * DAY_MS;
-  expect((await fetchPlace(callApi)).status).toBe(expectedStatus);
-});
+])(
+  '%i days after a miss the status is %i',
+  async ([days, expectedStatus], { testEnv, callApi }) => {
+    testEnv.ratings.overrides = { name: 'Previous Tenant' };
+    await fetchPlace(callApi);
+    testEnv.ratings.overrides = {};
+    testEnv.time.shiftMs = days * DAY_MS;
+    expect((await fetchPlace(callApi)).status).toBe(expectedStatus);
+  },
+);
 
 test.for(['fail', 'hang', 'malformed'])(
   'provider fault "%s" is not remembered as a miss',
-  async (fault, { world, callApi }) => {
-    world.ratings.fault = fault;
+  async (fault, { testEnv, callApi }) => {
+    testEnv.ratings.fault = fault;
     expect((await fetchPlace(callApi)).status).toBe(502);
-    world.ratings.fault = null;
+    testEnv.ratings.fault = null;
     expect((await fetchPlace(callApi)).status).toBe(200);
   },
 );
 
-test('status 429 pauses all provider calls', async ({ world, callApi }) => {
-  world.ratings.fault = 'throttle';
+test('status 429 pauses all provider calls', async ({ testEnv, callApi }) => {
+  testEnv.ratings.fault = 'throttle';
   await fetchPlace(callApi);
   await fetchPlace(callApi, '90000002');
-  expect(world.ratings.calls).toHaveLength(1);
+  expect(testEnv.ratings.calls).toHaveLength(1);
 });
 
-test('PLACES_DAILY_BUDGET caps provider calls', async ({ world }) => {
-  const callApi = await startReplicaCaller(world, { PLACES_DAILY_BUDGET: '2' });
+test('PLACES_DAILY_BUDGET caps provider calls', async ({ testEnv }) => {
+  const callApi = await startReplicaCaller(testEnv, { PLACES_DAILY_BUDGET: '2' });
   await fetchPlace(callApi);
   await fetchPlace(callApi, '90000002');
-  expect(world.ratings.calls).toHaveLength(2);
+  expect(testEnv.ratings.calls).toHaveLength(2);
 });
 
-test('a website that is not http or https is dropped', async ({ world, callApi }) => {
-  world.ratings.overrides = { attributes: { business_url: 'javascript:alert(1)' } };
+test('a website that is not http or https is dropped', async ({ testEnv, callApi }) => {
+  testEnv.ratings.overrides = { attributes: { business_url: 'javascript:alert(1)' } };
   expect((await fetchPlace(callApi)).data.website).toBeNull();
 });
 
-test('PLACES_STARS_URL receives the rating in half steps', async ({ world }) => {
-  const callApi = await startReplicaCaller(world, {
+test('PLACES_STARS_URL receives the rating in half steps', async ({ testEnv }) => {
+  const callApi = await startReplicaCaller(testEnv, {
     PLACES_STARS_URL: 'https://images.example/{rating}.png',
   });
-  world.ratings.overrides = { rating: 4.3 };
+  testEnv.ratings.overrides = { rating: 4.3 };
   expect((await fetchPlace(callApi)).data.source.starsUrl).toBe('https://images.example/4.5.png');
 });
 
-test('placeId is null without a provider', async ({ world }) => {
-  const callApi = await startReplicaCaller(world, {
+test('placeId is null without a provider', async ({ testEnv }) => {
+  const callApi = await startReplicaCaller(testEnv, {
     PLACES_URL: '',
     PLACES_KEY: '',
     PLACES_NAME: '',

@@ -45,8 +45,8 @@ describe('sign-up and login', () => {
 });
 
 describe('a session token', () => {
-  test('is not stored in plain text', async ({ world, token }) => {
-    expect(JSON.stringify(await selectRows(world.db, 'SELECT * FROM sessions'))).not.toContain(
+  test('is not stored in plain text', async ({ testEnv, token }) => {
+    expect(JSON.stringify(await selectRows(testEnv.db, 'SELECT * FROM sessions'))).not.toContain(
       token,
     );
   });
@@ -60,22 +60,22 @@ describe('a session token', () => {
     expect(await getSessionStatus(callApi, token)).toBe(401);
   });
 
-  test('expires after 60 idle days', async ({ world, callApi, token }) => {
-    world.time.shiftMs = 61 * DAY_MS;
+  test('expires after 60 idle days', async ({ testEnv, callApi, token }) => {
+    testEnv.time.shiftMs = 61 * DAY_MS;
     expect(await getSessionStatus(callApi, token)).toBe(401);
   });
 
-  test('is extended by use', async ({ world, callApi, token }) => {
-    world.time.shiftMs = 59 * DAY_MS;
+  test('is extended by use', async ({ testEnv, callApi, token }) => {
+    testEnv.time.shiftMs = 59 * DAY_MS;
     await getSessionStatus(callApi, token);
-    world.time.shiftMs = 118 * DAY_MS;
+    testEnv.time.shiftMs = 118 * DAY_MS;
     expect(await getSessionStatus(callApi, token)).toBe(200);
   });
 });
 
 describe('login limits', () => {
-  test('hold across replicas', async ({ world, callApi }) => {
-    const callReplica = createApiCaller((await world.startReplica()).address);
+  test('hold across replicas', async ({ testEnv, callApi }) => {
+    const callReplica = createApiCaller((await testEnv.startReplica()).address);
     for (let attempt = 0; attempt < 10; attempt++)
       await logIn(callApi, { password: 'wrong-password' });
     const response = await logIn(callReplica);
@@ -95,9 +95,9 @@ describe('login limits', () => {
 });
 
 describe('password reset', () => {
-  async function requestResetToken(world, callApi) {
+  async function requestResetToken(testEnv, callApi) {
     await callApi('POST /auth/reset', { body: { email: EMAIL } });
-    return (await takeMailedLink(world, '/reset-password')).token;
+    return (await takeMailedLink(testEnv, '/reset-password')).token;
   }
 
   const confirmReset = async (callApi, token) =>
@@ -109,35 +109,35 @@ describe('password reset', () => {
     ).toBe(204);
   });
 
-  test('revokes the previous password and sessions', async ({ world, callApi, token }) => {
-    await confirmReset(callApi, await requestResetToken(world, callApi));
+  test('revokes the previous password and sessions', async ({ testEnv, callApi, token }) => {
+    await confirmReset(callApi, await requestResetToken(testEnv, callApi));
     expect(await getSessionStatus(callApi, token)).toBe(401);
     expect((await logIn(callApi)).status).toBe(401);
   });
 
-  test('a token works once', async ({ world, callApi }) => {
-    const resetToken = await requestResetToken(world, callApi);
+  test('a token works once', async ({ testEnv, callApi }) => {
+    const resetToken = await requestResetToken(testEnv, callApi);
     expect(await confirmReset(callApi, resetToken)).toBe(204);
     expect(await confirmReset(callApi, resetToken)).toBe(400);
   });
 
-  test('a token expires after 30 minutes', async ({ world, callApi }) => {
-    const resetToken = await requestResetToken(world, callApi);
-    world.time.shiftMs = 31 * 60_000;
+  test('a token expires after 30 minutes', async ({ testEnv, callApi }) => {
+    const resetToken = await requestResetToken(testEnv, callApi);
+    testEnv.time.shiftMs = 31 * 60_000;
     expect(await confirmReset(callApi, resetToken)).toBe(400);
   });
 
-  test('an altered token is rejected', async ({ world, callApi }) => {
-    expect(await confirmReset(callApi, `${await requestResetToken(world, callApi)}x`)).toBe(400);
+  test('an altered token is rejected', async ({ testEnv, callApi }) => {
+    expect(await confirmReset(callApi, `${await requestResetToken(testEnv, callApi)}x`)).toBe(400);
   });
 
-  test('the link is built on PUBLIC_URL, not on request headers', async ({ world, callApi }) => {
+  test('the link is built on PUBLIC_URL, not on request headers', async ({ testEnv, callApi }) => {
     await callApi('POST /auth/reset', {
       body: { email: EMAIL },
       headers: { 'x-forwarded-host': 'other.example' },
     });
-    expect(new URL((await takeMailedLink(world, '/reset-password')).url).origin).toBe(
-      world.env.PUBLIC_URL,
+    expect(new URL((await takeMailedLink(testEnv, '/reset-password')).url).origin).toBe(
+      testEnv.env.PUBLIC_URL,
     );
   });
 
@@ -151,16 +151,16 @@ describe('password reset', () => {
 });
 
 test('debug logs contain no password, token, email, search text or position', async ({
-  world,
+  testEnv,
   callApi,
   token,
 }) => {
-  world.inbox.fault = 'refuse';
+  testEnv.inbox.fault = 'refuse';
   await callApi('POST /auth/reset', { body: { email: EMAIL } });
   await callApi('GET /restaurants?q=secretquery&lat=40.7123&lng=-73.9', { token });
-  await waitForFailedJob(world);
+  await waitForFailedJob(testEnv);
 
-  const log = world.logLines.join('');
+  const log = testEnv.logLines.join('');
   expect(log).toContain('/restaurants');
   for (const secret of [CREDENTIALS.password, token, EMAIL, 'secretquery', 'lat=']) {
     expect(log).not.toContain(secret);

@@ -1,6 +1,6 @@
 import axios from 'axios';
 
-export const RESTAURANT = {
+const RESTAURANT = {
   id: '90000001',
   name: "VESPARELLO'S PIZZA",
   building: '1401',

@@ -11,7 +11,7 @@ const TRENDS = {
   neutral: null,
 } as const;
 
-export function getSpokenChange(change: Change): string {
+export function getChangeAccessibilityLabel(change: Change): string {
   const trend = trendOf(change);
   const hasDirection = change.kind === 'graded' && trend !== 'neutral';
   return hasDirection ? `${speakChange(change)}, ${trend}` : speakChange(change);

@@ -26,9 +26,9 @@ export interface RestaurantRowProps extends Pick<
   onOpen: (listing: Listing) => void;
   isSelected?: boolean;
   distance?: string;
-  /** An extra line. `spokenDetail` is its text for screen readers. */
+  /** An extra line. `accessibilityDetail` is its text for screen readers. */
   children?: ReactNode;
-  spokenDetail?: string;
+  accessibilityDetail?: string;
   /** A swipeable row passes Gesture Handler's Pressable, which ignores a swipe. */
   PressableComponent?: ComponentType<PressableProps>;
 }
@@ -43,7 +43,7 @@ function getLastGradeLine(restaurant: Listing): string | null {
   return `Last grade on record: ${gradeName(restaurant.currentGrade)}`;
 }
 
-function getSpokenGrade({ currentGrade }: Listing): string {
+function getGradeAccessibilityLabel({ currentGrade }: Listing): string {
   return isLetter(currentGrade) ? `grade ${currentGrade}` : STANDING_LABELS[currentGrade];
 }
 
@@ -53,7 +53,7 @@ export const RestaurantRow = memo(function RestaurantRow({
   isSelected,
   distance,
   children,
-  spokenDetail,
+  accessibilityDetail,
   PressableComponent = Pressable,
   ...accessibilityProps
 }: RestaurantRowProps) {
@@ -65,12 +65,12 @@ export const RestaurantRow = memo(function RestaurantRow({
   const lastGradeLine = getLastGradeLine(restaurant);
   const caution = restaurant.listed ? cautionLine(restaurant) : null;
   const summary = [distance, restaurant.cuisine, restaurant.borough].filter(Boolean).join(' · ');
-  const spokenParts = [
+  const labelParts = [
     name,
-    statusLine ?? getSpokenGrade(restaurant),
+    statusLine ?? getGradeAccessibilityLabel(restaurant),
     lastGradeLine,
     caution,
-    spokenDetail,
+    accessibilityDetail,
     address,
     restaurant.borough,
     distance,
@@ -79,7 +79,7 @@ export const RestaurantRow = memo(function RestaurantRow({
   return (
     <PressableComponent
       role="button"
-      aria-label={spokenParts.filter(Boolean).join(', ')}
+      aria-label={labelParts.filter(Boolean).join(', ')}
       onPress={() => onOpen(restaurant)}
       style={({ pressed }) => [
         styles.row,

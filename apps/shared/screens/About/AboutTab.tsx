@@ -5,9 +5,9 @@ import { ICONS, SPACING } from '../../constants';
 import { useServices } from '../../contexts';
 import { useMeta, useStackNavigation } from '../../hooks';
 
-function Fact({ label, value }: { label: string; value: string | null | undefined }) {
+function InfoRow({ label, value }: { label: string; value: string | null | undefined }) {
   return (
-    <View accessible style={styles.fact}>
+    <View accessible style={styles.infoRow}>
       <AppText variant="caption" color="secondary">
         {label}
       </AppText>
@@ -36,10 +36,10 @@ export function AboutTab() {
         </AppText>
       </Card>
       <Card variant="grouped" layout="rows">
-        <Fact label="Data source" value={meta?.source} />
-        <Fact label="Last refreshed" value={lastRefreshedAt && formatInstant(lastRefreshedAt)} />
-        <Fact label="Newest record" value={recordDate && formatDate(recordDate)} />
-        <Fact label="Coverage" value={meta && countOf(meta.restaurantCount, 'restaurant')} />
+        <InfoRow label="Data source" value={meta?.source} />
+        <InfoRow label="Last refreshed" value={lastRefreshedAt && formatInstant(lastRefreshedAt)} />
+        <InfoRow label="Newest record" value={recordDate && formatDate(recordDate)} />
+        <InfoRow label="Coverage" value={meta && countOf(meta.restaurantCount, 'restaurant')} />
       </Card>
       <Card variant="grouped" layout="rows">
         <MenuRow icon={ICONS.lock} label="Privacy" onPress={() => navigation.navigate('Privacy')} />
@@ -52,6 +52,6 @@ export function AboutTab() {
 }
 
 const styles = StyleSheet.create({
-  fact: { paddingVertical: SPACING.md },
+  infoRow: { paddingVertical: SPACING.md },
   footer: { textAlign: 'center' },
 });

@@ -6,7 +6,7 @@ import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/R
 import {
   AppText,
   ChangeLabel,
-  getSpokenChange,
+  getChangeAccessibilityLabel,
   Icon,
   RestaurantRow,
   type RestaurantRowProps,
@@ -61,8 +61,10 @@ export const FavoriteRow = memo(function FavoriteRow({ favorite, ...props }: Fav
       <RestaurantRow
         listing={listing}
         PressableComponent={Pressable as RestaurantRowProps['PressableComponent']}
-        spokenDetail={
-          hasChanged ? ['changed', ...labeledChanges.map(getSpokenChange)].join(' ') : undefined
+        accessibilityDetail={
+          hasChanged
+            ? ['changed', ...labeledChanges.map(getChangeAccessibilityLabel)].join(' ')
+            : undefined
         }
         accessibilityActions={ACCESSIBILITY_ACTIONS}
         onAccessibilityAction={removeFavorite}

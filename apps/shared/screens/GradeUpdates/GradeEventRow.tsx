@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import {
   AppText,
   ChangeLabel,
-  getSpokenChange,
+  getChangeAccessibilityLabel,
   RestaurantRow,
   type RestaurantRowProps,
 } from '../../components';
@@ -31,9 +31,9 @@ export const GradeEventRow = memo(function GradeEventRow({ event, ...props }: Gr
 
   const change = changeOfEvent(event);
   const dates = describeDates(event);
-  const spokenDetail = `${stillClosed ? 'Still closed' : getSpokenChange(change)}, ${dates}`;
+  const accessibilityDetail = `${stillClosed ? 'Still closed' : getChangeAccessibilityLabel(change)}, ${dates}`;
   return (
-    <RestaurantRow listing={restaurant} spokenDetail={spokenDetail} {...props}>
+    <RestaurantRow listing={restaurant} accessibilityDetail={accessibilityDetail} {...props}>
       <View style={styles.line}>
         {stillClosed ? (
           <AppText variant="captionStrong" color="danger">

@@ -52,7 +52,7 @@ export const SearchResults = memo(function SearchResults(props: SearchResultsPro
           onOpen={onOpen}
           isSelected={hit.restaurant.id === selectedId}
           distance={hit.distanceMeters === null ? undefined : formatDistance(hit.distanceMeters)}
-          spokenDetail={hit.similar ? 'similar match' : undefined}
+          accessibilityDetail={hit.similar ? 'similar match' : undefined}
         />
       </>
     );

@@ -72,5 +72,3 @@ export function createQueryPersistence(queryClient: QueryClient, storage: Bounde
 
   return { readStoredQuery, removeQuery };
 }
-
-export type QueryPersistence = ReturnType<typeof createQueryPersistence>;

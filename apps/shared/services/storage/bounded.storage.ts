@@ -1,7 +1,7 @@
 import type { AsyncStorage } from '@react-native-async-storage/async-storage';
 
 /** Lengths are in UTF-16 code units. 650,000 of them stay below Android's 2 MB per value. */
-export const CACHE_LIMITS = { valueLength: 650_000, totalLength: 12_000_000, entryCount: 1500 };
+const CACHE_LIMITS = { valueLength: 650_000, totalLength: 12_000_000, entryCount: 1500 };
 
 const INDEX_KEY = 'index';
 

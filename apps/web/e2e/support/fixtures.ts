@@ -1,5 +1,5 @@
 import { createApiCaller, TEST_PASSWORD } from '@placard/dev/support/api.client';
-import { startWorld } from '@placard/dev/support/world';
+import { startTestEnvironment } from '@placard/dev/support/test.environment';
 import { test as base, expect } from '@playwright/test';
 
 export { expect };
@@ -11,17 +11,17 @@ export const test = base.extend({
   serverEnv: [{}, { option: true }],
 
   /** The real server on its own database with the fixture city, behind the API stand-in. */
-  world: async ({ serverEnv }, use) => {
-    const world = await startWorld(serverEnv, process.env.WEB_BUILD_DIRECTORY);
-    await use(world);
-    await world.stop();
+  testEnv: async ({ serverEnv }, use) => {
+    const testEnv = await startTestEnvironment(serverEnv, process.env.WEB_BUILD_DIRECTORY);
+    await use(testEnv);
+    await testEnv.stop();
   },
 
-  baseURL: ({ world }, use) => use(world.api.url),
+  baseURL: ({ testEnv }, use) => use(testEnv.api.url),
 
   /** An account that exists on the server and is not signed in in the browser. */
-  member: async ({ world }, use) => {
-    const callApi = createApiCaller(world.server.address);
+  member: async ({ testEnv }, use) => {
+    const callApi = createApiCaller(testEnv.server.address);
     const body = { email: 'member@placard.example', password: TEST_PASSWORD };
     const { token } = (await callApi('POST /auth/signup', { body })).data;
     await use({ ...body, callApi: (route, options) => callApi(route, { token, ...options }) });

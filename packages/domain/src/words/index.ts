@@ -4,4 +4,4 @@ export * from './date.words';
 export * from './restaurant.words';
 export * from './standing.words';
 export * from './change.words';
-export * from './quantity.words';
+export * from './quantity.format';

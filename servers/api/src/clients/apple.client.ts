@@ -108,5 +108,3 @@ export function createAppleClient(settings: Settings['apple'], publicUrl: string
     },
   };
 }
-
-export type AppleClient = NonNullable<ReturnType<typeof createAppleClient>>;

@@ -12,8 +12,8 @@ const PRESET = { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } };
 
 /**
  * Keeps a graphile-worker runner alive until `signal` aborts. A runner does not survive every
- * database outage: it exits when it cannot record a job's result, and it stops fetching jobs for
- * good when its first query fails.
+ * database outage: it exits when it cannot record a job's result, and it permanently stops
+ * fetching jobs when its first query fails.
  */
 export async function superviseRunner(
   { db, log }: Context,

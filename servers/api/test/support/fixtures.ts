@@ -1,5 +1,5 @@
 import { createApiCaller, TEST_PASSWORD, waitUntil } from '@placard/dev/support/api.client';
-import { startWorld } from '@placard/dev/support/world';
+import { startTestEnvironment } from '@placard/dev/support/test.environment';
 import { test as base } from 'vitest';
 
 export const EMAIL = 'member@placard.example';
@@ -8,12 +8,12 @@ export const CREDENTIALS = { email: EMAIL, password: TEST_PASSWORD };
 export const test = base.extend({
   // Vitest requires the first parameter to be an object pattern.
   // eslint-disable-next-line no-empty-pattern
-  world: async ({}, use) => {
-    const world = await startWorld({ TRUST_PROXY: '127.0.0.1' });
-    await use(world);
-    await world.stop();
+  testEnv: async ({}, use) => {
+    const testEnv = await startTestEnvironment({ TRUST_PROXY: '127.0.0.1' });
+    await use(testEnv);
+    await testEnv.stop();
   },
-  callApi: ({ world }, use) => use(createApiCaller(world.server.address)),
+  callApi: ({ testEnv }, use) => use(createApiCaller(testEnv.server.address)),
   /** The session token of a new account with CREDENTIALS. */
   token: async ({ callApi }, use) => use(await signUp(callApi, EMAIL)),
 });

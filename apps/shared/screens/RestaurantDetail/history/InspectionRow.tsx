@@ -22,7 +22,7 @@ export const InspectionRow = memo(function InspectionRow({
   const criticalCount = violations.filter(({ critical }) => critical === 'Critical').length;
   const criticalLabel = `${criticalCount} critical`;
   const scoreLabel = score === null ? 'No score' : countOf(score, 'point');
-  const spokenParts = [
+  const labelParts = [
     formatDate(date),
     type,
     scoreLabel,
@@ -34,7 +34,7 @@ export const InspectionRow = memo(function InspectionRow({
 
   return (
     <Touchable
-      aria-label={spokenParts.filter(Boolean).join(', ')}
+      aria-label={labelParts.filter(Boolean).join(', ')}
       onPress={() =>
         navigation.navigate('InspectionReport', { id: restaurantId, inspectionId: id })
       }

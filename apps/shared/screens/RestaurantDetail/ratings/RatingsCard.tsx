@@ -31,7 +31,7 @@ function SourceLink({ source }: Pick<PlaceInfo, 'source'>) {
 
 function RatingSummary({ place }: { place: PlaceInfo }) {
   const { rating, reviewCount, priceLevel, source } = place;
-  const facts = [
+  const summaryParts = [
     rating?.toFixed(1),
     reviewCount !== null && countOf(reviewCount, 'review'),
     priceLevel !== null && '$'.repeat(priceLevel),
@@ -40,7 +40,7 @@ function RatingSummary({ place }: { place: PlaceInfo }) {
     <View>
       <View style={styles.summary}>
         {rating !== null && <Stars rating={rating} imageUrl={source.starsUrl} />}
-        <AppText style={styles.shrink}>{facts.filter(Boolean).join(' · ')}</AppText>
+        <AppText style={styles.shrink}>{summaryParts.filter(Boolean).join(' · ')}</AppText>
       </View>
       <SourceLink source={source} />
     </View>

@@ -15,8 +15,8 @@ import { startRatings } from '../stand-ins/ratings';
 import { toRows } from './city.rows';
 import { scratchDatabase } from './databases';
 
-/** For one test: a database of its own with the fixture city, every stand-in, and the real server. */
-export async function startWorld(overrides: Environment = {}, webRoot?: string) {
+/** Starts the real server and every stand-in on a new database that holds the fixture city. */
+export async function startTestEnvironment(overrides: Environment = {}, webRoot?: string) {
   const time = { shiftMs: 0 };
   const clock = () => new Date(Date.now() + time.shiftMs);
   const city = fixtureCity(cityDate(clock()));
@@ -80,13 +80,13 @@ export async function startWorld(overrides: Environment = {}, webRoot?: string) 
     apple,
     ratings,
     api,
-    /** Imports `city` as it now stands, and waits until it is being served. */
-    async publish() {
+    /** Imports the current value of `city`, and waits until the server has loaded it. */
+    async runImport() {
       const { catalog } = server.context;
       const { runId } = catalog.snapshot;
-      const tally = await importer();
+      const result = await importer();
       await catalog.after(runId + 1);
-      return tally;
+      return result;
     },
     async stop() {
       await Promise.all([portal, inbox, apple, ratings, api].map(standIn => standIn.close()));
@@ -96,4 +96,4 @@ export async function startWorld(overrides: Environment = {}, webRoot?: string) 
   };
 }
 
-export type World = Awaited<ReturnType<typeof startWorld>>;
+export type TestEnvironment = Awaited<ReturnType<typeof startTestEnvironment>>;
