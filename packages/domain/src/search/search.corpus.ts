@@ -16,6 +16,12 @@ export const TOKEN_SIZE = 3;
 /** A term's bit in a row's Bloom filter. */
 export const getTermBit = (term: number) => 1 << (term % 32);
 
+function appendRow<Key>(rowsByKey: Map<Key, number[]>, key: Key, row: number) {
+  const rows = rowsByKey.get(key);
+  if (rows) rows.push(row);
+  else rowsByKey.set(key, [row]);
+}
+
 async function invert(tokens: Int32Array, tokenStarts: Int32Array, termCount: number) {
   const eachToken = (visit: (term: number, row: number) => void) =>
     inSlices(tokenStarts.length - 1, row => {
@@ -42,6 +48,7 @@ export async function buildCorpus(restaurants: readonly Listing[]) {
   const size = restaurants.length;
   const vocabulary = new Vocabulary();
   const rowsByName = new Map<string, number[]>();
+  const rowsByPhone = new Map<number, number[]>();
   const columns = {
     tokenStarts: new Int32Array(size + 1),
     /** A 32-bit Bloom filter of each row's terms. */
@@ -71,12 +78,8 @@ export async function buildCorpus(restaurants: readonly Listing[]) {
   await inSlices(size, row => {
     const restaurant = restaurants[row]!;
     const words = tokenize(restaurant);
-    if (words.length <= SHORT_NAME_WORDS) {
-      const name = words.join('');
-      const namesakes = rowsByName.get(name);
-      if (namesakes) namesakes.push(row);
-      else rowsByName.set(name, [row]);
-    }
+    if (words.length <= SHORT_NAME_WORDS) appendRow(rowsByName, words.join(''), row);
+    if (restaurant.phone) appendRow(rowsByPhone, Number(restaurant.phone), row);
     columns.tokenStarts[row + 1] = length;
     for (let offset = columns.tokenStarts[row]!; offset < length; offset += TOKEN_SIZE) {
       columns.termFilters[row]! |= getTermBit(buffer[offset]!);
@@ -91,7 +94,7 @@ export async function buildCorpus(restaurants: readonly Listing[]) {
 
   const tokens = buffer.slice(0, length);
   const inverted = await invert(tokens, columns.tokenStarts, vocabulary.size);
-  return { size, vocabulary, rowsByName, tokens, ...columns, ...inverted };
+  return { size, vocabulary, rowsByName, rowsByPhone, tokens, ...columns, ...inverted };
 }
 
 export type Corpus = Awaited<ReturnType<typeof buildCorpus>>;

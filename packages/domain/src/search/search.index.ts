@@ -62,7 +62,7 @@ export async function buildSearchIndex<T extends Listing>(
       }
       return;
     }
-    const phoneRows = matchPhone(q, corpus.phones);
+    const phoneRows = matchPhone(q, corpus);
     if (phoneRows?.length) {
       for (const row of phoneRows) accept(row, false, EXACT);
       return;

@@ -32,6 +32,9 @@ export interface Query {
 const MAX_CORRECTED_WORDS = 5;
 const MAX_CORRECTED_LENGTH = 24;
 
+/** Three or more query words are joined only up to the length of a plausible single word. */
+const MAX_RUN_LENGTH = 14;
+
 const startsWithDigit = (word: string) => word.charCodeAt(0) <= 57;
 
 /** "57th" and the 57 of "w 57 st" are streets, never house numbers. The 6 of "6 st marks" is one. */
@@ -84,6 +87,7 @@ export function readQuery(words: string[], vocabulary: Vocabulary): Query {
         if (count > 2 || next.length < 2 || namesStreet(words, first + 1)) break;
       }
       run += next;
+      if (count > 2 && run.length > MAX_RUN_LENGTH) break;
       const terms = vocabulary.findAll([run]);
       add(first, count, terms, 0, ANY_FIELD);
       if (count === 2 && !startsWithDigit(run) && digitsOf(run)) {
@@ -106,6 +110,8 @@ export function unknownWords({ words, readings }: Query): number {
 export function withUnfinishedRun(query: Query, vocabulary: Vocabulary): Query {
   const first = query.words.length - 2;
   if (first < 0 || startsWithDigit(query.words[first]!)) return query;
+  // In a longer query, a last word that exists on its own is taken as complete.
+  if (first > 0 && vocabulary.find(query.words[first + 1]!) !== undefined) return query;
   const terms = vocabulary.completions(query.words.slice(first).join(''));
   const reading = { first, count: 2, terms, cost: COST.unfinishedLast, fields: ANY_FIELD };
   return terms.length > 0 ? { ...query, readings: [...query.readings, reading] } : query;
