@@ -102,6 +102,13 @@ export async function* streamRestaurants(tx: Connection): AsyncGenerator<StoredR
     ) fields
     ORDER BY r.zip COLLATE "C", r.street COLLATE "C", length(r.building), r.building COLLATE "C", r.id`);
   const fetchBatch = () => tx.query<StoredRestaurant>('FETCH 500 FROM city');
-  for (let { rows } = await fetchBatch(); rows.length > 0; { rows } = await fetchBatch())
+  let { rows } = await fetchBatch();
+  while (rows.length > 0) {
+    // PostgreSQL builds the next batch while the caller processes this one.
+    const nextBatch = fetchBatch();
+    // Prevents an unhandled rejection if the caller stops iterating.
+    nextBatch.catch(() => undefined);
     yield rows;
+    ({ rows } = await nextBatch);
+  }
 }
