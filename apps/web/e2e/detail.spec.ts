@@ -13,13 +13,13 @@ test('a closed restaurant shows the closure banner without scrolling', async ({ 
 test('an open restaurant shows its opening status', async ({ page, testEnv }) => {
   testEnv.ratings.overrides = { hours: ALWAYS_OPEN };
   await page.goto('/r/90000001');
-  await expect(getButton(page, 'Open now · 24 hours')).toBeVisible();
+  await expect(getButton(page, 'Opening hours Open now · 24 hours')).toBeVisible();
 });
 
 test('a closed restaurant is never "Open now"', async ({ page, testEnv }) => {
   testEnv.ratings.overrides = { hours: ALWAYS_OPEN };
   await page.goto('/r/90000007');
-  await expect(getButton(page, 'Closed')).toBeVisible();
+  await expect(getButton(page, 'Opening hours Closed')).toBeVisible();
   await expect(page.getByText('Open now')).toHaveCount(0);
 });
 

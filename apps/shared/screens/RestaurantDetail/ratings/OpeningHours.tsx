@@ -9,8 +9,17 @@ import { useNow } from '../../../hooks';
 export function OpeningHours({ hours, restaurant }: { hours: Hours; restaurant: Listing }) {
   const now = useNow(useServices().device.clock);
   const status = describeOpening(openingAt(hours, restaurant, now));
+  // The label distinguishes this "Closed" from a closure by the health department.
+  const header = (
+    <>
+      <AppText variant="caption" color="secondary">
+        Opening hours
+      </AppText>
+      <AppText variant="bodyStrong">{status}</AppText>
+    </>
+  );
   return (
-    <Collapsible header={<AppText variant="bodyStrong">{status}</AppText>}>
+    <Collapsible header={header}>
       {describeWeek(hours, cityDate(now)).map(({ day, times, isToday }) => {
         const variant = isToday ? 'bodyStrong' : 'body';
         return (
