@@ -1,6 +1,6 @@
 import AxeBuilder from '@axe-core/playwright';
 import { addDowngrade } from '@placard/dev/support/api.client';
-import { getButton, logIn, submitSearch } from './support/actions';
+import { getButton, logIn, openTab, submitSearch } from './support/actions';
 import { expect, test } from './support/fixtures';
 
 const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
@@ -72,3 +72,19 @@ for (const colorScheme of ['light', 'dark']) {
     });
   });
 }
+
+test('an inactive tab cannot receive focus', async ({ page }) => {
+  await page.goto('/');
+  await openTab(page, 'Profile');
+  await expect(getButton(page, 'Sign in')).toBeVisible();
+  const searchField = page.getByLabel('Search restaurants');
+  await searchField.focus();
+  await expect(searchField).not.toBeFocused();
+});
+
+test('the Space key selects a chip', async ({ page }) => {
+  await page.goto('/');
+  const chip = page.getByRole('radio', { name: 'Brooklyn' });
+  await chip.press('Space');
+  await expect(chip).toBeChecked();
+});

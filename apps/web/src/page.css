@@ -30,6 +30,11 @@ body {
   }
 }
 
+/* An inactive tab is only placed behind the active one, where it would still receive focus. */
+#root [aria-hidden='true'][style*='z-index: -1'] {
+  visibility: hidden;
+}
+
 /* An outline outside the element would be clipped by scroll containers. */
 :focus-visible {
   outline: 2px solid #0a84ff;
