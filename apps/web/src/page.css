@@ -31,7 +31,7 @@ body {
 }
 
 /* An inactive tab is only placed behind the active one, where it would still receive focus. */
-#root [aria-hidden='true'][style*='z-index: -1'] {
+#root [style*='z-index: -1'] > [aria-hidden='true'] {
   visibility: hidden;
 }
 
