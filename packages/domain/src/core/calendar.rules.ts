@@ -1,4 +1,5 @@
 import { CITY_TIME_ZONE } from './city.constants';
+import { memoize } from './collection.util';
 
 /** `YYYY-MM-DD`. It names a day, not an instant, so it reads the same in every time zone. */
 export type CalendarDate = string;
@@ -34,3 +35,8 @@ export function addDays(date: CalendarDate, days: number): CalendarDate {
 export function daysBetween(earlier: CalendarDate, later: CalendarDate): number {
   return Math.round((Date.parse(later) - Date.parse(earlier)) / DAY_MS);
 }
+
+/** Days since 1970-01-01. */
+export const toDayNumber = memoize((date: CalendarDate) => Date.parse(date) / DAY_MS);
+
+export const fromDayNumber = memoize((dayNumber: number) => addDays('1970-01-01', dayNumber));

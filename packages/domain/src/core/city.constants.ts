@@ -19,6 +19,9 @@ export type CriticalFlag = (typeof CRITICAL_FLAGS)[number];
 export const CITY_TIME_ZONE = 'America/New_York';
 
 export const FEED_DAYS = 30;
+export const MAX_FEED_DAYS = 366;
+
+export const DEFAULT_PAGE_SIZE = 20;
 
 export const QUERY_LENGTH = { min: 2, max: 120 } as const;
 

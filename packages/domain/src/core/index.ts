@@ -7,3 +7,5 @@ export * from './input.rules';
 export * from './pages.constants';
 export * from './band.scale';
 export * from './city.bounds';
+export * from './collection.util';
+export * from './filter.rules';

@@ -52,3 +52,16 @@ export function trendOf(change: Change): Trend {
 
 export const worstFirst = (a: Listing, b: Listing) =>
   severity(b.currentGrade, b.status) - severity(a.currentGrade, a.status);
+
+/** Sets `changed`, and moves changed favorites to the front, worst first. The sort is stable. */
+export function rankFavorites(favorites: Omit<Favorite, 'changed'>[]): Favorite[] {
+  const marked = favorites.map(favorite => ({
+    ...favorite,
+    changed: changesOf(favorite).length > 0,
+  }));
+  const changed = marked.filter(favorite => favorite.changed);
+  return [
+    ...changed.sort((a, b) => worstFirst(a.restaurant, b.restaurant)),
+    ...marked.filter(favorite => !favorite.changed),
+  ];
+}

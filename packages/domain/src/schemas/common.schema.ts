@@ -1,5 +1,14 @@
 import Type, { type Static, type TSchema } from 'typebox';
-import { BOROUGHS, GRADES, STATUSES } from '../core';
+import {
+  BOROUGHS,
+  DEFAULT_PAGE_SIZE,
+  type FilterName,
+  FILTERS,
+  type FilterValue,
+  GRADES,
+  mapValues,
+  STATUSES,
+} from '../core';
 
 /**
  * Written as a list of types because a union would let Fastify's coercion turn null into "" or 0,
@@ -36,8 +45,6 @@ export const Page = <T extends TSchema>(item: T) =>
   });
 export type Page<T> = Static<ReturnType<typeof Page<Type.TUnsafe<T>>>>;
 
-export const DEFAULT_PAGE_SIZE = 20;
-
 export const pageParameters = {
   limit: Type.Optional(Type.Integer({ minimum: 1, maximum: 100, default: DEFAULT_PAGE_SIZE })),
   cursor: Type.Optional(
@@ -45,9 +52,10 @@ export const pageParameters = {
   ),
 };
 
-export const filterParameters = {
-  borough: Type.Optional(BoroughSchema),
-  grade: Type.Optional(GradeSchema),
+export const filterParameters = mapValues(FILTERS, ({ values }) =>
+  Type.Optional(OneOf(values)),
+) as {
+  [Name in FilterName]: Type.TOptional<Type.TUnsafe<FilterValue<Name>>>;
 };
 
 export const FailureSchema = Type.Object({

@@ -1,5 +1,5 @@
 import Type, { type Static } from 'typebox';
-import { EVENT_KINDS, FEED_DAYS } from '../core';
+import { EVENT_KINDS, FEED_DAYS, MAX_FEED_DAYS } from '../core';
 import {
   DateSchema,
   filterParameters,
@@ -21,8 +21,6 @@ export const GradeEventSchema = Type.Object({
   restaurant: RestaurantSchema,
 });
 export type GradeEvent = Static<typeof GradeEventSchema>;
-
-export const MAX_FEED_DAYS = 366;
 
 export const FeedQuerySchema = Type.Object({
   kind: Type.Optional(OneOf(EVENT_KINDS)),

@@ -1,5 +1,5 @@
+export * from './catalog.schema';
 export * from './common.schema';
-export * from './directory.schema';
 export * from './event.schema';
 export * from './favorite.schema';
 export * from './inspection.schema';

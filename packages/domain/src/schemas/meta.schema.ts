@@ -15,6 +15,8 @@ export const MetaSchema = Type.Object({
   lastRefreshedAt: Nullable(InstantSchema),
   recordDate: Nullable(DateSchema),
   restaurantCount: Type.Integer(),
+  catalogFormat: Type.Integer({ description: 'The format of the /catalog routes' }),
+  catalogVersion: Nullable(Type.String({ description: 'Null before the first import' })),
   source: Type.String(),
   notice: Nullable(Type.String({ description: 'A line about the data for the app to show' })),
   publicUrl: Type.String({ description: 'The origin of shared links' }),

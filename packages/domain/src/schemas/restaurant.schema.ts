@@ -12,7 +12,7 @@ import {
 } from './common.schema';
 import { InspectionSchema } from './inspection.schema';
 
-/** What a row or a heading needs. The offline directory holds this much of every restaurant. */
+/** What a row or a heading needs. */
 const ListingSchema = Type.Object({
   id: Type.String(),
   name: Nullable(Type.String({ description: 'As the city spells it, mostly in capitals' })),

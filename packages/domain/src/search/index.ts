@@ -1,1 +1,2 @@
-export * from './search.index';
+export { SEARCH_COLUMNS } from './search.columns';
+export * from './search.engine';

@@ -1,4 +1,4 @@
-import { type Corpus, getTermBit, TOKEN_SIZE } from './search.corpus';
+import { type Corpus, getTermBit } from './search.corpus';
 import { COST } from './search.costs';
 import type { Query, Reading } from './search.query';
 import { ANY_FIELD, CUISINE, HOUSE, NAME, NAMES_STREET, spanOf, STREET } from './search.tokens';
@@ -43,7 +43,7 @@ export class Aligner {
   private requiredFilters: number[] = [];
   private readonly nextLink: number[] = [0];
   private readonly linkedReading: number[] = [0];
-  private readonly pairTokens: number[] = [];
+  private readonly pairShapeIds: number[] = [];
   private readonly pairReadings: Reading[] = [];
 
   constructor(private readonly corpus: Corpus) {
@@ -77,12 +77,13 @@ export class Aligner {
 
   /** A cheap necessary condition for `align` to find every required word. */
   canMatchAllWords(row: number): boolean {
-    const { tokens, tokenStarts, termFilters } = this.corpus;
+    const { termFilters } = this.corpus;
+    const { termIds: tokens, rowStarts: tokenStarts } = this.corpus.tokens;
     for (const filter of this.requiredFilters) if (!(filter & termFilters[row]!)) return false;
 
     let words = 0;
     let maxWordCount = 0;
-    for (let at = tokenStarts[row]!, end = tokenStarts[row + 1]!; at < end; at += TOKEN_SIZE) {
+    for (let at = tokenStarts[row]!, end = tokenStarts[row + 1]!; at < end; at++) {
       words |= this.wordsOf[tokens[at]!]!;
       maxWordCount += this.maxWordCounts[tokens[at]!]!;
     }
@@ -90,8 +91,8 @@ export class Aligner {
   }
 
   align(row: number): void {
-    const { tokens } = this.corpus;
-    const { pairTokens, pairReadings } = this;
+    const { fields: shapeFields, spans: shapeSpans } = this.corpus;
+    const { pairShapeIds, pairReadings } = this;
     const pairCount = this.pairUp(row);
     let usedInName = 0;
     let usedElsewhere = 0;
@@ -110,8 +111,8 @@ export class Aligner {
       for (let pair = 0; pair < pairCount; pair++) {
         const reading = pairReadings[pair]!;
         if (reading.first !== word) continue;
-        const field = tokens[pairTokens[pair]! + 1]! & ANY_FIELD;
-        const span = tokens[pairTokens[pair]! + 2]!;
+        const field = shapeFields[pairShapeIds[pair]!]! & ANY_FIELD;
+        const span = shapeSpans[pairShapeIds[pair]!]!;
         if (span & (field === NAME ? usedInName : usedElsewhere)) continue;
 
         let typing = reading.cost;
@@ -141,9 +142,9 @@ export class Aligner {
       const words = spanOf(first, count);
       const isOptional = !(words & this.query.required);
       if (isOptional && bestTyping + bestPlacing > COST.unfinishedLast) continue;
-      fields |= tokens[pairTokens[best]! + 1]!;
-      lastField = tokens[pairTokens[best]! + 1]! & ANY_FIELD;
-      lastSpan = tokens[pairTokens[best]! + 2]!;
+      fields |= shapeFields[pairShapeIds[best]!]!;
+      lastField = shapeFields[pairShapeIds[best]!]! & ANY_FIELD;
+      lastSpan = shapeSpans[pairShapeIds[best]!]!;
       if (lastField === NAME) usedInName |= lastSpan;
       else usedElsewhere |= lastSpan;
       if (cost >= COST.typo) this.isLoose = true;
@@ -173,13 +174,14 @@ export class Aligner {
 
   /** Lists each token of the row with each reading that allows it. */
   private pairUp(row: number): number {
-    const { tokens, tokenStarts } = this.corpus;
+    const { shapeIds, fields } = this.corpus;
+    const { termIds: tokens, rowStarts: tokenStarts } = this.corpus.tokens;
     let count = 0;
-    for (let at = tokenStarts[row]!, end = tokenStarts[row + 1]!; at < end; at += TOKEN_SIZE) {
+    for (let at = tokenStarts[row]!, end = tokenStarts[row + 1]!; at < end; at++) {
       for (let link = this.firstLink[tokens[at]!]!; link; link = this.nextLink[link]!) {
         const reading = this.query.readings[this.linkedReading[link]!]!;
-        if (!(reading.fields & tokens[at + 1]!)) continue;
-        this.pairTokens[count] = at;
+        if (!(reading.fields & fields[shapeIds[at]!]!)) continue;
+        this.pairShapeIds[count] = shapeIds[at]!;
         this.pairReadings[count++] = reading;
       }
     }

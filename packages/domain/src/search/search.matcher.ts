@@ -15,6 +15,9 @@ const FEW_MATCHES = 4;
 const COMMON_WORD_SHARE = 0.04;
 const MAX_PARTIAL_WORDS = 4;
 
+/** Names this short may be what a branch keeps of a chain's full name. */
+const SHORT_NAME_WORDS = 2;
+
 /**
  * Finds the rows for a list of words: true matches first, then ever looser ones while there is need.
  * That need is judged on the whole city, so a filter only ever takes results away.
@@ -90,11 +93,22 @@ export class Matcher {
     let name = '';
     for (const word of query.words.slice(first, -1)) {
       name += word;
-      for (const row of this.corpus.rowsByName.get(name) ?? []) {
+      for (const row of this.findRowsByShortName(name)) {
         aligner.align(row);
         sink.accept(row, true, aligner);
       }
     }
+  }
+
+  /** Returns the rows whose whole name, of at most SHORT_NAME_WORDS words, is `name`. */
+  private findRowsByShortName(name: string): Int32Array {
+    const { tokens, nameWords } = this.corpus;
+    // A name's first token is its first word, and its second token is its first two words.
+    return tokens.findRows(name).filter(row => {
+      const wordCount = Math.log2(nameWords[row]! + 1);
+      const termId = tokens.termIds[tokens.rowStarts[row]! + wordCount - 1]!;
+      return wordCount > 0 && wordCount <= SHORT_NAME_WORDS && tokens.terms[termId] === name;
+    });
   }
 
   /** Names that hold the telling part of a query whose other words the record lacks. */
@@ -124,24 +138,25 @@ export class Matcher {
 
   /** For each typed word, about how many rows could hold it. */
   private countRows({ words, readings }: Query): number[] {
-    const { postingStarts } = this.corpus;
+    const { tokens } = this.corpus;
     const counts = words.map(() => 0);
     for (const { first, count, terms } of readings) {
       let rows = 0;
-      for (const term of terms) rows += postingStarts[term + 1]! - postingStarts[term]!;
+      for (const term of terms) rows += tokens.countRows(term);
       for (let word = first; word < first + count; word++) counts[word]! += rows;
     }
     return counts;
   }
 
   private eachRowWith({ readings }: Query, anyOf: number, visit: (row: number) => void): void {
-    const { postings, postingStarts } = this.corpus;
+    const { tokens } = this.corpus;
     const pass = ++this.pass;
     for (const { first, count, terms } of readings) {
       if (!(spanOf(first, count) & anyOf)) continue;
       for (const term of terms) {
-        for (let at = postingStarts[term]!, end = postingStarts[term + 1]!; at < end; at++) {
-          const row = postings[at]!;
+        const rows = tokens.getRows(term);
+        for (let index = 0; index < rows.length; index++) {
+          const row = rows[index]!;
           if (this.visitedIn[row] === pass) continue;
           this.visitedIn[row] = pass;
           visit(row);

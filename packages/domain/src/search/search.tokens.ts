@@ -1,6 +1,5 @@
 import type { Listing } from '../schemas';
 import { FILLER_WORDS, foldWords, houseNumber, isStreetFiller, streetNames } from '../text';
-import type { Vocabulary } from './search.vocabulary';
 
 /** Where in a record a word stands. Bits, so that a typed word can be allowed in several. */
 export const NAME = 1;
@@ -20,80 +19,74 @@ export const MAX_RUN = 4;
 
 export const spanOf = (first: number, count: number) => ((1 << count) - 1) << first;
 
-/** `span` is the set of words that the term covers, among the name's or among all the others. */
-type Emit = (term: number, field: number, span: number) => void;
+/** How a term can be found: by exact spelling only, as a word, or as a name's first two words. */
+const EXACT = 0;
+export const WORD = 1;
+export const OPENING = 2;
 
-function tokenizeName(words: string[], vocabulary: Vocabulary, emit: Emit) {
+interface Token {
+  term: string;
+  kind: number;
+  field: number;
+  /** The set of words that the term covers, among the name's or among all the others. */
+  span: number;
+}
+
+export const getNameWords = ({ name }: Listing) => foldWords(name ?? '').slice(0, MAX_WORDS);
+
+function tokenizeName(words: string[]): Token[] {
+  const tokens: Token[] = [];
   words.forEach((word, first) => {
-    emit(vocabulary.addWord(word), NAME, spanOf(first, 1));
+    const addToken = (term: string, kind: number, count: number) =>
+      tokens.push({ term, kind, field: NAME, span: spanOf(first, count) });
+    addToken(word, WORD, 1);
     const longest = first === 0 ? words.length : Math.min(words.length - first, MAX_RUN - 1);
     let run = word;
     for (let count = 2; count <= longest; count++) {
       run += words[first + count - 1];
-      const isOpening = first === 0 && count === 2;
-      emit(
-        isOpening ? vocabulary.addOpening(run) : vocabulary.addExact(run),
-        NAME,
-        spanOf(first, count),
-      );
+      addToken(run, first === 0 && count === 2 ? OPENING : EXACT, count);
     }
     const afterAnd = words[first + 1] === 'and' && words[first + 2];
     // "L&B" is also typed "lb".
-    if (afterAnd) emit(vocabulary.addExact(word + afterAnd), NAME, spanOf(first, 3));
+    if (afterAnd) addToken(word + afterAnd, EXACT, 3);
   });
+  return tokens;
 }
 
-/** Returns a function that emits a restaurant's tokens and gives the words of its name. */
-export function createTokenizer(vocabulary: Vocabulary, emit: Emit) {
-  // Streets, boroughs and cuisines repeat, so each is worked out once.
-  const known = new Map<string, { term: number; first: number; count: number; mark: number }[]>();
-  let position = 0;
+function tokenizeAttributes({ building, street, borough, zip, cuisine }: Listing): Token[] {
+  const tokens: Token[] = [];
+  const house = houseNumber(building);
+  if (house) tokens.push({ term: house, kind: EXACT, field: HOUSE, span: 1 });
+  if (/[a-z]$/.test(house))
+    tokens.push({ term: house.slice(0, -1), kind: EXACT, field: HOUSE, span: 1 });
 
-  function addPhrase(key: string, field: number, readWords: () => string[]) {
-    let tokens = known.get(key);
-    if (!tokens) {
-      tokens = readWords().flatMap((word, first, words) => {
-        const previous = words[first - 1];
-        const mark = field === STREET ? NAMES_STREET : 0;
-        const single = {
-          term: vocabulary.addWord(word),
-          first,
-          count: 1,
-          mark: isStreetFiller(word) ? 0 : mark,
-        };
-        if (!previous || /\d/.test(previous + word)) return [single];
-        return [
-          { term: vocabulary.addExact(previous + word), first: first - 1, count: 2, mark },
-          single,
-        ];
-      });
-      known.set(key, tokens);
-    }
-    const start = position;
-    for (const { term, first, count, mark } of tokens) {
-      position = start + first + count;
-      if (position <= MAX_WORDS) emit(term, field | mark, spanOf(start + first, count));
-    }
+  let position = 1;
+  function addPhrase(phrase: string | null, field: number) {
+    const mark = field === STREET ? NAMES_STREET : 0;
+    foldWords(phrase ?? '').forEach((word, index, words) => {
+      if (position >= MAX_WORDS) return;
+      const pair = index > 0 && words[index - 1] + word;
+      if (pair && !/\d/.test(pair)) {
+        tokens.push({
+          term: pair,
+          kind: EXACT,
+          field: field | mark,
+          span: spanOf(position - 1, 2),
+        });
+      }
+      const wordField = isStreetFiller(word) ? field : field | mark;
+      tokens.push({ term: word, kind: WORD, field: wordField, span: spanOf(position++, 1) });
+    });
   }
+  addPhrase(street && streetNames(street, borough).join(' '), STREET);
+  addPhrase(borough, AREA);
+  addPhrase(zip, AREA);
+  addPhrase(cuisine, CUISINE);
+  return tokens;
+}
 
-  return ({ name, building, street, borough, zip, cuisine }: Listing) => {
-    const words = foldWords(name ?? '').slice(0, MAX_WORDS);
-    tokenizeName(words, vocabulary, emit);
-
-    const house = houseNumber(building);
-    if (house) emit(vocabulary.addExact(house), HOUSE, 1);
-    if (/[a-z]$/.test(house)) emit(vocabulary.addExact(house.slice(0, -1)), HOUSE, 1);
-    position = 1;
-    if (street) {
-      addPhrase(`${street}|${borough}`, STREET, () =>
-        foldWords(streetNames(street, borough).join(' ')),
-      );
-    }
-    if (borough) addPhrase(borough, AREA, () => foldWords(borough));
-    if (zip) addPhrase(zip, AREA, () => foldWords(zip));
-    if (cuisine) addPhrase(cuisine, CUISINE, () => foldWords(cuisine));
-    return words;
-  };
+export function tokenizeRestaurant(restaurant: Listing): Token[] {
+  return tokenizeName(getNameWords(restaurant)).concat(tokenizeAttributes(restaurant));
 }
 
 /** The set of words that are not filler; all of them when there is nothing else. */

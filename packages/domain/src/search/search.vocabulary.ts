@@ -1,79 +1,64 @@
-import SearchableMap from 'minisearch/SearchableMap';
+import { distance as getEditDistance } from 'fastest-levenshtein';
+import type { TermColumn } from '../columns';
+import { appendToGroup, findLowerBound } from '../core';
+import { OPENING, WORD } from './search.tokens';
 
-const reverseText = (text: string) => text.split('').reverse().join('');
-
-/** Finds the keys that start with the first `prefixLength` characters of `word` and are one edit from it. */
-function findByExactPrefix(
-  tree: SearchableMap<number>,
-  word: string,
-  prefixLength: number,
-): number[] {
-  // On a prefix view, fuzzyGet compares only the part of each key after the prefix.
-  const matches = tree.atPrefix(word.slice(0, prefixLength)).fuzzyGet(word.slice(prefixLength), 1);
-  return Array.from(matches.values(), ([term]) => term);
+function listByPrefix(sortedTerms: string[], prefix: string): string[] {
+  const start = findLowerBound(sortedTerms, term => term >= prefix);
+  const end = findLowerBound(sortedTerms, term => term >= prefix && !term.startsWith(prefix));
+  return sortedTerms.slice(start, end);
 }
 
-/** Numbers every word in the records, and finds the ones that a typed word may stand for. */
+function filterByDistance(candidates: string[], word: string, maxDistance: number): string[] {
+  return candidates.filter(
+    candidate =>
+      Math.abs(candidate.length - word.length) <= maxDistance &&
+      getEditDistance(candidate, word) <= maxDistance,
+  );
+}
+
+/** Finds the ids of the terms that a typed word may stand for. */
 export class Vocabulary {
-  private readonly terms = new Map<string, number>();
-  private readonly words = new SearchableMap<number>();
-  private readonly reversedWords = new SearchableMap<number>();
-  private readonly isWord: boolean[] = [];
+  private readonly words: string[] = [];
+  private readonly wordIds = new Map<string, number>();
+  private readonly wordsBySuffix = new Map<string, string[]>();
   /** The first two words of each name run together, for "burgerk" and "burgerkng". */
-  private readonly openings = new SearchableMap<number>();
+  private readonly openings: string[] = [];
   /** Kept only for known terms, so it cannot grow with what people type. */
   private readonly knownCompletions = new Map<number, number[]>();
 
+  constructor(
+    private readonly tokens: TermColumn,
+    termKinds: Uint8Array,
+  ) {
+    tokens.terms.forEach((term, termId) => {
+      if (termKinds[termId]! & OPENING) this.openings.push(term);
+      if (!(termKinds[termId]! & WORD)) return;
+      this.words.push(term);
+      this.wordIds.set(term, termId);
+      appendToGroup(this.wordsBySuffix, term.slice(-2), term);
+    });
+  }
+
   get size(): number {
-    return this.terms.size;
-  }
-
-  /** A term that is found only by its exact spelling. */
-  addExact(text: string): number {
-    let term = this.terms.get(text);
-    if (term === undefined) {
-      term = this.terms.size;
-      this.terms.set(text, term);
-      this.isWord.push(false);
-    }
-    return term;
-  }
-
-  addWord(word: string): number {
-    const term = this.addExact(word);
-    if (this.isWord[term]) return term;
-    this.words.set(word, term);
-    this.reversedWords.set(reverseText(word), term);
-    this.isWord[term] = true;
-    return term;
-  }
-
-  addOpening(text: string): number {
-    const term = this.addExact(text);
-    this.openings.set(text, term);
-    return term;
+    return this.tokens.terms.length;
   }
 
   find(text: string): number | undefined {
-    return this.terms.get(text);
+    return this.wordIds.get(text) ?? this.tokens.findTermId(text);
   }
 
   findAll(texts: string[]): number[] {
-    const found: number[] = [];
-    for (const text of texts) {
-      const term = this.terms.get(text);
-      if (term !== undefined) found.push(term);
-    }
-    return found;
+    return texts.map(text => this.find(text)).filter(termId => termId !== undefined);
   }
 
   completions(prefix: string): number[] {
-    const own = this.terms.get(prefix);
+    const own = this.find(prefix);
     let found = own === undefined ? undefined : this.knownCompletions.get(own);
     if (!found) {
-      found = Array.from(this.words.atPrefix(prefix).values());
-      if (found.length === 0) found = Array.from(this.openings.atPrefix(prefix).values());
-      found = found.filter(term => term !== own);
+      const words = listByPrefix(this.words, prefix);
+      const terms = words.length > 0 ? words : listByPrefix(this.openings, prefix);
+      found = this.findAll(terms).filter(term => term !== own);
       if (own !== undefined) this.knownCompletions.set(own, found);
     }
     return found;
@@ -83,22 +68,27 @@ export class Vocabulary {
   findCorrections(word: string): number[] {
     const swaps = Array.from(
       word.slice(1),
-      (letter, at) => word.slice(0, at) + letter + word.charAt(at) + word.slice(at + 2),
+      (letter, index) => word.slice(0, index) + letter + word.charAt(index) + word.slice(index + 2),
     );
-    // One edit leaves one half of the word intact, so two small subtrees cover every candidate.
+    // One edit leaves one half of the word intact.
     const halfLength = Math.floor(word.length / 2);
-    return [
-      ...findByExactPrefix(this.words, word, halfLength),
-      ...findByExactPrefix(this.reversedWords, reverseText(word), word.length - halfLength),
-      ...this.findAll(swaps),
+    const candidates = [
+      ...listByPrefix(this.words, word.slice(0, halfLength)),
+      ...this.listBySuffix(word.slice(halfLength)),
     ];
+    return this.findAll([...filterByDistance(candidates, word, 1), ...swaps]);
   }
 
-  /** For a long word: two slips, or one slip and a missing space. Slow, so a last resort. */
+  /** For a long word: two edits, or one edit and a missing space. It scans every word. */
   farCorrections(word: string): number[] {
     return this.findAll([
-      ...this.words.fuzzyGet(word, 2).keys(),
-      ...this.openings.fuzzyGet(word, 1).keys(),
+      ...filterByDistance(this.words, word, 2),
+      ...filterByDistance(this.openings, word, 1),
     ]);
+  }
+
+  /** `suffix` has at least two characters. */
+  private listBySuffix(suffix: string): string[] {
+    return this.wordsBySuffix.get(suffix.slice(-2))?.filter(word => word.endsWith(suffix)) ?? [];
   }
 }

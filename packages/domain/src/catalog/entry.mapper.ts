@@ -1,0 +1,58 @@
+import { fromDayNumber, toDayNumber } from '../core';
+import { deriveStanding, type Visit } from '../records';
+import type { CatalogHeader, Inspection, Restaurant } from '../schemas';
+import type { CatalogEntry, Citation, InspectionEntry } from './entry.types';
+
+export function toInspectionEntry(
+  inspection: Visit & Pick<Inspection, 'revision'> & { citations: Citation[] },
+): InspectionEntry {
+  const { id, date, type, action, score, grade, gradeDate, revision, citations } = inspection;
+  const typeKey = id.slice(id.lastIndexOf('-') + 1);
+  const gradeDateOffset = gradeDate === null ? null : toDayNumber(gradeDate) - toDayNumber(date);
+  return {
+    date,
+    revision,
+    kind: { typeKey, type, action, grade, gradeDateOffset },
+    score,
+    citations,
+  };
+}
+
+export function toInspections(
+  { id: restaurantId, inspections }: CatalogEntry,
+  descriptions: ReadonlyMap<number | null, string>,
+): Inspection[] {
+  return inspections.map(({ date, kind, score, revision, citations }) => {
+    const { typeKey, type, action, grade, gradeDateOffset } = kind;
+    const id = `${restaurantId}-${date.replace(/-/g, '')}-${typeKey}`;
+    const violations = citations.map(citation => ({
+      id: `${id}-${citation[0]}`,
+      inspectionId: id,
+      code: citation[0],
+      description: descriptions.get(citation[1]) ?? null,
+      critical: citation[2],
+    }));
+    return {
+      id,
+      restaurantId,
+      date,
+      type,
+      action,
+      score,
+      grade,
+      gradeDate:
+        gradeDateOffset === null ? null : fromDayNumber(toDayNumber(date) + gradeDateOffset),
+      hasCritical: violations.some(({ critical }) => critical === 'Critical'),
+      revision,
+      violations,
+    };
+  });
+}
+
+export function toRestaurant(
+  { inspections, events, ...fields }: CatalogEntry,
+  history: Inspection[],
+  { hasRatings }: CatalogHeader,
+): Restaurant {
+  return Object.assign(fields, deriveStanding(history), { placeId: hasRatings ? fields.id : null });
+}

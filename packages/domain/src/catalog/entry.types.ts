@@ -1,0 +1,28 @@
+import type { CriticalFlag } from '../core';
+import type { StandingRecord } from '../records';
+import type { GradeEvent, Inspection, Restaurant } from '../schemas';
+
+export type Citation = [code: string, descriptionId: number | null, critical: CriticalFlag];
+
+/** The fields of an inspection that have few distinct combinations. */
+export interface InspectionKind extends Pick<Inspection, 'type' | 'action' | 'grade'> {
+  /** The last segment of the inspection's id. */
+  typeKey: string;
+  /** Days from the inspection's date to its grade date. */
+  gradeDateOffset: number | null;
+}
+
+export interface InspectionEntry extends Pick<Inspection, 'date' | 'score' | 'revision'> {
+  kind: InspectionKind;
+  citations: Citation[];
+}
+
+export type EventEntry = Omit<GradeEvent, 'restaurant' | 'restaurantId'>;
+
+/** What the catalog stores for one restaurant. Its standing is derived from `inspections`. */
+export interface CatalogEntry extends Omit<Restaurant, keyof StandingRecord | 'placeId'> {
+  /** Newest first. */
+  inspections: InspectionEntry[];
+  /** At most one of each kind. */
+  events: EventEntry[];
+}

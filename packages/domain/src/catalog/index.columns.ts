@@ -1,0 +1,43 @@
+import type { ColumnDefinitions, Columns } from '../columns';
+import { EVENT_KINDS, type EventKind, FILTERS, mapValues, toDayNumber } from '../core';
+import type { Restaurant } from '../schemas';
+import { SEARCH_COLUMNS } from '../search';
+import { addressKey } from '../text';
+import type { CatalogEntry } from './entry.types';
+
+/**
+ * Increment after a change to any value that the columns below compute, which includes the rules
+ * of a restaurant's standing. Devices then rebuild their stored index without a download.
+ */
+export const INDEX_FORMAT = 1;
+
+export type IndexSource = Restaurant & Pick<CatalogEntry, 'events'>;
+
+/** For each event kind, the day number of the restaurant's event, or 0. */
+const EVENT_DAY_COLUMNS = Object.fromEntries(
+  EVENT_KINDS.map(kind => [
+    kind,
+    ({ events }: IndexSource) => {
+      const event = events.find(candidate => candidate.kind === kind);
+      return event ? toDayNumber(event.date) : 0;
+    },
+  ]),
+) as Record<EventKind, (source: IndexSource) => number>;
+
+/**
+ * Everything that a query reads without decoding an entry. An unlisted restaurant has no terms,
+ * and 0 in each number column.
+ */
+export const INDEX_COLUMNS = {
+  terms: {
+    ...mapValues(FILTERS, ({ getMatches }): ((source: IndexSource) => string[]) => getMatches),
+    ...SEARCH_COLUMNS.terms,
+    address(restaurant) {
+      const key = addressKey(restaurant);
+      return key ? [key] : [];
+    },
+  },
+  numbers: { ...EVENT_DAY_COLUMNS, ...SEARCH_COLUMNS.numbers },
+} satisfies ColumnDefinitions<IndexSource>;
+
+export type IndexColumns = Columns<typeof INDEX_COLUMNS>;

@@ -1,0 +1,3 @@
+export * from './column.types';
+export * from './term.column';
+export * from './term.writer';

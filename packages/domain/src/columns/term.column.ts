@@ -1,0 +1,78 @@
+import { findLowerBound } from '../core';
+
+/** A dictionary-coded column that holds an ordered list of strings in each row. */
+export interface TermColumnData {
+  /** The distinct strings, sorted. A term's id is its index here. */
+  terms: string[];
+  /** The term ids of all rows, concatenated. */
+  termIds: Int32Array;
+  /** Row `row` is `termIds` from `rowStarts[row]` up to `rowStarts[row + 1]`. */
+  rowStarts: Int32Array;
+}
+
+export const EMPTY_TERM_COLUMN: TermColumnData = {
+  terms: [],
+  termIds: new Int32Array(0),
+  rowStarts: new Int32Array(1),
+};
+
+/** Inverts the column with a counting sort. */
+function buildPostings({ terms, termIds, rowStarts }: TermColumnData) {
+  const [termCount, entryCount, rowCount] = [terms.length, termIds.length, rowStarts.length - 1];
+  const starts = new Int32Array(termCount + 1);
+  for (let index = 0; index < entryCount; index++) starts[termIds[index]! + 1]!++;
+  for (let termId = 0; termId < termCount; termId++) starts[termId + 1]! += starts[termId]!;
+
+  const rows = new Int32Array(entryCount);
+  const nextIndexes = starts.slice();
+  for (let row = 0, index = 0; row < rowCount; row++) {
+    for (const end = rowStarts[row + 1]!; index < end; index++) {
+      rows[nextIndexes[termIds[index]!]!++] = row;
+    }
+  }
+  return { starts, rows };
+}
+
+/** A term column with its inverted index. */
+export class TermColumn implements TermColumnData {
+  readonly terms: string[];
+  readonly termIds: Int32Array;
+  readonly rowStarts: Int32Array;
+  private readonly postings: ReturnType<typeof buildPostings>;
+
+  constructor(data: TermColumnData) {
+    this.terms = data.terms;
+    this.termIds = data.termIds;
+    this.rowStarts = data.rowStarts;
+    this.postings = buildPostings(data);
+  }
+
+  findTermId(term: string): number | undefined {
+    const termId = findLowerBound(this.terms, candidate => candidate >= term);
+    return this.terms[termId] === term ? termId : undefined;
+  }
+
+  /** Returns rows in ascending order, once for each occurrence of the term. */
+  getRows(termId: number): Int32Array {
+    const { starts, rows } = this.postings;
+    return rows.subarray(starts[termId], starts[termId + 1]);
+  }
+
+  countRows(termId: number): number {
+    const { starts } = this.postings;
+    return starts[termId + 1]! - starts[termId]!;
+  }
+
+  findRows(term: string): Int32Array {
+    const termId = this.findTermId(term);
+    return termId === undefined ? new Int32Array(0) : this.getRows(termId);
+  }
+
+  hasTerm(row: number, termId: number | undefined): boolean {
+    const { termIds, rowStarts } = this;
+    for (let index = rowStarts[row]!, end = rowStarts[row + 1]!; index < end; index++) {
+      if (termIds[index] === termId) return true;
+    }
+    return false;
+  }
+}

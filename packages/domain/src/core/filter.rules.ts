@@ -1,0 +1,53 @@
+import { type Borough, BOROUGHS, type Grade, GRADES } from './city.constants';
+
+/** The fields of a restaurant that filters read. */
+interface FilterFields {
+  borough: Borough | null;
+  currentGrade: Grade;
+}
+
+interface FilterDefinition<Value extends string> {
+  values: readonly Value[];
+  /** Returns the values of this filter that `restaurant` matches. */
+  getMatches: (restaurant: FilterFields) => Value[];
+}
+
+const defineFilter = <Value extends string>(definition: FilterDefinition<Value>) => definition;
+
+/**
+ * Every list filter. The API's parameters, the catalog's index columns and the app's route
+ * parameters are all derived from this table.
+ */
+export const FILTERS = {
+  borough: defineFilter({
+    values: BOROUGHS,
+    getMatches: ({ borough }) => (borough ? [borough] : []),
+  }),
+  grade: defineFilter({
+    values: GRADES,
+    getMatches: ({ currentGrade }) => [currentGrade],
+  }),
+};
+
+export type FilterName = keyof typeof FILTERS;
+export type FilterValue<Name extends FilterName> = (typeof FILTERS)[Name]['values'][number];
+export type Filters = { [Name in FilterName]?: FilterValue<Name> };
+
+export const FILTER_NAMES = Object.keys(FILTERS) as FilterName[];
+
+/** Reads filters from untrusted parameters. A missing or unknown value becomes undefined. */
+export function parseFilters(parameters: Partial<Record<FilterName, unknown>> = {}): Filters {
+  return Object.fromEntries(
+    FILTER_NAMES.map(name => {
+      const values: readonly string[] = FILTERS[name].values;
+      return [name, values.find(value => value === parameters[name])];
+    }),
+  );
+}
+
+/** Has every filter name, so merging it into route parameters clears them. */
+export const NO_FILTERS = parseFilters();
+
+export function hasFilters(filters: Filters): boolean {
+  return FILTER_NAMES.some(name => filters[name] !== undefined);
+}
