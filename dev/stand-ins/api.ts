@@ -12,7 +12,7 @@ export interface ApiFault {
 }
 
 const API_ROUTES =
-  ' /(restaurants|inspections|grade-events|place|directory|meta|auth|me|favorites|feedback)\\b';
+  ' /(restaurants|inspections|grade-events|place|catalog|meta|auth|me|favorites|feedback)\\b';
 
 /**
  * The API as the app's tests meet it: the real routes on the fixture city, behind a switch that

@@ -7,6 +7,7 @@ import { addSecurity } from './plugins/security.plugin';
 import { addValidation } from './plugins/validation.plugin';
 import { accountRoutes } from './routes/account.routes';
 import { authRoutes } from './routes/auth.routes';
+import { addCatalogRoutes } from './routes/catalog.routes';
 import { cityRoutes } from './routes/city.routes';
 import { favoriteRoutes } from './routes/favorite.routes';
 import { feedbackRoutes } from './routes/feedback.routes';
@@ -60,6 +61,7 @@ export async function buildApp(context: Context, webRoot?: string): Promise<Api>
 
   healthRoutes(app, context);
   cityRoutes(app, context);
+  addCatalogRoutes(app, context);
   placeRoutes(app, context);
   authRoutes(app, context);
   accountRoutes(app, context);

@@ -3,7 +3,7 @@ import { openDatabase } from './db/database';
 import { migrate } from './db/migrate';
 import type { Importer } from './jobs/import.job';
 import { startJobs } from './jobs/runner';
-import { openCatalog } from './services/catalog/catalog.service';
+import { startCatalogService } from './services/catalog/catalog.service';
 import type { Context } from './services/context';
 
 /** A request gives up on a silent database well before the app's own 15 s. */
@@ -17,7 +17,7 @@ export interface ServerParts extends Omit<Context, 'db' | 'catalog'> {
 
 /** Migrates, loads the city, listens and starts the jobs. Every entry point starts the server here. */
 export async function startServer({ importer, webRoot, ...parts }: ServerParts) {
-  const { settings, clock, log, ratings } = parts;
+  const { settings, log, ratings } = parts;
   const { url, poolSize } = settings.database;
   // Apart, so that neither a busy hour nor a long job can starve the others of connections.
   const db = openDatabase(url, { max: poolSize, query_timeout: REQUEST_QUERY_MS });
@@ -33,7 +33,7 @@ export async function startServer({ importer, webRoot, ...parts }: ServerParts) 
 
   try {
     for (const name of await migrate(jobsDb)) log.info(`Applied migration ${name}`);
-    const catalog = await openCatalog(catalogDb, clock, log, ratings !== null);
+    const catalog = await startCatalogService(catalogDb, log, ratings !== null);
     cleanUps.push(() => catalog.close());
 
     const context: Context = { ...parts, db, catalog };

@@ -2,7 +2,6 @@ import { invent } from '@placard/dev/fixtures/restaurants';
 import { addDowngrade } from '@placard/dev/support/api.client';
 import { TYPES } from '@placard/dev/support/city.rows';
 import { addDays, cityDate } from '@placard/domain';
-import { decodeDirectory } from '@placard/domain/directory';
 import * as schemas from '@placard/domain/schemas';
 import { Check } from 'typebox/schema';
 import { describe, expect } from 'vitest';
@@ -17,7 +16,7 @@ test.for([
   ['/restaurants/90000011', schemas.Reply(schemas.RestaurantDetailSchema)],
   ['/restaurants/90000014', schemas.Reply(schemas.RestaurantDetailSchema)],
   ['/grade-events?kind=closed', schemas.Page(schemas.GradeEventSchema)],
-  ['/directory', schemas.Reply(schemas.DirectorySchema)],
+  ['/catalog/blocks/2', schemas.Reply(schemas.CatalogPartSchema)],
 ])('GET %s matches its schema', async ([path, schema], { callApi }) => {
   expect(Check(schema, JSON.parse((await callApi(`GET ${path}`)).text))).toBe(true);
 });
@@ -79,7 +78,7 @@ describe('caching', () => {
   test('a matching ETag gets status 304', async ({ callApi }) => {
     for (const route of [
       'GET /restaurants/90000001',
-      'GET /directory',
+      'GET /catalog/blocks/0',
       'GET /grade-events',
       'GET /meta',
     ]) {
@@ -167,10 +166,8 @@ describe('when the city rewrites its records', () => {
       });
     });
 
-    test('leaves search, the feed and the directory', async ({ testEnv, callApi }) => {
+    test('leaves search and the feed', async ({ testEnv, callApi }) => {
       await removeRestaurant(testEnv);
-      const directory = await decodeDirectory((await callApi('GET /directory')).data.blocks);
-      expect(directory.map(({ id }) => id)).not.toContain('90000002');
       expect((await callApi('GET /restaurants?q=drowsy')).total).toBe(0);
       expect(await findEvent(callApi, 'graded', '90000002')).toBeUndefined();
     });

@@ -66,7 +66,10 @@ export async function inTransaction<T>(
 }
 
 /** For a large read, all of whose queries must see the same moment. */
-export function inFrozenView<T>(db: Database, work: (tx: Connection) => Promise<T>): Promise<T> {
+export function runRepeatableRead<T>(
+  db: Database,
+  work: (tx: Connection) => Promise<T>,
+): Promise<T> {
   return inTransaction(db, async tx => {
     // Compiling such a query takes longer than running it.
     await tx.query('SET TRANSACTION ISOLATION LEVEL REPEATABLE READ; SET LOCAL jit = off');

@@ -1,20 +1,13 @@
-import { promisify } from 'node:util';
-import { gunzip } from 'node:zlib';
 import { cityDate } from '@placard/domain';
 import * as schemas from '@placard/domain/schemas';
-import type { FastifyReply, FastifyRequest, HookHandlerDoneFunction } from 'fastify';
+import type { FastifyRequest, HookHandlerDoneFunction } from 'fastify';
 import Type from 'typebox';
-import { getGzippedDirectory } from '../services/catalog/directory.service';
 import { listGradeEvents } from '../services/catalog/feed.service';
-import {
-  getInspection,
-  getRestaurant,
-  listNeighbors,
-} from '../services/catalog/restaurant.service';
 import { searchRestaurants } from '../services/catalog/search.service';
 import type { Context } from '../services/context';
 import { getMeta } from '../services/meta.service';
-import { answers, type Api, PUBLIC_CACHING } from './route.helpers';
+import { requireFound } from '../support/errors';
+import { answers, type Api, getCacheableSnapshot, PUBLIC_CACHING, sendJson } from './route.helpers';
 
 const { Page, Reply } = schemas;
 const tags = ['Restaurants'];
@@ -31,21 +24,7 @@ function dropEmptyParameters(
   done();
 }
 
-/** Sends a body that is JSON already. */
-function sendJson(reply: FastifyReply, json: Buffer) {
-  reply.header('content-type', 'application/json; charset=utf-8').send(json);
-}
-
 export function cityRoutes(api: Api, context: Context) {
-  /** These replies depend on their address and the import alone, so the import is their ETag. */
-  function publicSnapshot(reply: FastifyReply, variant = '') {
-    const { snapshot } = context.catalog;
-    reply
-      .header('cache-control', PUBLIC_CACHING)
-      .header('etag', `W/"${snapshot.version}${variant}"`);
-    return snapshot;
-  }
-
   api.get(
     '/restaurants',
     {
@@ -58,7 +37,8 @@ export function cityRoutes(api: Api, context: Context) {
       },
     },
     ({ query }, reply) => {
-      const snapshot = query.lat === undefined ? publicSnapshot(reply) : context.catalog.snapshot;
+      const snapshot =
+        query.lat === undefined ? getCacheableSnapshot(context, reply) : context.catalog.snapshot;
       sendJson(reply, searchRestaurants(snapshot, query));
     },
   );
@@ -73,7 +53,9 @@ export function cityRoutes(api: Api, context: Context) {
         response: answers(Reply(schemas.RestaurantDetailSchema)),
       },
     },
-    (request, reply) => ({ data: getRestaurant(publicSnapshot(reply), request.params.id) }),
+    ({ params }, reply) => ({
+      data: requireFound(getCacheableSnapshot(context, reply).findDetail(params.id), 'restaurant'),
+    }),
   );
 
   api.get(
@@ -86,7 +68,12 @@ export function cityRoutes(api: Api, context: Context) {
         response: answers(Reply(Type.Array(schemas.RestaurantSchema))),
       },
     },
-    (request, reply) => ({ data: listNeighbors(publicSnapshot(reply), request.params.id) }),
+    ({ params }, reply) => ({
+      data: requireFound(
+        getCacheableSnapshot(context, reply).findNeighbors(params.id),
+        'restaurant',
+      ),
+    }),
   );
 
   api.get(
@@ -99,7 +86,12 @@ export function cityRoutes(api: Api, context: Context) {
         response: answers(Reply(schemas.InspectionSchema)),
       },
     },
-    (request, reply) => ({ data: getInspection(publicSnapshot(reply), request.params.id) }),
+    ({ params }, reply) => ({
+      data: requireFound(
+        getCacheableSnapshot(context, reply).findInspection(params.id),
+        'inspection',
+      ),
+    }),
   );
 
   api.get(
@@ -115,30 +107,7 @@ export function cityRoutes(api: Api, context: Context) {
     },
     ({ query }, reply) => {
       const today = cityDate(context.clock());
-      sendJson(reply, listGradeEvents(publicSnapshot(reply, today), query, today));
-    },
-  );
-
-  api.get(
-    '/directory',
-    {
-      compress: false,
-      schema: {
-        tags,
-        summary: 'Every listed restaurant, for searching offline',
-        querystring: schemas.DirectoryQuerySchema,
-        response: answers(Reply(schemas.DirectorySchema)),
-      },
-    },
-    async (request, reply) => {
-      const gzipped = await getGzippedDirectory(publicSnapshot(reply), request.query.block);
-      const takesGzip = /\bgzip\b(?!;\s*q=0(?![.\d]*[1-9]))/.test(
-        request.headers['accept-encoding'] ?? '',
-      );
-      reply.header('vary', [reply.getHeader('vary'), 'accept-encoding'].filter(Boolean).join(', '));
-      if (takesGzip) reply.header('content-encoding', 'gzip');
-      sendJson(reply, takesGzip ? gzipped : await promisify(gunzip)(gzipped));
-      return reply;
+      sendJson(reply, listGradeEvents(getCacheableSnapshot(context, reply, today), query, today));
     },
   );
 

@@ -5,6 +5,7 @@ import { FailureSchema } from '@placard/domain/schemas';
 import type {
   FastifyBaseLogger,
   FastifyInstance,
+  FastifyReply,
   FastifyRequest,
   RawReplyDefaultExpression,
   RawRequestDefaultExpression,
@@ -49,3 +50,18 @@ export const clientOf = ({ ip }: FastifyRequest) => normalizeIP(ip);
 
 /** A replica takes up to 5 s to serve a new import, so a proxy's copy is never a minute behind. */
 export const PUBLIC_CACHING = 'public, max-age=0, s-maxage=50';
+
+/**
+ * Marks `reply` as cacheable, for a response that depends only on its URL, the returned snapshot
+ * and `etagSuffix`.
+ */
+export function getCacheableSnapshot(context: Context, reply: FastifyReply, etagSuffix = '') {
+  const { snapshot } = context.catalog;
+  reply.header('cache-control', PUBLIC_CACHING).header('etag', `W/"${snapshot.etag}${etagSuffix}"`);
+  return snapshot;
+}
+
+/** Sends a body that is JSON already. */
+export function sendJson(reply: FastifyReply, json: Buffer) {
+  reply.header('content-type', 'application/json; charset=utf-8').send(json);
+}

@@ -32,7 +32,7 @@ export async function webRoutes(api: Api, context: Context, root: string) {
 
   for (const path of Object.values(PAGES)) {
     api.get<{ Params: { id?: string } }>(path, { schema: { hide: true } }, ({ params }, reply) => {
-      const restaurant = context.catalog.snapshot.entries.get(params.id ?? '')?.restaurant;
+      const restaurant = context.catalog.snapshot.findRestaurant(params.id ?? '');
       return sendPage(
         reply,
         restaurant ? withPreview(page, restaurant, publicUrlOf(context.settings)) : page,

@@ -3,7 +3,7 @@ import type { Clients } from '../clients';
 import type { Database } from '../db/database';
 import type { Settings } from '../settings/settings.schema';
 import type { Log } from '../support/log';
-import type { Catalog } from './catalog/catalog.service';
+import type { CatalogService } from './catalog/catalog.service';
 
 /** All that the server reaches outside itself. It is handed in, so nothing here is a singleton. */
 export interface Context extends Clients {
@@ -11,7 +11,7 @@ export interface Context extends Clients {
   db: Database;
   clock: Clock;
   log: Log;
-  catalog: Catalog;
+  catalog: CatalogService;
   /** Who to credit for the data, and anything that users must be told about it. */
   origin: { source: string; notice: string | null };
 }

@@ -1,4 +1,5 @@
 import type { Meta } from '@placard/domain';
+import { CATALOG_FORMAT } from '@placard/domain/catalog';
 import { publicUrlOf } from '../settings/settings.loader';
 import type { Context } from './context';
 
@@ -8,11 +9,13 @@ export const CITY_ORIGIN: Context['origin'] = {
 };
 
 export function getMeta({ catalog, origin, settings, mailer, apple }: Context): Meta {
-  const { lastRefreshedAt, recordDate, listed } = catalog.snapshot;
+  const { header, restaurantCount } = catalog.snapshot;
   return {
-    lastRefreshedAt,
-    recordDate,
-    restaurantCount: listed.length,
+    lastRefreshedAt: header.lastRefreshedAt,
+    recordDate: header.recordDate,
+    restaurantCount,
+    catalogFormat: CATALOG_FORMAT,
+    catalogVersion: header.version || null,
     ...origin,
     publicUrl: publicUrlOf(settings),
     features: { mail: mailer !== null, apple: apple?.setup ?? null },

@@ -1,3 +1,4 @@
+import { hash } from 'node:crypto';
 import { cityDate, DAY_MS, type PlaceInfo, type Restaurant } from '@placard/domain';
 import { describeWeek, isSamePlace, openingAt } from '@placard/domain/places';
 import { addressKey } from '@placard/domain/text';
@@ -6,10 +7,14 @@ import type { ListedBusiness } from '../clients/ratings.wire';
 import { openCounters } from '../db/repositories/counter.repository';
 import * as places from '../db/repositories/place.repository';
 import { explain, Refusal } from '../support/errors';
-import { listNeighbors, ownerOf } from './catalog/restaurant.service';
 import type { Context } from './context';
 
 const noMatch = () => new Refusal(404, 'NOT_FOUND', 'We have no ratings for that restaurant.');
+
+/** A new name or address needs a new match, so both are part of the key. */
+function getCacheKey({ id, name, building, street }: Restaurant): string {
+  return `${id}-${hash('sha1', `${name}|${building}|${street}`).slice(0, 8)}`;
+}
 
 export function createPlaceService(context: Context) {
   const { db, clock, catalog, ratings, log } = context;
@@ -29,7 +34,7 @@ export function createPlaceService(context: Context) {
 
   async function findBusiness(provider: RatingsClient, restaurant: Restaurant, knownId?: string) {
     const signal = AbortSignal.timeout(settings.timeoutMs);
-    const neighbors = listNeighbors(catalog.snapshot, restaurant.id);
+    const neighbors = catalog.snapshot.findNeighbors(restaurant.id) ?? [];
     const fits = (business: ListedBusiness) =>
       !business.closedForGood && isSamePlace(restaurant, business.candidate, neighbors);
 
@@ -40,17 +45,17 @@ export function createPlaceService(context: Context) {
     return business && fits(business) ? business : null;
   }
 
-  async function lookUp(provider: RatingsClient, restaurant: Restaurant, placeId: string) {
-    const cached = await places.findContent(db, placeId, clock());
+  async function lookUp(provider: RatingsClient, restaurant: Restaurant, cacheKey: string) {
+    const cached = await places.findContent(db, cacheKey, clock());
     if (cached) return cached;
-    const match = await places.findMatch(db, placeId, clock());
+    const match = await places.findMatch(db, cacheKey, clock());
     if (match?.businessId === null) return null;
 
     try {
       const business = await findBusiness(provider, restaurant, match?.businessId);
-      await places.saveMatch(db, placeId, business?.id ?? null, clock());
+      await places.saveMatch(db, cacheKey, business?.id ?? null, clock());
       const fresh = business && { content: business.content, fetchedAt: clock().toISOString() };
-      if (fresh) await places.saveContent(db, placeId, fresh);
+      if (fresh) await places.saveContent(db, cacheKey, fresh);
       return fresh;
     } catch (error) {
       if (!(error instanceof ProviderFailure)) throw error;
@@ -82,14 +87,15 @@ export function createPlaceService(context: Context) {
   }
 
   return async function getPlace(placeId: string): Promise<PlaceInfo> {
-    const restaurant = ownerOf(catalog.snapshot, placeId)?.restaurant;
-    if (!ratings || restaurant?.placeId !== placeId) throw noMatch();
+    const restaurant = catalog.snapshot.findRestaurant(placeId);
+    if (!ratings || !restaurant) throw noMatch();
     if (!restaurant.listed || !restaurant.name || !addressKey(restaurant)) throw noMatch();
 
-    let lookup = underWay.get(placeId);
+    const cacheKey = getCacheKey(restaurant);
+    let lookup = underWay.get(cacheKey);
     if (!lookup) {
-      lookup = lookUp(ratings, restaurant, placeId).finally(() => underWay.delete(placeId));
-      underWay.set(placeId, lookup);
+      lookup = lookUp(ratings, restaurant, cacheKey).finally(() => underWay.delete(cacheKey));
+      underWay.set(cacheKey, lookup);
     }
     const cached = await lookup;
     if (!cached) throw noMatch();

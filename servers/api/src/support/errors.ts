@@ -16,6 +16,12 @@ export class SetupError extends Error {}
 export const notFound = (what: string) =>
   new Refusal(404, 'NOT_FOUND', `We could not find that ${what}.`);
 
+/** Returns `value`, or throws a 404 that names `resourceName` if it is undefined. */
+export function requireFound<Value>(value: Value | undefined, resourceName: string): Value {
+  if (value === undefined) throw notFound(resourceName);
+  return value;
+}
+
 export const invalid = (message: string) => new Refusal(400, 'INVALID_REQUEST', message);
 
 /** Refuses with the first sentence that one of the shared input rules gave. */

@@ -1,4 +1,4 @@
-import type { GradeEvent, NewEvent } from '@placard/domain';
+import { appendToGroup, type GradeEvent, type NewEvent } from '@placard/domain';
 import { type Columns, copyInto } from '../copy';
 import type { Connection, Queryable } from '../database';
 
@@ -23,21 +23,26 @@ export function insertEvents(tx: Connection, runId: number, events: EventRecord[
   return copyInto(tx, 'grade_events', columns, events);
 }
 
-/** For each listed restaurant and kind, its last-written event that still holds. Newest first. */
-export async function loadFeedEvents(db: Queryable, since: string): Promise<StoredEvent[]> {
+/**
+ * Returns, by restaurant id, the last-written event of each kind that still holds. Covers listed
+ * restaurants written after import `afterRunId`, and events on or after `firstDate`.
+ */
+export async function loadFeedEvents(db: Queryable, firstDate: string, afterRunId: number) {
   const { rows } = await db.query<StoredEvent>(
     `SELECT ${FIELDS} FROM grade_events e
      WHERE e.date >= $1 AND e.id IN (
        SELECT max(e.id) FROM grade_events e
-       JOIN restaurants r ON r.id = e.restaurant_id AND r.listed
+       JOIN restaurants r ON r.id = e.restaurant_id AND r.listed AND r.import_run_id > $2
        JOIN inspections i ON i.id = e.inspection_id
        WHERE e.kind <> 'graded' OR e.to_grade = r.current_grade
        GROUP BY e.restaurant_id, e.kind
      )
-     ORDER BY e.date DESC, e.restaurant_id`,
-    [since],
+     ORDER BY e.id`,
+    [firstDate, afterRunId],
   );
-  return rows;
+  const eventsById = new Map<string, StoredEvent[]>();
+  for (const event of rows) appendToGroup(eventsById, event.restaurantId, event);
+  return eventsById;
 }
 
 /** The events of import $1 that concern a member who has alerts on. A closure is told once. */

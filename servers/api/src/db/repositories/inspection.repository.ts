@@ -1,8 +1,7 @@
-import { type CriticalFlag, type Inspection, newestFirst, type Visit } from '@placard/domain';
+import { type Inspection, newestFirst, type Visit } from '@placard/domain';
+import type { Citation } from '@placard/domain/catalog';
 import { type Columns, copyInto } from '../copy';
 import type { Connection, Queryable } from '../database';
-
-export type Citation = [code: string, descriptionId: number | null, critical: CriticalFlag];
 
 export interface InspectionRecord extends Visit, Pick<Inspection, 'restaurantId' | 'revision'> {
   citations: Citation[];
@@ -59,15 +58,28 @@ export async function replaceInspections(
   await copyInto(tx, 'inspections', COLUMNS, fresh);
 }
 
-export async function addDescriptions(db: Queryable, descriptions: Map<number, string>) {
+export async function addDescriptions(
+  db: Queryable,
+  descriptions: Map<number, string>,
+  runId: number,
+) {
   await db.query(
-    `INSERT INTO violation_descriptions SELECT * FROM unnest($1::bigint[], $2::text[])
+    `INSERT INTO violation_descriptions (id, description, import_run_id)
+     SELECT *, $3::integer FROM unnest($1::bigint[], $2::text[])
      ON CONFLICT DO NOTHING`,
-    [[...descriptions.keys()], [...descriptions.values()]],
+    [[...descriptions.keys()], [...descriptions.values()], runId],
   );
 }
 
-export async function loadDescriptions(db: Queryable): Promise<Map<number, string>> {
-  const text = 'SELECT id, description FROM violation_descriptions';
-  return new Map((await db.query<[number, string]>({ text, rowMode: 'array' })).rows);
+export interface DescriptionRecord {
+  id: number;
+  description: string;
+  /** The import that added it. */
+  runId: number;
+}
+
+export async function loadDescriptions(db: Queryable): Promise<DescriptionRecord[]> {
+  const sql =
+    'SELECT id, description, import_run_id AS "runId" FROM violation_descriptions ORDER BY id';
+  return (await db.query<DescriptionRecord>(sql)).rows;
 }

@@ -1,4 +1,5 @@
-import type { Letter, Listing, Restaurant } from '@placard/domain';
+import type { Letter, Listing } from '@placard/domain';
+import type { CatalogEntry } from '@placard/domain/catalog';
 import { columnList, type Columns, copyInto } from '../copy';
 import { type Connection, isoInstant, type Queryable } from '../database';
 import { PACKED_HISTORY, unpackHistory } from './inspection.repository';
@@ -8,6 +9,7 @@ export interface RestaurantRecord {
   lastLetter: Letter | null;
   fingerprint: string;
   updatedAt: string;
+  runId: number;
 }
 
 const COLUMNS: Columns<RestaurantRecord> = {
@@ -34,6 +36,7 @@ const COLUMNS: Columns<RestaurantRecord> = {
   last_letter: record => record.lastLetter,
   fingerprint: record => record.fingerprint,
   updated_at: record => record.updatedAt,
+  import_run_id: record => record.runId,
 };
 
 export function insertRestaurants(tx: Connection, records: RestaurantRecord[]) {
@@ -51,11 +54,17 @@ export async function updateRestaurants(tx: Connection, records: RestaurantRecor
     DROP TABLE incoming`);
 }
 
-export async function unlistRestaurants(db: Queryable, ids: string[], now: Date) {
-  await db.query('UPDATE restaurants SET listed = false, updated_at = $2 WHERE id = ANY($1)', [
-    ids,
-    now,
-  ]);
+export async function unlistRestaurants(db: Queryable, ids: string[], now: Date, runId: number) {
+  await db.query(
+    'UPDATE restaurants SET listed = false, updated_at = $2, import_run_id = $3 WHERE id = ANY($1)',
+    [ids, now, runId],
+  );
+}
+
+export async function loadChangedIds(db: Queryable, afterRunId: number) {
+  const sql =
+    'SELECT id, import_run_id AS "runId" FROM restaurants WHERE import_run_id > $1 ORDER BY id';
+  return (await db.query<{ id: string; runId: number }>(sql, [afterRunId])).rows;
 }
 
 /** Every restaurant that we hold. An unlisted one has no fingerprint, so its return is a change. */
@@ -79,28 +88,25 @@ export async function loadHeld(db: Queryable, ids: string[]) {
 }
 
 interface StoredRestaurant {
-  restaurant: Restaurant;
+  restaurant: Omit<CatalogEntry, 'inspections' | 'events'>;
   history: string;
 }
 
-/**
- * Reads the table in batches, ordered by address. Requires a transaction. Each restaurant is read
- * as JSON, because JSON.parse deduplicates short strings and gives all objects one hidden class.
- */
-export async function* streamRestaurants(tx: Connection): AsyncGenerator<StoredRestaurant[]> {
-  await tx.query(`
-    DECLARE city NO SCROLL CURSOR FOR
-    SELECT row_to_json(fields) AS restaurant, ${PACKED_HISTORY} AS history
-    FROM restaurants r, LATERAL (
-      SELECT id, name, building, street, borough, zip, phone, cuisine, lat, lng,
-             current_grade AS "currentGrade", grade_date AS "gradeDate",
-             latest_score AS "latestScore", last_inspection_date AS "lastInspectionDate",
-             CASE WHEN caution_date IS NOT NULL
-               THEN json_build_object('score', caution_score, 'date', caution_date) END AS caution,
-             status, closed_date AS "closedDate", reopened_date AS "reopenedDate", listed,
-             ${isoInstant('updated_at')} AS "updatedAt", NULL AS "placeId"
-    ) fields
-    ORDER BY r.zip COLLATE "C", r.street COLLATE "C", length(r.building), r.building COLLATE "C", r.id`);
+/** Reads the restaurants written after import `afterRunId`, in batches. Requires a transaction. */
+export async function* streamRestaurants(
+  tx: Connection,
+  afterRunId: number,
+): AsyncGenerator<StoredRestaurant[]> {
+  await tx.query(
+    `DECLARE city NO SCROLL CURSOR FOR
+     SELECT row_to_json(fields) AS restaurant, ${PACKED_HISTORY} AS history
+     FROM restaurants r, LATERAL (
+       SELECT id, name, building, street, borough, zip, phone, cuisine, lat, lng, listed,
+              ${isoInstant('updated_at')} AS "updatedAt"
+     ) fields
+     WHERE r.import_run_id > $1`,
+    [afterRunId],
+  );
   const fetchBatch = () => tx.query<StoredRestaurant>('FETCH 500 FROM city');
   let { rows } = await fetchBatch();
   while (rows.length > 0) {

@@ -1,15 +1,14 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { cityDate, type Clock } from '@placard/domain';
 import type { Database } from '../../db/database';
 import { findLastGoodRun } from '../../db/repositories/import-run.repository';
 import type { Log } from '../../support/log';
-import { loadSnapshot, type Snapshot } from './snapshot.loader';
+import { getCatalogVersion, loadSnapshot, type Snapshot } from './snapshot.loader';
 
 const POLL_MS = 500;
 const MAX_WAIT_MS = 30_000;
 
 /** The city in memory. It changes once a day, so no public read needs the database. */
-export interface Catalog {
+export interface CatalogService {
   snapshot: Snapshot;
   /** False while the database is out of reach, when a newer import could go unnoticed. */
   isConnected: boolean;
@@ -18,17 +17,14 @@ export interface Catalog {
   close(): Promise<void>;
 }
 
-export async function openCatalog(
+export async function startCatalogService(
   db: Database,
-  clock: Clock,
   log: Log,
   hasRatings: boolean,
-): Promise<Catalog> {
-  const loadNextSnapshot = (previous?: Snapshot) =>
-    loadSnapshot(db, cityDate(clock()), hasRatings, previous?.entries);
+): Promise<CatalogService> {
   const closing = new AbortController();
-  const catalog: Catalog = {
-    snapshot: await loadNextSnapshot(),
+  const catalog: CatalogService = {
+    snapshot: await loadSnapshot(db, hasRatings),
     isConnected: true,
     async after(runId) {
       const deadline = Date.now() + MAX_WAIT_MS;
@@ -48,10 +44,9 @@ export async function openCatalog(
   async function watch() {
     while (await sleep(POLL_MS, true, { signal: closing.signal }).catch(() => false)) {
       try {
-        const run = await findLastGoodRun(db);
-        const { runId, lastRefreshedAt } = catalog.snapshot;
-        if (run && (run.id !== runId || run.finishedAt.toISOString() !== lastRefreshedAt)) {
-          catalog.snapshot = await loadNextSnapshot(catalog.snapshot);
+        const version = getCatalogVersion(await findLastGoodRun(db), hasRatings);
+        if (version && version !== catalog.snapshot.header.version) {
+          catalog.snapshot = await loadSnapshot(db, hasRatings, catalog.snapshot);
           log.info({ runId: catalog.snapshot.runId }, 'Serving a new import');
         }
         if (!catalog.isConnected) log.warn('The database is back');

@@ -1,4 +1,4 @@
-import { DEFAULT_PAGE_SIZE } from '@placard/domain/schemas';
+import type { Page } from '@placard/domain';
 
 // Serializing restaurants takes longer than searching them. Each is serialized once per import,
 // and a page is a concatenation of those buffers.
@@ -6,31 +6,16 @@ import { DEFAULT_PAGE_SIZE } from '@placard/domain/schemas';
 const PAGE_PREFIX = Buffer.from('{"data":[');
 const SEPARATOR = Buffer.from(',');
 
-/** Returns the JSON of `value` without its closing brace, so that more fields can follow. */
-export function serializeOpenObject(value: object): Buffer {
-  return Buffer.from(JSON.stringify(value).slice(0, -1));
-}
-
-/** `cursor` is the offset of the page's first item. */
-export function getPageRange({
-  cursor,
-  limit = DEFAULT_PAGE_SIZE,
-}: {
-  cursor?: string;
-  limit?: number;
-}) {
-  return { offset: Number(cursor ?? 0), limit };
-}
-
-/** Each element of `items` is the list of chunks that make up one item's JSON. */
-export function writePage(items: Buffer[][], offset: number, total: number): Buffer {
-  const nextOffset = offset + items.length;
-  const nextCursor = nextOffset < total ? `"${nextOffset}"` : null;
+/** `serializeItem` returns the chunks that make up one item's JSON. */
+export function writePage<Item>(
+  { data, ...fields }: Page<Item>,
+  serializeItem: (item: Item) => Buffer[],
+): Buffer {
   const chunks: Buffer[] = [PAGE_PREFIX];
-  for (const item of items) {
+  for (const item of data) {
     if (chunks.length > 1) chunks.push(SEPARATOR);
-    chunks.push(...item);
+    chunks.push(...serializeItem(item));
   }
-  chunks.push(Buffer.from(`],"total":${total},"nextCursor":${nextCursor}}`));
+  chunks.push(Buffer.from(`],${JSON.stringify(fields).slice(1)}`));
   return Buffer.concat(chunks);
 }

@@ -1,29 +1,32 @@
-import { QUERY_LENGTH, type SearchQuery } from '@placard/domain';
+import { hasFilters, QUERY_LENGTH, type Restaurant, type SearchQuery } from '@placard/domain';
+import type { Catalog, SearchHit } from '@placard/domain/catalog';
 import { invalid } from '../../support/errors';
-import { getPageRange, writePage } from './page.writer';
-import type { Snapshot } from './snapshot.loader';
+import { memoizeWeakly } from '../../support/memoize';
+import { writePage } from './page.writer';
 
-function serializeMatchFields(similar: boolean, distanceMeters: number | null): Buffer {
-  return Buffer.from(`,"similar":${similar},"distanceMeters":${distanceMeters}}`);
+/** Omits the closing brace, so that the fields of the match can follow. */
+const serializeRestaurant = memoizeWeakly((restaurant: Restaurant) =>
+  Buffer.from(JSON.stringify(restaurant).slice(0, -1)),
+);
+
+function serializeMatch(match: SearchHit['match']): Buffer {
+  return Buffer.from(`,${JSON.stringify(match).slice(1)}`);
 }
 
-const EXACT_MATCH_FIELDS = serializeMatchFields(false, null);
+const EXACT_MATCH = serializeMatch({ similar: false, distanceMeters: null });
+
+function serializeHit({ restaurant, match }: SearchHit): Buffer[] {
+  const isExact = !match.similar && match.distanceMeters === null;
+  return [serializeRestaurant(restaurant), isExact ? EXACT_MATCH : serializeMatch(match)];
+}
 
 /** Returns a page of search results as JSON. */
-export function searchRestaurants({ index, entries }: Snapshot, query: SearchQuery): Buffer {
-  const { q, borough, grade, lat, lng } = query;
+export function searchRestaurants(catalog: Catalog, query: SearchQuery): Buffer {
+  const { q, lat, lng } = query;
   if ((lat === undefined) !== (lng === undefined))
     throw invalid('Give both lat and lng, or neither.');
-  const position = lat !== undefined && lng !== undefined ? { lat, lng } : undefined;
-  if (!q && !borough && !grade && !position) {
+  if (!q && lat === undefined && !hasFilters(query)) {
     throw invalid(`Type at least ${QUERY_LENGTH.min} characters, or give a filter or a position.`);
   }
-
-  const { offset, limit } = getPageRange(query);
-  const { hits, total } = index.search({ q, borough, grade, position }, offset, limit);
-  const items = hits.map(({ restaurant, similar, distanceMeters }) => [
-    entries.get(restaurant.id)!.restaurantJson,
-    similar || position ? serializeMatchFields(similar, distanceMeters) : EXACT_MATCH_FIELDS,
-  ]);
-  return writePage(items, offset, total);
+  return writePage(catalog.searchRestaurants(query), serializeHit);
 }

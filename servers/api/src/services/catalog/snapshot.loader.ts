@@ -1,127 +1,107 @@
 import { hash } from 'node:crypto';
+import { addDays, MAX_FEED_DAYS } from '@placard/domain';
 import {
-  addDays,
-  type CalendarDate,
-  type Borough,
-  type EventKind,
-  type Grade,
-  inSlices,
-  type Restaurant,
-} from '@placard/domain';
-import { MAX_FEED_DAYS } from '@placard/domain/schemas';
-import { buildSearchIndex } from '@placard/domain/search';
-import { addressKey } from '@placard/domain/text';
-import { type Connection, type Database, inFrozenView } from '../../db/database';
-import { loadFeedEvents, type StoredEvent } from '../../db/repositories/event.repository';
-import { findLastGoodRun } from '../../db/repositories/import-run.repository';
-import { loadDescriptions } from '../../db/repositories/inspection.repository';
-import { streamRestaurants } from '../../db/repositories/restaurant.repository';
+  type Catalog,
+  type CatalogData,
+  createCatalogBuilder,
+  EMPTY_CATALOG_DATA,
+  openCatalog,
+  toInspectionEntry,
+} from '@placard/domain/catalog';
+import { type Connection, type Database, runRepeatableRead } from '../../db/database';
+import { loadFeedEvents } from '../../db/repositories/event.repository';
+import { type GoodRun, listGoodRuns } from '../../db/repositories/import-run.repository';
+import {
+  type DescriptionRecord,
+  loadDescriptions,
+  unpackHistory,
+} from '../../db/repositories/inspection.repository';
+import { loadChangedIds, streamRestaurants } from '../../db/repositories/restaurant.repository';
 import { VERSION } from '../../support/version';
-import { serializeOpenObject } from './page.writer';
 
-export interface Entry {
-  restaurant: Restaurant;
-  /** The JSON of `restaurant` without its closing brace. */
-  restaurantJson: Buffer;
-  /** The input of `unpackHistory`, kept outside the JavaScript heap. */
-  history: Buffer;
-  /** The listed restaurants in its building, itself included. */
-  building: Restaurant[];
+/** Changes are served to devices whose version is one of this many latest imports. */
+const MAX_RUNS_BEHIND = 60;
+
+/** The catalog of one import, with what is needed to list the changes since earlier imports. */
+export interface Snapshot extends Catalog {
+  runId: number;
+  /** Changes whenever a response for the same URL can change. */
+  etag: string;
+  /** Newest first. */
+  recentRuns: GoodRun[];
+  /** The restaurants written after the oldest of `recentRuns`. */
+  changedIds: { id: string; runId: number }[];
+  descriptions: DescriptionRecord[];
 }
 
-export interface FeedItem extends Pick<Entry, 'restaurantJson'> {
-  date: CalendarDate;
-  /** The event's JSON up to the value of its `restaurant` field. */
-  jsonPrefix: Buffer;
+/** `hasRatings` is part of the version, because it changes each restaurant's `placeId`. */
+export function getCatalogVersion(run: GoodRun | undefined, hasRatings: boolean): string {
+  return run ? `${run.version}.${Number(hasRatings)}` : '';
 }
 
-export const getFeedKey = (kind: EventKind, borough?: Borough | null, grade?: Grade) =>
-  `${kind}|${borough}|${grade}`;
+export const getRunVersion = (catalogVersion: string) => catalogVersion.split('.')[0]!;
 
-/** Builds one list for each combination of filters, in the order of `events`. */
-async function buildFeeds(events: StoredEvent[], entries: Map<string, Entry>) {
-  const feeds = new Map<string, FeedItem[]>();
-  await inSlices(events.length, index => {
-    const event = events[index]!;
-    const { restaurant, restaurantJson } = entries.get(event.restaurantId)!;
-    const jsonPrefix = Buffer.from(`${JSON.stringify(event).slice(0, -1)},"restaurant":`);
-    const item = { date: event.date, jsonPrefix, restaurantJson };
-    for (const borough of [undefined, restaurant.borough]) {
-      for (const grade of [undefined, restaurant.currentGrade]) {
-        const key = getFeedKey(event.kind, borough, grade);
-        const feed = feeds.get(key);
-        if (feed) feed.push(item);
-        else feeds.set(key, [item]);
-      }
-    }
-  });
-  return feeds;
+export function selectDescriptions(descriptions: DescriptionRecord[], afterRunId: number) {
+  return Object.fromEntries(
+    descriptions
+      .filter(({ runId }) => runId > afterRunId)
+      .map(({ id, description }) => [id, description]),
+  );
 }
 
-/** A new name or address is a new place to the ratings provider. */
-function getPlaceId({ id, name, building, street }: Restaurant) {
-  return `${id}-${hash('sha1', `${name}|${building}|${street}`).slice(0, 8)}`;
-}
-
-async function loadEntries(
+async function loadChanges(
   tx: Connection,
-  hasRatings: boolean,
-  previousEntries?: Map<string, Entry>,
+  base: { data: CatalogData; runId: number },
+  header: CatalogData['header'],
 ) {
-  const entries = new Map<string, Entry>();
-  const buildings = new Map<string, Restaurant[]>();
-  const listed: Restaurant[] = [];
-  for await (const batch of streamRestaurants(tx)) {
-    for (const stored of batch) {
-      // Sharing unchanged data with the previous snapshot keeps a reload from doubling memory use.
-      const previous = previousEntries?.get(stored.restaurant.id);
-      const unchanged =
-        previous?.restaurant.updatedAt === stored.restaurant.updatedAt ? previous : undefined;
-      const { restaurant } = unchanged ?? stored;
-      if (hasRatings) restaurant.placeId = getPlaceId(restaurant);
-      const address = addressKey(restaurant);
-      const building = (address && buildings.get(address)) || [];
-      if (address) buildings.set(address, building);
-      if (restaurant.listed) {
-        listed.push(restaurant);
-        building.push(restaurant);
-      }
-      entries.set(restaurant.id, {
-        restaurant,
-        restaurantJson: unchanged?.restaurantJson ?? serializeOpenObject(restaurant),
-        history: unchanged?.history ?? Buffer.from(stored.history),
-        building,
-      });
-    }
+  const builder = createCatalogBuilder(base.data, header);
+  const firstFeedDate = addDays(header.recordDate ?? '1970-01-01', -MAX_FEED_DAYS);
+  const eventsById = await loadFeedEvents(tx, firstFeedDate, base.runId);
+  for await (const batch of streamRestaurants(tx, base.runId)) {
+    await builder.addEntries(
+      batch.map(({ restaurant, history }) => ({
+        inspections: unpackHistory(restaurant.id, history).map(toInspectionEntry),
+        events: eventsById.get(restaurant.id) ?? [],
+        ...restaurant,
+      })),
+    );
   }
-  return { entries, listed };
+  return builder;
 }
 
-/** One import's whole result, read in one transaction, so that no reply mixes two days. */
+/**
+ * Reads the last import in one transaction. If `previous` is from an earlier import of the same
+ * database, only the restaurants written since then are read.
+ */
 export async function loadSnapshot(
   db: Database,
-  today: CalendarDate,
   hasRatings: boolean,
-  previousEntries?: Map<string, Entry>,
-) {
-  const { run, events, ...city } = await inFrozenView(db, async tx => {
+  previous?: Snapshot,
+): Promise<Snapshot> {
+  const { builder, ...changeLog } = await runRepeatableRead(db, async tx => {
+    const recentRuns = await listGoodRuns(tx, MAX_RUNS_BEHIND);
+    const [run] = recentRuns;
+    const previousVersion = previous?.recentRuns[0]?.version;
+    const base =
+      previous && recentRuns.some(({ version }) => version === previousVersion)
+        ? previous
+        : { data: EMPTY_CATALOG_DATA, runId: -1 };
     return {
-      run: await findLastGoodRun(tx),
+      runId: run?.id ?? 0,
+      recentRuns,
+      changedIds: await loadChangedIds(tx, recentRuns.at(-1)?.id ?? 0),
       descriptions: await loadDescriptions(tx),
-      events: await loadFeedEvents(tx, addDays(today, -MAX_FEED_DAYS)),
-      ...(await loadEntries(tx, hasRatings, previousEntries)),
+      builder: await loadChanges(tx, base, {
+        version: getCatalogVersion(run, hasRatings),
+        lastRefreshedAt: run?.finishedAt.toISOString() ?? null,
+        recordDate: run?.recordDate ?? null,
+        hasRatings,
+      }),
     };
   });
 
-  return {
-    ...city,
-    feeds: await buildFeeds(events, city.entries),
-    index: await buildSearchIndex(city.listed),
-    version: hash('sha1', JSON.stringify([VERSION, run, hasRatings]), 'base64url').slice(0, 16),
-    runId: run?.id ?? 0,
-    lastRefreshedAt: run?.finishedAt.toISOString() ?? null,
-    recordDate: run?.recordDate ?? null,
-  };
+  builder.addDescriptions(selectDescriptions(changeLog.descriptions, -1));
+  const catalog = openCatalog(await builder.buildData());
+  const etag = hash('sha1', `${VERSION} ${catalog.header.version}`, 'base64url').slice(0, 16);
+  return { ...catalog, ...changeLog, etag };
 }
-
-export type Snapshot = Awaited<ReturnType<typeof loadSnapshot>>;

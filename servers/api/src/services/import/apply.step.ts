@@ -23,7 +23,7 @@ async function writeBatch(
     const held = allHeld.get(listing.id) ?? { history: [], lastLetter: null };
     const { events, lastLetter } = deriveEvents(history, held, today);
     return {
-      record: { listing, lastLetter, fingerprint, updatedAt },
+      record: { listing, lastLetter, fingerprint, updatedAt, runId },
       events: events.map(event => ({ restaurantId: listing.id, ...event })),
       inspections: diffInspections(history, held.history, today),
     };
@@ -57,7 +57,7 @@ export async function applyCity(
 ) {
   const fingerprints = await restaurants.loadFingerprints(tx);
   const counts = { added: 0, changed: 0, unlisted: 0, events: 0 };
-  await addDescriptions(tx, groups.descriptions);
+  await addDescriptions(tx, groups.descriptions, runId);
 
   const batch: DerivedRestaurant[] = [];
   async function flushBatch() {
@@ -76,6 +76,6 @@ export async function applyCity(
   const vanished = [...fingerprints.keys()].filter(
     id => !groups.restaurants.has(id) && !incomplete.has(id) && fingerprints.get(id),
   );
-  await restaurants.unlistRestaurants(tx, vanished, now);
+  await restaurants.unlistRestaurants(tx, vanished, now, runId);
   return { ...counts, unlisted: vanished.length };
 }

@@ -1,6 +1,6 @@
 import { hash } from 'node:crypto';
 import { compareText, deriveStanding, isAwarded, type Listing, newestFirst } from '@placard/domain';
-import type { Citation } from '../../db/repositories/inspection.repository';
+import type { Citation } from '@placard/domain/catalog';
 import type { RestaurantGroup } from './group.step';
 
 const criticalFirst = (a: Citation, b: Citation) =>

@@ -11,7 +11,6 @@ import { loadAlertEvents } from '../../db/repositories/event.repository';
 import type { Jobs } from '../../db/repositories/job.repository';
 import { findUser } from '../../db/repositories/user.repository';
 import { publicUrlOf } from '../../settings/settings.loader';
-import { requireEntry } from '../catalog/restaurant.service';
 import type { Context } from '../context';
 import { mailedLink, requireMailer } from './link.mail';
 import { layOut } from './mail.layout';
@@ -26,7 +25,7 @@ export async function mailAlert(context: Context, { userId, runId }: Jobs['mailA
   // The standing is today's, so that a delayed message says nothing better than the record.
   const snapshot = await catalog.after(runId);
   const news = [...new Set(events.map(event => event.restaurantId))]
-    .map(id => requireEntry(snapshot, id).restaurant)
+    .flatMap(id => snapshot.findRestaurant(id) ?? [])
     .sort(worstFirst)
     .map(restaurant => {
       const changes = events

@@ -1,42 +1,33 @@
 import {
-  changesOf,
   countOf,
   type Favorite,
   MAX_FAVORITES,
+  rankFavorites,
   type Seen,
   seenOf,
   type User,
-  worstFirst,
 } from '@placard/domain';
 import { inTransaction } from '../../db/database';
 import * as favorites from '../../db/repositories/favorite.repository';
 import { lockUser } from '../../db/repositories/user.repository';
-import { Refusal } from '../../support/errors';
-import { requireEntry } from '../catalog/restaurant.service';
+import { Refusal, requireFound } from '../../support/errors';
 import type { Context } from '../context';
 import { signInNeeded } from './session.service';
 
 /** Changed ones first, the worst of those on top; then the most recently saved. */
 export async function listFavorites({ db, catalog }: Context, member: User): Promise<Favorite[]> {
   const stored = await favorites.selectFavorites(db, member.id);
-  return stored
-    .flatMap(row => {
+  return rankFavorites(
+    stored.flatMap(row => {
       // For a moment after an import, another replica can know a restaurant that this one does not.
-      const restaurant = catalog.snapshot.entries.get(row.restaurantId)?.restaurant;
-      if (!restaurant) return [];
-      const favorite = { restaurant, changed: false, ...row };
-      favorite.changed = changesOf(favorite).length > 0;
-      return favorite;
-    })
-    .sort(
-      (a, b) =>
-        Number(b.changed) - Number(a.changed) ||
-        (a.changed ? worstFirst(a.restaurant, b.restaurant) : 0),
-    );
+      const restaurant = catalog.snapshot.findRestaurant(row.restaurantId);
+      return restaurant ? { restaurant, ...row } : [];
+    }),
+  );
 }
 
 export function saveFavorite({ db, catalog }: Context, member: User, restaurantId: string) {
-  const { restaurant } = requireEntry(catalog.snapshot, restaurantId);
+  const restaurant = requireFound(catalog.snapshot.findRestaurant(restaurantId), 'restaurant');
   return inTransaction(db, async tx => {
     if (!(await lockUser(tx, member.id))) throw signInNeeded();
     await favorites.insertFavorite(tx, member.id, restaurantId, seenOf(restaurant));
@@ -57,7 +48,7 @@ export function markSeen(
   restaurantId: string,
   shown: Seen,
 ) {
-  const current = seenOf(requireEntry(catalog.snapshot, restaurantId).restaurant);
+  const current = seenOf(requireFound(catalog.snapshot.findRestaurant(restaurantId), 'restaurant'));
   // A caller that sends only the grade and status saw the rest as it is, if those two are current.
   const isCurrent = shown.grade === current.grade && shown.status === current.status;
   const closedDate = shown.status === current.status ? current.closedDate : null;
