@@ -1,9 +1,7 @@
 import NetInfo from '@react-native-community/netinfo';
-import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import {
   Appearance,
-  AppRegistry,
-  AppState,
   BackHandler,
   Linking,
   NativeModules,
@@ -13,33 +11,15 @@ import {
 } from 'react-native';
 import { createTokenStore } from '../src/device/token.store';
 import { mockApi } from './support/api.mock';
-
-configure({ asyncUtilTimeout: 10_000 });
-jest.useFakeTimers();
-
-const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');
-require('../index');
-const [registeredName, getRootComponent] = registerComponent.mock.calls[0];
+import { launchApp, pressButton, registeredName, returnToForeground } from './support/app.launcher';
 
 const DETAIL_URL = 'placard://r/90000001';
 const ROW_LABEL = "Vesparello's Pizza, grade A, 1401 Broadway, Manhattan";
 
 let listRequests;
-beforeEach(() => {
-  listRequests = mockApi();
+beforeEach(async () => {
+  ({ listRequests } = await mockApi());
 });
-
-async function launchApp(initialUrl = null) {
-  Linking.getInitialURL.mockResolvedValue(initialUrl);
-  const App = getRootComponent();
-  render(<App />);
-  await act(() => jest.advanceTimersByTimeAsync(100));
-}
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-  await act(() => jest.advanceTimersByTimeAsync(100));
-}
 
 test('registers the root component under the name that the native projects load', () => {
   expect(registeredName).toBe('Placard');
@@ -225,11 +205,7 @@ describe('favorites', () => {
     await launchApp('placard://saved');
     await screen.findByLabelText(ROW_LABEL);
     const requestCount = listRequests('GET /favorites').length;
-    for (const state of ['background', 'active']) {
-      await act(async () =>
-        AppState.addEventListener.mock.calls.forEach(([, listener]) => listener(state)),
-      );
-    }
+    await returnToForeground();
     await waitFor(() => expect(listRequests('GET /favorites')).toHaveLength(requestCount + 1));
   });
 });

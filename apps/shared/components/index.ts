@@ -34,6 +34,7 @@ export * from './status/ErrorState';
 export * from './status/InlineError';
 export * from './status/NextPageStatus';
 export * from './status/NotFoundState';
+export * from './status/ProgressBar';
 export * from './status/RefetchError';
 export * from './status/Skeleton';
 export * from './status/SuccessScreen';

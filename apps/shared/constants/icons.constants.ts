@@ -16,6 +16,7 @@ export { faClipboardList as clipboard } from '@fortawesome/free-solid-svg-icons/
 export { faClockRotateLeft as history } from '@fortawesome/free-solid-svg-icons/faClockRotateLeft';
 export { faComment as comment } from '@fortawesome/free-solid-svg-icons/faComment';
 export { faDiamondTurnRight as directions } from '@fortawesome/free-solid-svg-icons/faDiamondTurnRight';
+export { faDownload as download } from '@fortawesome/free-solid-svg-icons/faDownload';
 export { faEnvelope as envelope } from '@fortawesome/free-solid-svg-icons/faEnvelope';
 export { faEye as eye } from '@fortawesome/free-solid-svg-icons/faEye';
 export { faEyeSlash as eyeSlash } from '@fortawesome/free-solid-svg-icons/faEyeSlash';

@@ -1,17 +1,15 @@
 import { focusManager, type Query, useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
+import { useStore } from 'zustand';
 import { useServices } from '../contexts';
-import { hasErrorCode, prefetchFavoriteDetails } from '../services';
-import { useFavorites } from './useFavorites';
+import { hasErrorCode, QUERY_KEYS } from '../services';
 import { useIsOffline } from './useIsOffline';
 import { useUser } from './useSession';
 
-const OFFLINE_POLL_INTERVAL_MS = 4000;
+const MIN_POLL_INTERVAL_MS = 4000;
+const MAX_POLL_INTERVAL_MS = 600_000;
 const RECONNECT_STALE_TIME_MS = 60_000;
-const ONLINE_POLL_INTERVAL_MS = 600_000;
-/** Leaves the network and the JavaScript thread to the first screen. */
-const DIRECTORY_SYNC_DELAY_MS = 1000;
 
 /** Refetching every query would loop while one route is unreachable and another responds. */
 function shouldRefetchOnReconnect(query: Query): boolean {
@@ -22,15 +20,17 @@ function shouldRefetchOnReconnect(query: Query): boolean {
 }
 
 function useConnectionRecovery() {
-  const { device, connectionStore, queryClient, queries } = useServices();
+  const { device, connectionStore, queryClient } = useServices();
 
   useEffect(
     () =>
       device.watchNetwork(isConnected => {
-        if (!isConnected) connectionStore.setState({ isOffline: true });
-        else if (connectionStore.getState().isOffline) void queryClient.prefetchQuery(queries.meta);
+        if (!isConnected) return connectionStore.setState({ isOffline: true });
+        // A request sent before the connection dropped can hang, so it is replaced.
+        const cancelRefetch = connectionStore.getState().isOffline;
+        void queryClient.refetchQueries({ queryKey: QUERY_KEYS.meta }, { cancelRefetch });
       }),
-    [device, connectionStore, queryClient, queries],
+    [device, connectionStore, queryClient],
   );
 
   useEffect(
@@ -57,41 +57,34 @@ function useForegroundRefetch() {
   }, [session]);
 }
 
-function useDirectorySync() {
-  const { queries, directory } = useServices();
+/** Each /meta response reports the catalog's version, and retries a failed download. */
+function useVersionPolling() {
+  const { queries, catalog } = useServices();
   const isOffline = useIsOffline();
-  // While offline, polling /meta is also what detects that the API is reachable again.
-  const refetchInterval = isOffline ? OFFLINE_POLL_INTERVAL_MS : ONLINE_POLL_INTERVAL_MS;
-  const { data: meta, dataUpdatedAt } = useQuery({ ...queries.meta, refetchInterval });
+  const failureCount = useStore(catalog.store, state => state.failureCount);
 
-  useEffect(() => void directory.loadDirectory(), [directory]);
+  function getPollInterval(): number {
+    // While offline, polling is also what detects that the API is reachable again.
+    if (isOffline) return MIN_POLL_INTERVAL_MS;
+    if (failureCount === 0) return MAX_POLL_INTERVAL_MS;
+    return Math.min(MIN_POLL_INTERVAL_MS * 2 ** (failureCount - 1), MAX_POLL_INTERVAL_MS);
+  }
 
-  useEffect(() => {
-    if (!meta || isOffline) return;
-    const timer = setTimeout(() => void directory.syncDirectory(meta), DIRECTORY_SYNC_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, [directory, meta, dataUpdatedAt, isOffline]);
+  useQuery({ ...queries.meta, refetchInterval: getPollInterval() });
 }
 
-function useFavoritesPrefetch() {
-  const services = useServices();
-  const favorites = useFavorites().query.data;
-  const isOffline = useIsOffline();
-
+function useStoredCityData() {
+  const { catalog, queryPersistence } = useServices();
   useEffect(() => {
-    if (!favorites || isOffline) return;
-    const controller = new AbortController();
-    // A failure stops this pass. The next list change or reconnection starts another.
-    prefetchFavoriteDetails(services, favorites, controller.signal).catch(() => undefined);
-    return () => controller.abort();
-  }, [services, favorites, isOffline]);
+    void catalog.loadCatalog().then(queryPersistence.removeExpiredResponses);
+  }, [catalog, queryPersistence]);
 }
 
 /** Keeps app-wide data current. Mount it once. */
 export function useBackgroundSync() {
+  useStoredCityData();
+  useVersionPolling();
   useConnectionRecovery();
   useForegroundRefetch();
-  useDirectorySync();
-  useFavoritesPrefetch();
   useUser();
 }

@@ -1,18 +1,28 @@
 import { useFocusEffect } from '@react-navigation/native';
 import type { QueryKey } from '@tanstack/react-query';
-import { useCallback, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { useServices } from '../contexts';
+import { QUERY_KEYS } from '../services';
 
-/** Tracks a user-initiated refresh, so that background refetches show no spinner. */
-export function useManualRefresh(refetch: () => Promise<unknown>) {
+const REFRESHED_KEYS = [QUERY_KEYS.meta, QUERY_KEYS.city, QUERY_KEYS.favorites];
+
+/**
+ * Checks the server's version and refetches every query in use. `refreshing` is true only for
+ * this user-initiated refresh, so that background refetches show no spinner.
+ */
+export function useManualRefresh() {
+  const { queryClient } = useServices();
   const [refreshing, setRefreshing] = useState(false);
 
-  function onRefresh() {
+  const onRefresh = useCallback(() => {
+    const refetches = REFRESHED_KEYS.map(queryKey =>
+      queryClient.refetchQueries({ queryKey, type: 'active' }),
+    );
     setRefreshing(true);
-    void refetch().finally(() => setRefreshing(false));
-  }
+    void Promise.all(refetches).finally(() => setRefreshing(false));
+  }, [queryClient]);
 
-  return { refreshing, onRefresh };
+  return useMemo(() => ({ refreshing, onRefresh }), [refreshing, onRefresh]);
 }
 
 export type ManualRefresh = ReturnType<typeof useManualRefresh>;

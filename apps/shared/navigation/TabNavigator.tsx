@@ -7,7 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CrashBoundary, Icon, type IconDefinition } from '../components';
 import { ICONS } from '../constants';
 import { useServices, useTheme } from '../contexts';
-import { useFavorites } from '../hooks';
+import { useCatalogDownload, useFavorites } from '../hooks';
 import { FavoritesScreen, GradeUpdatesScreen, ProfileScreen, SearchScreen } from '../screens';
 import type { TabParams } from '../types';
 
@@ -39,6 +39,7 @@ function TabBarBackground() {
 export function TabNavigator() {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  useCatalogDownload();
   const changedCount = useFavorites().favorites.filter(favorite => favorite.changed).length;
   const favoritesBadge = changedCount > 0 && {
     tabBarBadge: changedCount,

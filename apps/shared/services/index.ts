@@ -1,10 +1,11 @@
-export { getErrorMessage, hasErrorCode } from './api/api.error';
+export { getErrorMessage, hasErrorCode, isNotFoundError } from './api/api.error';
+export { type CatalogState, needsDateLabel } from './catalog/catalog.state';
 export * from './directions.links';
-export { selectNewestListing, type VersionedListing } from './directory/listing-updates.store';
-export * from './member/favorites.prefetch';
 export * from './member/favorites.reducer';
 export * from './member/member-action.service';
 export type * from './member/member-action.types';
-export { GRADE_EVENTS_KEY, PAGE_SIZE } from './queries/query.options';
+export type { SearchCriteria } from './queries/city.queries';
+export * from './queries/listed-row.finder';
+export * from './queries/query.keys';
 export * from './queries/unique.util';
 export * from './services.factory';

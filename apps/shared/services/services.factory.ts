@@ -4,14 +4,16 @@ import type { Device } from '../types';
 import { createCityApi } from './api/city.api';
 import { createHttpClient } from './api/http.client';
 import { createMemberApi } from './api/member.api';
-import { createDirectoryService } from './directory/directory.service';
-import { createDirectoryStorage } from './directory/directory.storage';
-import { createListingUpdates } from './directory/listing-updates.store';
+import { createCatalogService } from './catalog/catalog.service';
+import { createCatalogStorage } from './catalog/catalog.storage';
 import { createSessionService } from './member/session.service';
-import { createQueries } from './queries/query.options';
+import { createAccountQueries } from './queries/account.queries';
+import { createCityQueries } from './queries/city.queries';
+import { createCitySource } from './queries/city.source';
+import { invalidateOnNewVersion } from './queries/query.invalidation';
 import { createQueryPersistence } from './queries/query.persistence';
-import { createBoundedStorage } from './storage/bounded.storage';
 import { createRetryingStorage } from './storage/persisted.store';
+import { migrateStorage } from './storage/storage.migration';
 import { createAppearanceStore } from './stores/appearance.store';
 import { createFeedbackDraft } from './stores/feedback-draft.store';
 import { createRecentSearches } from './stores/recent-searches.store';
@@ -20,11 +22,16 @@ import { createToasts } from './stores/toast.store';
 /** The composition root: builds every store and client for one instance of the app. */
 export function createServices(device: Device, apiUrl: string) {
   // Separate databases, so that clearing or corrupting a cache cannot affect user data.
-  const queryStorage = createBoundedStorage(createAsyncStorage('placard-queries'));
-  const directoryDatabase = createAsyncStorage('placard-directory');
-  const userStorage = createRetryingStorage(createAsyncStorage('placard'), () =>
-    Promise.allSettled([queryStorage.clear(), directoryDatabase.clear()]),
-  );
+  const userDatabase = createAsyncStorage('placard');
+  const responseDatabase = createAsyncStorage('placard-queries');
+  const catalogDatabase = createAsyncStorage('placard-catalog');
+
+  async function clearCaches(): Promise<void> {
+    await Promise.allSettled([responseDatabase.clear(), catalogDatabase.clear()]);
+    catalog.store.setState({ storedByteCount: null, problem: 'storageFailed' });
+  }
+  const userStorage = createRetryingStorage(userDatabase, clearCaches);
+  const databases = { userDatabase, userStorage, responseDatabase };
 
   // Requests are always attempted, because their outcome is what determines the offline state.
   const queryClient = new QueryClient({
@@ -33,35 +40,33 @@ export function createServices(device: Device, apiUrl: string) {
       mutations: { networkMode: 'always', gcTime: 0 },
     },
   });
-  const queryPersistence = createQueryPersistence(queryClient, queryStorage);
 
-  async function clearMemberData(): Promise<void> {
-    const memberQueries = [queries.user, queries.favorites];
-    await Promise.all(memberQueries.map(({ queryKey }) => queryPersistence.removeQuery(queryKey)));
-  }
-
-  const listingUpdates = createListingUpdates(
-    createRetryingStorage(directoryDatabase, () => queryStorage.clear()),
-    (): string => directory.store.getState().directory?.manifest.lastRefreshedAt ?? '',
-  );
-  const session = createSessionService(device.tokenStore, clearMemberData);
   const httpClient = createHttpClient(apiUrl);
-  const cityApi = createCityApi(httpClient, listingUpdates.recordRestaurants);
-  const memberApi = createMemberApi(httpClient, session, listingUpdates.recordRestaurants);
-  const queries = createQueries(cityApi, memberApi);
-  const directory = createDirectoryService(cityApi, createDirectoryStorage(directoryDatabase));
+  const cityApi = createCityApi(httpClient);
+  const catalog = createCatalogService(
+    cityApi,
+    createCatalogStorage(catalogDatabase),
+    device.clock,
+  );
+  const queryPersistence = createQueryPersistence(queryClient, catalog, databases);
+  invalidateOnNewVersion(queryClient, catalog);
+
+  const session = createSessionService(device.tokenStore, () =>
+    queryPersistence.removeMemberQueries(),
+  );
+  const memberApi = createMemberApi(httpClient, session);
+  const queries = {
+    ...createAccountQueries(cityApi, memberApi, catalog),
+    ...createCityQueries(createCitySource(catalog, httpClient), cityApi, device.clock),
+  };
   const recentSearches = createRecentSearches(userStorage, device.clock);
   const feedbackDraft = createFeedbackDraft(userStorage);
   const appearanceStore = createAppearanceStore(userStorage);
 
   /** Loads what the first screen needs from storage. Never rejects. */
   async function restoreState() {
-    const stores = [
-      appearanceStore,
-      recentSearches.store,
-      feedbackDraft.store,
-      listingUpdates.store,
-    ];
+    await migrateStorage({ ...databases, queryClient, queryPersistence }).catch(() => undefined);
+    const stores = [appearanceStore, recentSearches.store, feedbackDraft.store];
     await Promise.all([
       session.restoreSession(),
       ...stores.map(async store => store.persist.rehydrate()),
@@ -73,12 +78,10 @@ export function createServices(device: Device, apiUrl: string) {
     apiUrl,
     memberApi,
     queryClient,
-    queryStorage,
     queryPersistence,
     queries,
     session,
-    directory,
-    listingUpdates,
+    catalog,
     recentSearches,
     feedbackDraft,
     appearanceStore,

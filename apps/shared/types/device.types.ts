@@ -52,6 +52,8 @@ export type PositionResult = Position | 'denied' | 'unavailable';
 /** Everything that differs between platforms. Each entry point builds one and passes it in. */
 export interface Device {
   appVersion: string;
+  /** False in a browser, where a visitor may only be opening a shared link. */
+  isInstalledApp: boolean;
   clock: Clock;
   tokenStore: TokenStore;
   apple: AppleSignIn;

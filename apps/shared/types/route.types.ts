@@ -1,3 +1,4 @@
+import type { FilterName } from '@placard/domain';
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type {
@@ -12,8 +13,8 @@ type ListParams<Name extends string = never> =
   Partial<Record<Name | 'selected', string>> | undefined;
 
 export type TabParams = {
-  Search: ListParams<'q' | 'borough' | 'grade'>;
-  GradeUpdates: ListParams<'kind' | 'borough' | 'grade'>;
+  Search: ListParams<'q' | FilterName>;
+  GradeUpdates: ListParams<'kind' | FilterName>;
   Favorites: ListParams;
   Profile: undefined;
 };

@@ -147,12 +147,15 @@ test.describe('alerts', () => {
 test('signing out leaves no member data on the device', async ({ page, member }) => {
   await member.callApi('PUT /favorites/90000001');
   await logIn(page, member);
-  await waitForStoredKey(page, 'placard-queries', '90000001');
+  await waitForStoredKey(page, 'placard', 'favorites');
   await openTab(page, 'Profile');
   await getButton(page, 'Sign out').click();
 
   const readStoredQueries = async () =>
-    JSON.stringify(await accessDatabase(page, 'placard-queries'));
+    JSON.stringify([
+      await accessDatabase(page, 'placard'),
+      await accessDatabase(page, 'placard-queries'),
+    ]);
   await expect.poll(readStoredQueries).not.toMatch(/member@|90000001/);
   expect(await page.evaluate(() => localStorage.length)).toBe(0);
 });
@@ -200,7 +203,7 @@ test.describe('without mail and a Services ID', () => {
 
   test('Sign In offers neither reset nor Apple', async ({ page }) => {
     await page.goto('/sign-in');
-    await waitForStoredKey(page, 'placard-queries', 'meta');
+    await waitForStoredKey(page, 'placard', 'meta');
     await expect(page.getByRole('button', { name: /Forgot|Apple/ })).toHaveCount(0);
   });
 });

@@ -8,16 +8,16 @@ import {
   logIn,
   openTab,
   swipeLeft,
-  waitForStoredKey,
+  waitForCatalog,
 } from './support/actions';
 import { expect, test } from './support/fixtures';
 
 const NAME = "Vesparello's Pizza";
 
-test.beforeEach(async ({ page, member }) => {
+test.beforeEach(async ({ page, testEnv, member }) => {
   await member.callApi('PUT /favorites/90000001');
   await logIn(page, member);
-  await waitForStoredKey(page, 'placard-queries', '90000001');
+  await waitForCatalog(page, testEnv);
 });
 
 async function removeBySwipe(page) {
@@ -81,7 +81,7 @@ test('opening Detail clears Changed', async ({ page, testEnv }) => {
 
 test('a stale cached Detail does not clear Changed', async ({ page, testEnv, member }) => {
   addDowngrade(testEnv, testEnv.city.gradeA);
-  testEnv.api.fault = { only: 'GET /(restaurants|favorites|directory)', answer: 500 };
+  testEnv.api.fault = { only: 'GET /(restaurants|favorites|catalog)', answer: 500 };
   await testEnv.runImport();
   await page.goto('/r/90000001');
   await expect(getText(page, 'Grade A · 12 points')).toBeVisible();
@@ -95,4 +95,12 @@ test('a favorite that was never opened has its reports offline', async ({ page, 
   await getRow(page, NAME).click();
   await page.getByRole('button', { name: /12 points, Grade A/ }).click();
   await expect(page.getByTestId('violation')).toHaveCount(3);
+});
+
+test('a stored favorite shows the closure that a newer catalog has', async ({ page, testEnv }) => {
+  addClosure(testEnv, testEnv.city.gradeA);
+  await testEnv.runImport();
+  testEnv.api.fault = { only: 'GET /favorites', answer: 500 };
+  await page.goto('/saved');
+  await expect(getRow(page, NAME)).toHaveText(/Changed.*Closed by/s);
 });

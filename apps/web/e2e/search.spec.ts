@@ -1,6 +1,7 @@
 import { invent } from '@placard/dev/fixtures/restaurants';
+import { addClosure } from '@placard/dev/support/api.client';
 import {
-  accessDatabase,
+  dumpStorage,
   getAllRows,
   getButton,
   getRow,
@@ -8,6 +9,7 @@ import {
   goBack,
   selectChip,
   submitSearch,
+  waitForCatalog,
 } from './support/actions';
 import { expect, test } from './support/fixtures';
 
@@ -27,16 +29,6 @@ test('a closed restaurant leads with Closed and shows its A as the last grade', 
   );
 });
 
-test('one character sends no request', async ({ page, testEnv }) => {
-  await page.goto('/');
-  await submitSearch(page, 'p');
-  await submitSearch(page, 'pi');
-  await expect(getAllRows(page)).toHaveCount(2);
-  expect(testEnv.api.requests.filter(line => line.includes('/restaurants'))).toEqual([
-    'GET /restaurants?q=pi&limit=30',
-  ]);
-});
-
 test('a typo is labeled as a similar match', async ({ page }) => {
   await page.goto('/?q=vesparelo');
   await expect(getText(page, 'No exact match · 1 similar restaurant')).toBeVisible();
@@ -50,22 +42,36 @@ test('the empty state clears the filters', async ({ page }) => {
   await expect(getAllRows(page)).toHaveCount(2);
 });
 
-test('a slow response does not replace a newer one', async ({ page, testEnv }) => {
-  testEnv.api.fault = { only: 'restaurants\\?q=pizza', delayMs: 800 };
-  await page.goto('/');
-  await submitSearch(page, 'pizza');
-  await submitSearch(page, 'noodle');
-  await page.waitForTimeout(1200);
-  await expect(getAllRows(page)).toHaveText([/Lanzhulin/]);
-});
+test.describe('while the API answers', () => {
+  test.use({ isCatalogBlocked: true });
 
-test('a refused search offers an inline retry', async ({ page, testEnv }) => {
-  testEnv.api.fault = { only: '/restaurants|/directory', answer: 500 };
-  await page.goto('/?q=pizza');
-  await expect(getText(page, 'The server refused that.')).toBeVisible();
-  testEnv.api.fault = null;
-  await getButton(page, 'Retry').click();
-  await expect(getAllRows(page)).toHaveCount(2);
+  test('one character sends no request', async ({ page, testEnv }) => {
+    await page.goto('/');
+    await submitSearch(page, 'p');
+    await submitSearch(page, 'pi');
+    await expect(getAllRows(page)).toHaveCount(2);
+    expect(testEnv.api.requests.filter(line => line.includes('/restaurants'))).toEqual([
+      'GET /restaurants?q=pi&limit=30',
+    ]);
+  });
+
+  test('a slow response does not replace a newer one', async ({ page, testEnv }) => {
+    testEnv.api.fault = { only: 'restaurants\\?q=pizza', delayMs: 800 };
+    await page.goto('/');
+    await submitSearch(page, 'pizza');
+    await submitSearch(page, 'noodle');
+    await page.waitForTimeout(1200);
+    await expect(getAllRows(page)).toHaveText([/Lanzhulin/]);
+  });
+
+  test('a refused search offers an inline retry', async ({ page, testEnv }) => {
+    testEnv.api.fault = { only: '/restaurants', answer: 500 };
+    await page.goto('/?q=pizza');
+    await expect(getText(page, 'The server refused that.')).toBeVisible();
+    testEnv.api.fault = null;
+    await getButton(page, 'Retry').click();
+    await expect(getAllRows(page)).toHaveCount(2);
+  });
 });
 
 test('the query and filters survive a reload', async ({ page }) => {
@@ -120,18 +126,51 @@ test.describe('recent searches', () => {
   });
 });
 
+async function importLongList(testEnv) {
+  for (let index = 100; index < 300; index++) {
+    testEnv.city[index] = invent(`90000${index}`, 'BRISKET BARGE', []);
+  }
+  await testEnv.runImport();
+}
+
+async function scrollToLastRow(page) {
+  await page.goto('/?q=brisket');
+  await getAllRows(page).first().hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 3000);
+    await expect(page.getByText('1699 Broadway')).toBeInViewport({ timeout: 200 });
+  }).toPass({ intervals: [0] });
+}
+
+test('a list keeps its scroll position when the source changes from the API to the device', async ({
+  page,
+  testEnv,
+}) => {
+  await importLongList(testEnv);
+  testEnv.api.fault = { only: '/catalog', answer: 500 };
+  await scrollToLastRow(page);
+  testEnv.api.fault = null;
+  await waitForCatalog(page, testEnv);
+  await expect(page.getByText('1699 Broadway')).toBeInViewport();
+});
+
 test.describe('a long list', () => {
   test.beforeEach(async ({ page, testEnv }) => {
-    for (let index = 100; index < 300; index++) {
-      testEnv.city[index] = invent(`90000${index}`, 'BRISKET BARGE', []);
-    }
+    await importLongList(testEnv);
+    await scrollToLastRow(page);
+  });
+
+  test('keeps its scroll position on reconnecting to a new version', async ({
+    page,
+    context,
+    testEnv,
+  }) => {
+    await waitForCatalog(page, testEnv);
+    await context.setOffline(true);
+    addClosure(testEnv, testEnv.city[298]);
     await testEnv.runImport();
-    await page.goto('/?q=brisket');
-    await getAllRows(page).first().hover();
-    await expect(async () => {
-      await page.mouse.wheel(0, 3000);
-      await expect(page.getByText('1699 Broadway')).toBeInViewport({ timeout: 200 });
-    }).toPass({ intervals: [0] });
+    await context.setOffline(false);
+    await expect(page.getByRole('button', { name: /Closed by.*1698 Broadway/ })).toBeInViewport();
   });
 
   test('keeps its scroll position under Detail', async ({ page }) => {
@@ -149,6 +188,8 @@ test.describe('a long list', () => {
 });
 
 test.describe('Near me', () => {
+  test.use({ isCatalogBlocked: true });
+
   async function enableNearMe(page, latitude, longitude) {
     await page.context().grantPermissions(['geolocation']);
     await page.context().setGeolocation({ latitude, longitude });
@@ -172,11 +213,7 @@ test.describe('Near me', () => {
     await enableNearMe(page, 40.753123456, -73.987123456);
     await getAllRows(page).first().click();
     await expect(getButton(page, 'Save')).toBeVisible();
-    for (const name of ['placard', 'placard-queries', 'placard-directory']) {
-      expect(JSON.stringify(await accessDatabase(page, name))).not.toMatch(
-        /40\.7531|distanceMeters/,
-      );
-    }
+    expect(await dumpStorage(page)).not.toMatch(/40\.7531|distanceMeters/);
   });
 
   test('explains a position outside the city', async ({ page }) => {
@@ -200,8 +237,29 @@ test('a wide screen shows Detail beside the list', async ({ page }) => {
   await expect(getRow(page, "Vesparello's Pizza")).toBeVisible();
 });
 
-test('records over three days old show their age', async ({ page }) => {
-  await page.clock.install({ time: Date.now() + 5 * 86_400_000 });
+test('Refresh on a wide screen updates the history in Detail', async ({ page, testEnv }) => {
+  await page.setViewportSize({ width: 1024, height: 768 });
+  await page.goto('/updates');
+  await getRow(page, 'Drowsy Heron Pizza').click();
+  await waitForCatalog(page, testEnv);
+  addClosure(testEnv, testEnv.city.gradeB);
+  await testEnv.runImport();
+  await getButton(page, 'Refresh').click();
+  await expect(
+    page.getByRole('button', { name: /, 70 points, 1 critical, Closed$/ }),
+  ).toBeVisible();
+});
+
+test('records over three days old show their age until Refresh finds newer ones', async ({
+  page,
+  testEnv,
+}) => {
+  const banner = page.getByText(/^These records are from .*, [456] days ago\.$/);
+  testEnv.time.shiftMs = 5 * 86_400_000;
+  await page.clock.install({ time: testEnv.clock() });
   await page.goto('/');
-  await expect(page.getByText(/^These records are from .*, [456] days ago\.$/)).toBeVisible();
+  await expect(banner).toBeVisible();
+  await testEnv.runImport();
+  await getButton(page, 'Refresh').click();
+  await expect(banner).toHaveCount(0);
 });

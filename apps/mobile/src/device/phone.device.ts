@@ -23,6 +23,7 @@ async function shareContent({ title, text, url }: ShareContent) {
 export function createPhoneDevice(): Device {
   return {
     appVersion: `${getVersion()} (${Platform.OS} ${getBuildNumber()})`,
+    isInstalledApp: true,
     clock: () => new Date(),
     tokenStore: createTokenStore(),
     apple: appleSignIn,

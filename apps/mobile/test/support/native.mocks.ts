@@ -60,7 +60,7 @@ beforeEach(async () => {
   jest.clearAllMocks();
   keychain.clear();
   const { createAsyncStorage } = require('@react-native-async-storage/async-storage');
-  for (const name of ['placard', 'placard-queries', 'placard-directory']) {
+  for (const name of ['placard', 'placard-queries', 'placard-catalog']) {
     await createAsyncStorage(name).clear();
   }
 });

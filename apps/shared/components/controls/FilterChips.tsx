@@ -1,14 +1,9 @@
-import { type Borough, BOROUGHS, type Grade } from '@placard/domain';
+import { type Borough, BOROUGHS, type Filters, type Grade } from '@placard/domain';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants';
 import { useIsSplitView } from '../../hooks';
 import { Chip } from './Chip';
-
-export interface Filters {
-  borough?: Borough;
-  grade?: Grade;
-}
 
 interface Option<Value> {
   label: string;
@@ -28,14 +23,6 @@ const GRADE_OPTIONS: Option<Grade>[] = [
   { label: 'Pending', value: 'Pending' },
   { label: 'Not Yet Graded', value: 'NotYetGraded' },
 ];
-
-/** Reads the filters from route params. An unknown value means no filter. */
-export function parseFilters(params: { borough?: string; grade?: string } = {}): Filters {
-  return {
-    borough: BOROUGH_OPTIONS.find(option => option.value === params.borough)?.value,
-    grade: GRADE_OPTIONS.find(option => option.value === params.grade)?.value,
-  };
-}
 
 interface ChipRowProps<Value> {
   label: string;

@@ -1,12 +1,15 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef } from 'react';
-import { Platform } from 'react-native';
+import { ActivityIndicator, Platform, StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants';
+import { useTheme } from '../../contexts';
 import { useBottomInset } from '../../hooks';
 
 interface RowListProps<Item> extends FlashListProps<Item> {
   /** The list scrolls to the top when this changes. */
   scrollResetKey?: string;
+  /** The rows belong to a previous query, so they are dimmed under a spinner. */
+  isOutdated?: boolean;
 }
 
 /** About two rows. Every off-screen row that is mounted delays the paint of new results. */
@@ -16,7 +19,8 @@ const NO_SCROLL_ANCHORING = { disabled: true };
 // React Native Web dismisses the keyboard on programmatic scrolls too, which would interrupt typing.
 const KEYBOARD_DISMISS_MODE = Platform.OS === 'web' ? 'none' : 'on-drag';
 
-export function RowList<Item>({ scrollResetKey, ...props }: RowListProps<Item>) {
+export function RowList<Item>({ scrollResetKey, isOutdated, ...props }: RowListProps<Item>) {
+  const { colors } = useTheme();
   const listRef = useRef<FlashListRef<Item>>(null);
   const paddingBottom = useBottomInset() + SPACING.lg;
 
@@ -25,15 +29,33 @@ export function RowList<Item>({ scrollResetKey, ...props }: RowListProps<Item>) 
   }, [scrollResetKey]);
 
   return (
-    <FlashList
-      ref={listRef}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode={KEYBOARD_DISMISS_MODE}
-      maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
-      drawDistance={DRAW_DISTANCE}
-      onEndReachedThreshold={1}
-      contentContainerStyle={{ paddingBottom }}
-      {...props}
-    />
+    <View style={styles.fill}>
+      <View aria-busy={isOutdated} style={[styles.fill, isOutdated && styles.dimmed]}>
+        <FlashList
+          ref={listRef}
+          keyboardShouldPersistTaps="handled"
+          keyboardDismissMode={KEYBOARD_DISMISS_MODE}
+          maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
+          drawDistance={DRAW_DISTANCE}
+          onEndReachedThreshold={1}
+          contentContainerStyle={{ paddingBottom }}
+          {...props}
+        />
+      </View>
+      {isOutdated && (
+        <ActivityIndicator
+          accessibilityLabel="Loading"
+          size="large"
+          color={colors.accent}
+          style={styles.spinner}
+        />
+      )}
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  dimmed: { opacity: 0.25 },
+  spinner: { position: 'absolute', top: 96, alignSelf: 'center', pointerEvents: 'none' },
+});

@@ -14,7 +14,6 @@ import { type ComponentType, memo, type ReactNode } from 'react';
 import { Pressable, type PressableProps, StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants';
 import { useTheme } from '../../contexts';
-import { useNewestListing } from '../../hooks';
 import { AppText } from '../base/AppText';
 import { GradeBadge } from './GradeBadge';
 
@@ -22,8 +21,8 @@ export interface RestaurantRowProps extends Pick<
   PressableProps,
   'accessibilityActions' | 'onAccessibilityAction'
 > {
-  listing: Listing;
-  onOpen: (listing: Listing) => void;
+  restaurant: Listing;
+  onOpen: (id: string) => void;
   isSelected?: boolean;
   distance?: string;
   /** An extra line. `accessibilityDetail` is its text for screen readers. */
@@ -48,7 +47,7 @@ function getGradeAccessibilityLabel({ currentGrade }: Listing): string {
 }
 
 export const RestaurantRow = memo(function RestaurantRow({
-  listing,
+  restaurant,
   onOpen,
   isSelected,
   distance,
@@ -58,7 +57,6 @@ export const RestaurantRow = memo(function RestaurantRow({
   ...accessibilityProps
 }: RestaurantRowProps) {
   const { colors } = useTheme();
-  const restaurant = useNewestListing(listing);
   const name = displayName(restaurant);
   const address = streetAddress(restaurant);
   const statusLine = getStatusLine(restaurant);
@@ -80,7 +78,7 @@ export const RestaurantRow = memo(function RestaurantRow({
     <PressableComponent
       role="button"
       aria-label={labelParts.filter(Boolean).join(', ')}
-      onPress={() => onOpen(restaurant)}
+      onPress={() => onOpen(restaurant.id)}
       style={({ pressed }) => [
         styles.row,
         {

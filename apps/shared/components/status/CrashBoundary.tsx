@@ -7,12 +7,12 @@ import { Button } from '../controls/Button';
 import { EmptyState } from './EmptyState';
 
 function CrashFallback({ resetErrorBoundary }: FallbackProps) {
-  const { queryStorage, queryClient } = useServices();
+  const { queryPersistence, queryClient } = useServices();
   const { colors } = useTheme();
 
-  // Cached data is the most likely cause of a crash that repeats.
+  // A cached response is the most likely cause of a crash that repeats. Favorites stay stored.
   async function clearCacheAndRetry() {
-    await queryStorage.clear();
+    await queryPersistence.removeResponses();
     void queryClient.resetQueries();
     resetErrorBoundary();
   }

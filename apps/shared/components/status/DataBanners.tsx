@@ -1,6 +1,9 @@
-import { daysBetween, formatAge, formatDate, formatElapsed } from '@placard/domain';
+import { cityDate, daysBetween, formatAge, formatDate, formatElapsed } from '@placard/domain';
+import { useStore } from 'zustand';
 import { ICONS } from '../../constants';
-import { useIsOffline, useMeta, useNow, useToday } from '../../hooks';
+import { useServices } from '../../contexts';
+import { useIsOffline, useManualRefresh, useMeta, useNow } from '../../hooks';
+import { needsDateLabel } from '../../services';
 import { Banner } from './Banner';
 
 const MAX_FRESH_DAYS = 3;
@@ -10,35 +13,55 @@ const getSystemTime = () => new Date();
 
 interface DataBannersProps {
   /** Epoch milliseconds at which the data on screen was fetched; 0 if there is none. */
-  fetchedAt?: number;
-  /** The screen shows stored data because the server has not responded yet. */
-  isSlow?: boolean;
+  fetchedAt: number;
 }
 
-function ConnectionBanner({ fetchedAt, isSlow }: DataBannersProps) {
-  const isOffline = useIsOffline();
+function OfflineBanner({ fetchedAt }: DataBannersProps) {
+  const hasCatalog = useStore(useServices().catalog.store, state => state.catalog !== null);
   const now = useNow(getSystemTime);
-  if (!isOffline && !(isSlow && fetchedAt)) return null;
-  const state = isOffline ? 'Offline' : 'Slow connection';
-  const age = fetchedAt ? ` · data saved ${formatElapsed(now.getTime() - fetchedAt)}` : '';
-  return <Banner tone="caution" icon={ICONS.offline} message={state + age} />;
+
+  function getMessage(): string {
+    if (hasCatalog) return 'Offline · showing saved records';
+    if (!fetchedAt) return 'Offline';
+    return `Offline · data saved ${formatElapsed(now.getTime() - fetchedAt)}`;
+  }
+
+  return <Banner tone="caution" icon={ICONS.offline} message={getMessage()} />;
+}
+
+/** Dates an unconfirmed or outdated copy, and records that are old on the server too. */
+function RecordDateBanner({ isOffline }: { isOffline: boolean }) {
+  const { catalog, device } = useServices();
+  const now = useNow(device.clock);
+  const { onRefresh } = useManualRefresh();
+  const serverDate = useMeta()?.recordDate;
+  const copyDate = useStore(catalog.store, state =>
+    needsDateLabel(state, isOffline, now) ? state.catalog?.header.recordDate : null,
+  );
+
+  const today = cityDate(now);
+  const isServerOld = !!serverDate && daysBetween(serverDate, today) > MAX_FRESH_DAYS;
+  const date = copyDate ?? (isServerOld ? serverDate : null);
+  if (!date) return null;
+  return (
+    <Banner
+      tone="caution"
+      icon={ICONS.history}
+      message={`These records are from ${formatDate(date)}, ${formatAge(date, today)}.`}
+      action={copyDate && !isOffline ? { label: 'Update', onPress: onRefresh } : undefined}
+    />
+  );
 }
 
 /** Says when the data on screen is stored, outdated or not the city's. */
-export function DataBanners(props: DataBannersProps) {
-  const { notice, recordDate } = useMeta() ?? {};
-  const today = useToday();
+export function DataBanners({ fetchedAt }: DataBannersProps) {
+  const notice = useMeta()?.notice;
+  const isOffline = useIsOffline();
   return (
     <>
       {!!notice && <Banner icon={ICONS.info} message={notice} />}
-      <ConnectionBanner {...props} />
-      {!!recordDate && daysBetween(recordDate, today) > MAX_FRESH_DAYS && (
-        <Banner
-          tone="caution"
-          icon={ICONS.history}
-          message={`These records are from ${formatDate(recordDate)}, ${formatAge(recordDate, today)}.`}
-        />
-      )}
+      {isOffline && <OfflineBanner fetchedAt={fetchedAt} />}
+      <RecordDateBanner isOffline={isOffline} />
     </>
   );
 }

@@ -4,7 +4,7 @@ const PRIVACY_TOPICS = {
   'No tracking':
     'Placard has no ads and no analytics, and sells nothing about you. You can look up any restaurant without an account.',
   'Searches and location':
-    'What you search for goes to our server to be answered, and is not stored or logged there. Recent searches stay on this device. Your location is read only when you tap Near me, is rounded to about 30 feet before it is sent, and is never stored.',
+    'While this device’s copy of the records is current, searches are answered here and neither your words nor your location leave it. Until then they go to our server, which does not store or log them. Recent searches stay on this device. Your location is read only for Near me, is rounded to about 30 feet, and is never stored.',
   'Your account':
     'We keep your email address, a hash of your password or your Apple sign-in identifier, your favorites and your alert setting. To limit guessing and abuse, we keep a hash of your network address for up to 60 days.',
   Feedback:

@@ -15,7 +15,7 @@ import {
 } from '../../components';
 import { ICONS, LAYOUT, SPACING } from '../../constants';
 import { useTheme } from '../../contexts';
-import { useMemberAction, useNewestListing } from '../../hooks';
+import { useMemberAction } from '../../hooks';
 
 const ACCESSIBILITY_ACTIONS = [{ name: 'remove', label: 'Remove from Favorites' }];
 
@@ -27,8 +27,8 @@ export const FavoriteRow = memo(function FavoriteRow({ favorite, ...props }: Fav
   const { colors } = useTheme();
   const runAction = useMemberAction();
   const swipeableRef = useRef<SwipeableMethods>(null);
-  const listing = useNewestListing(favorite.restaurant);
-  const changes = changesOf({ ...favorite, restaurant: { ...favorite.restaurant, ...listing } });
+  const { restaurant } = favorite;
+  const changes = changesOf(favorite);
   // The row's status line already states a closure or a removal from the records.
   const labeledChanges = changes.filter(({ kind }) => kind !== 'closed' && kind !== 'unlisted');
   const hasChanged = changes.length > 0;
@@ -37,7 +37,7 @@ export const FavoriteRow = memo(function FavoriteRow({ favorite, ...props }: Fav
 
   const renderRemoveButton = () => (
     <Touchable
-      aria-label={`Remove ${displayName(listing)}`}
+      aria-label={`Remove ${displayName(restaurant)}`}
       onPress={removeFavorite}
       // Reveals the button when it is reached with a keyboard.
       onFocus={() => swipeableRef.current?.openRight()}
@@ -59,7 +59,7 @@ export const FavoriteRow = memo(function FavoriteRow({ favorite, ...props }: Fav
       renderRightActions={renderRemoveButton}
     >
       <RestaurantRow
-        listing={listing}
+        restaurant={restaurant}
         PressableComponent={Pressable as RestaurantRowProps['PressableComponent']}
         accessibilityDetail={
           hasChanged

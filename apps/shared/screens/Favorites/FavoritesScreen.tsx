@@ -38,7 +38,7 @@ function SignInPrompt() {
 export function FavoritesScreen({ navigation }: TabScreenProps<'Favorites'>) {
   const isSignedIn = useIsSignedIn();
   const { favorites, query } = useFavorites();
-  const manualRefresh = useManualRefresh(query.refetch);
+  const manualRefresh = useManualRefresh();
   const refresh = isSignedIn ? manualRefresh : undefined;
   const { selectedId, openRestaurant } = useSelection();
   useRefetchOnFocus(useServices().queries.favorites.queryKey);

@@ -25,11 +25,11 @@ import { useFeedbackForm } from './useFeedbackForm';
 const validateReplyEmail = (value: string) => (value.trim() ? emailProblem(value) : undefined);
 
 function SubjectBanner({ restaurantId, onRemove }: { restaurantId: string; onRemove: () => void }) {
-  const { listing } = useRestaurant(restaurantId, { refetchOnMount: false });
+  const { restaurant } = useRestaurant(restaurantId, { refetchOnMount: false });
   return (
     <Banner
       icon={ICONS.pin}
-      message={`About ${listing ? displayName(listing) : 'a restaurant'}`}
+      message={`About ${restaurant ? displayName(restaurant) : 'a restaurant'}`}
       action={{ label: 'Remove', onPress: onRemove }}
       isRounded
     />

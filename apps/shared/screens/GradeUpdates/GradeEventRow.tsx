@@ -27,13 +27,13 @@ export const GradeEventRow = memo(function GradeEventRow({ event, ...props }: Gr
     !stillClosed &&
     restaurant.status === 'closed' &&
     restaurant.closedDate === event.date;
-  if (isInStatusLine) return <RestaurantRow listing={restaurant} {...props} />;
+  if (isInStatusLine) return <RestaurantRow restaurant={restaurant} {...props} />;
 
   const change = changeOfEvent(event);
   const dates = describeDates(event);
   const accessibilityDetail = `${stillClosed ? 'Still closed' : getChangeAccessibilityLabel(change)}, ${dates}`;
   return (
-    <RestaurantRow listing={restaurant} accessibilityDetail={accessibilityDetail} {...props}>
+    <RestaurantRow restaurant={restaurant} accessibilityDetail={accessibilityDetail} {...props}>
       <View style={styles.line}>
         {stillClosed ? (
           <AppText variant="captionStrong" color="danger">

@@ -1,4 +1,11 @@
-import { EVENT_KINDS, type EventKind, FEED_DAYS } from '@placard/domain';
+import {
+  EVENT_KINDS,
+  type EventKind,
+  FEED_DAYS,
+  hasFilters,
+  NO_FILTERS,
+  parseFilters,
+} from '@placard/domain';
 import {
   Button,
   DataBanners,
@@ -6,7 +13,6 @@ import {
   ErrorState,
   FilterChips,
   NextPageStatus,
-  parseFilters,
   RefetchError,
   RowList,
   SegmentedTabs,
@@ -14,11 +20,12 @@ import {
   TabScreen,
 } from '../../components';
 import { ICONS } from '../../constants';
+import { useManualRefresh } from '../../hooks';
 import type { TabScreenProps } from '../../types';
 import { SplitView } from '../SplitView/SplitView';
 import { useSelection } from '../SplitView/useSelection';
 import { GradeEventRow } from './GradeEventRow';
-import { useGradeEvents } from './useGradeEvents';
+import { getEventKey, useGradeEvents } from './useGradeEvents';
 
 const KIND_LABELS: Record<EventKind, string> = {
   graded: 'Recently Graded',
@@ -29,16 +36,17 @@ const KIND_LABELS: Record<EventKind, string> = {
 export function GradeUpdatesScreen({ navigation, route }: TabScreenProps<'GradeUpdates'>) {
   const kind = EVENT_KINDS.find(value => value === route.params?.kind) ?? 'graded';
   const filters = parseFilters(route.params);
-  const { query, events, refresh, loadMore } = useGradeEvents({ kind, ...filters });
+  const { query, items: events, status, loadMore } = useGradeEvents({ kind, ...filters });
+  const refresh = useManualRefresh();
   const { selectedId, openRestaurant } = useSelection();
 
   function renderEmptyState() {
-    if (query.isLoadingError) return <ErrorState error={query.error} onRetry={query.refetch} />;
-    if (!query.data) return <Skeleton />;
-    const clearFilters = () => navigation.setParams({ borough: undefined, grade: undefined });
+    if (status === 'error') return <ErrorState error={query.error} onRetry={query.refetch} />;
+    if (status === 'loading') return <Skeleton />;
+    const clearFilters = () => navigation.setParams(NO_FILTERS);
     return (
       <EmptyState icon={ICONS.clipboard} title={`None ${kind} in the last ${FEED_DAYS} days.`}>
-        {(filters.borough ?? filters.grade) && (
+        {hasFilters(filters) && (
           <Button label="Clear filters" variant="outlined" onPress={clearFilters} />
         )}
       </EmptyState>
@@ -58,7 +66,8 @@ export function GradeUpdatesScreen({ navigation, route }: TabScreenProps<'GradeU
         {query.data && <RefetchError query={query} />}
         <RowList
           data={events}
-          keyExtractor={event => event.restaurantId}
+          keyExtractor={getEventKey}
+          isOutdated={status === 'loading' && events.length > 0}
           renderItem={({ item }) => (
             <GradeEventRow
               event={item}

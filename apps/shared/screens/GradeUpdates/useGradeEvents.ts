@@ -1,9 +1,10 @@
-import type { FeedQuery } from '@placard/domain';
+import type { FeedQuery, GradeEvent } from '@placard/domain';
 import { useInfiniteQuery } from '@tanstack/react-query';
-import { useMemo } from 'react';
 import { useServices } from '../../contexts';
-import { useManualRefresh, useRefetchOnFocus } from '../../hooks';
-import { GRADE_EVENTS_KEY, uniqueBy } from '../../services';
+import { usePagedList, useRefetchOnFocus } from '../../hooks';
+import { QUERY_KEYS } from '../../services';
+
+export const getEventKey = (event: GradeEvent) => event.restaurantId;
 
 export function useGradeEvents(filters: FeedQuery) {
   const query = useInfiniteQuery({
@@ -11,18 +12,9 @@ export function useGradeEvents(filters: FeedQuery) {
     // Previous rows stay while a filter loads, but not under another kind's heading.
     placeholderData: previous =>
       previous?.pages[0]?.data[0]?.kind === filters.kind ? previous : undefined,
+    // The period ends today, so the result can change without a new version.
+    refetchOnWindowFocus: 'always',
   });
-  useRefetchOnFocus(GRADE_EVENTS_KEY);
-
-  const pages = query.data?.pages;
-  const events = useMemo(
-    () => uniqueBy(pages?.flatMap(page => page.data) ?? [], event => event.restaurantId),
-    [pages],
-  );
-
-  function loadMore() {
-    if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
-  }
-
-  return { query, events, refresh: useManualRefresh(query.refetch), loadMore };
+  useRefetchOnFocus(QUERY_KEYS.gradeEvents);
+  return { query, ...usePagedList(query, getEventKey) };
 }

@@ -5,6 +5,7 @@ import { useIsSignedIn, useRefetchOnFocus, useStackNavigation } from '../../hook
 import { AccountActions } from './AccountActions';
 import { AccountCard } from './AccountCard';
 import { AppearanceSection } from './AppearanceSection';
+import { OfflineCopySection } from './OfflineCopySection';
 import { RecentSearchesSection } from './RecentSearchesSection';
 
 export function ProfileScreen() {
@@ -17,6 +18,7 @@ export function ProfileScreen() {
       <ScrollContainer>
         <AccountCard />
         <AppearanceSection />
+        <OfflineCopySection />
         <Section title="Help">
           <Card variant="grouped" layout="rows">
             <MenuRow

@@ -2,11 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import { useStore } from 'zustand';
 import { AppText, Card, RecentSearchRow, Section, TextButton } from '../../components';
 import { useServices } from '../../contexts';
+import { useClearSearches } from '../../hooks';
 import type { TabScreenProps } from '../../types';
 
 export function RecentSearchesSection() {
   const navigation = useNavigation<TabScreenProps<'Profile'>['navigation']>();
-  const { store, addSearch, clearSearches } = useServices().recentSearches;
+  const { store, addSearch } = useServices().recentSearches;
+  const clearSearches = useClearSearches();
   const { searches } = useStore(store);
 
   function repeatSearch(query: string) {

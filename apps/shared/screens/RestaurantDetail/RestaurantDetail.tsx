@@ -1,5 +1,6 @@
 import type { Listing } from '@placard/domain';
 import { useDeferredValue } from 'react';
+import { RefreshControl } from 'react-native';
 import {
   Button,
   DataBanners,
@@ -12,12 +13,11 @@ import {
 import { ICONS } from '../../constants';
 import {
   type RestaurantQuery,
-  useIsSlow,
-  useNewestListing,
+  useManualRefresh,
   useRestaurant,
   useStackNavigation,
 } from '../../hooks';
-import { hasErrorCode } from '../../services';
+import { isNotFoundError } from '../../services';
 import { ActionBar } from './actions/ActionBar';
 import { useMarkSeen } from './actions/useMarkSeen';
 import { HeaderCard } from './header/HeaderCard';
@@ -28,21 +28,20 @@ import { NeighborsSection } from './location/NeighborsSection';
 import { RatingsCard } from './ratings/RatingsCard';
 
 interface DetailContentProps {
-  listing: Listing;
+  restaurant: Listing;
   query: RestaurantQuery;
-  isSlow: boolean;
 }
 
-function DetailContent({ listing, query, isSlow }: DetailContentProps) {
+function DetailContent({ restaurant, query }: DetailContentProps) {
   const navigation = useStackNavigation();
-  const restaurant = useNewestListing(listing);
+  const refresh = useManualRefresh();
   const detail = query.data;
   // False on the first render, so the name and grade are painted before the other sections.
   const isHeaderPainted = useDeferredValue(true, false);
   useMarkSeen(restaurant);
 
   return (
-    <ScrollContainer>
+    <ScrollContainer refreshControl={<RefreshControl {...refresh} />}>
       <StatusBanner restaurant={restaurant} />
       <HeaderCard
         restaurant={restaurant}
@@ -53,7 +52,7 @@ function DetailContent({ listing, query, isSlow }: DetailContentProps) {
         <>
           <ActionBar restaurant={restaurant} />
           <RatingsCard restaurant={restaurant} placeId={detail?.placeId ?? null} />
-          <HistorySections restaurant={restaurant} query={query} isSlow={isSlow} />
+          <HistorySections query={query} />
           <LocationSection restaurant={restaurant} />
           {!!detail?.neighborCount && <NeighborsSection restaurantId={restaurant.id} />}
           <Button
@@ -70,7 +69,7 @@ function DetailContent({ listing, query, isSlow }: DetailContentProps) {
 
 function DetailError({ query }: { query: RestaurantQuery }) {
   const { error, refetch } = query;
-  if (hasErrorCode(error, 'NOT_FOUND') || hasErrorCode(error, 'INVALID_REQUEST')) {
+  if (isNotFoundError(error)) {
     return <NotFoundState title="We could not find that restaurant." />;
   }
   return <ErrorState error={error} onRetry={refetch} />;
@@ -78,21 +77,16 @@ function DetailError({ query }: { query: RestaurantQuery }) {
 
 /** The content of the Detail screen and of the split view's detail pane. */
 export function RestaurantDetail({ id }: { id: string }) {
-  const { query, listing, fetchedAt, isAwaitingDirectory } = useRestaurant(id);
-  const isSlow = useIsSlow(query.isFetching);
+  const { query, restaurant } = useRestaurant(id);
   return (
     <>
-      <DataBanners fetchedAt={fetchedAt} isSlow={isSlow} />
+      <DataBanners fetchedAt={query.dataUpdatedAt} />
       {query.data && <RefetchError query={query} />}
-      {listing ? (
-        <DetailContent listing={listing} query={query} isSlow={isSlow} />
+      {restaurant ? (
+        <DetailContent restaurant={restaurant} query={query} />
       ) : (
         <ScrollContainer>
-          {query.error && !isAwaitingDirectory ? (
-            <DetailError query={query} />
-          ) : (
-            <Skeleton rowCount={3} />
-          )}
+          {query.error ? <DetailError query={query} /> : <Skeleton rowCount={3} />}
         </ScrollContainer>
       )}
     </>

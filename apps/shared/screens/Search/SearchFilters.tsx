@@ -1,10 +1,12 @@
+import type { Filters } from '@placard/domain';
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { Chip, FilterChips, type Filters } from '../../components';
+import { Chip, FilterChips } from '../../components';
 import { ICONS } from '../../constants';
 import type { TabScreenProps } from '../../types';
 
-interface SearchFiltersProps extends Filters {
+interface SearchFiltersProps {
+  filters: Filters;
   isNearMeOn: boolean;
   onToggleNearMe: () => void;
   /** Called when any chip is pressed. */
@@ -13,7 +15,7 @@ interface SearchFiltersProps extends Filters {
 
 /** Memoized, so that the chips do not re-render on each keystroke. */
 export const SearchFilters = memo(function SearchFilters(props: SearchFiltersProps) {
-  const { isNearMeOn, onToggleNearMe, onChange, ...filters } = props;
+  const { filters, isNearMeOn, onToggleNearMe, onChange } = props;
   const navigation = useNavigation<TabScreenProps<'Search'>['navigation']>();
 
   function changeFilters(changes: Filters) {

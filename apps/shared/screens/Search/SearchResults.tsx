@@ -1,5 +1,4 @@
-import { countOf, formatDistance, type Listing } from '@placard/domain';
-import type { SearchCriteria } from '@placard/domain/search';
+import { countOf, formatDistance, type SearchResult } from '@placard/domain';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
@@ -14,32 +13,35 @@ import {
   Skeleton,
 } from '../../components';
 import { SPACING } from '../../constants';
+import type { ManualRefresh } from '../../hooks';
+import type { SearchCriteria } from '../../services';
 import { NoMatches } from './NoMatches';
 import { RecentSuggestions } from './RecentSuggestions';
 import { SearchIntro } from './SearchIntro';
-import { type Hit, useSearchResults } from './useSearchResults';
+import { getResultKey, useSearchResults } from './useSearchResults';
 
 interface SearchResultsProps {
   criteria: SearchCriteria;
   selectedId: string | undefined;
-  onOpen: (listing: Listing) => void;
+  onOpen: (id: string) => void;
+  refresh: ManualRefresh;
   areRecentsOpen: boolean;
   onSelectRecent: (query: string) => void;
 }
 
-function describeResults(total: number, firstHit: Hit, { q, position }: SearchCriteria): string {
-  if (firstHit.similar) return `No exact match · ${countOf(total, 'similar restaurant')}`;
+function describeResults(total: number, first: SearchResult, { q, lat }: SearchCriteria): string {
+  if (first.similar) return `No exact match · ${countOf(total, 'similar restaurant')}`;
   if (q) return countOf(total, 'restaurant');
-  const order = position ? 'nearest first' : 'latest inspections first';
+  const order = lat !== undefined ? 'nearest first' : 'latest inspections first';
   return `${countOf(total, 'restaurant')} · ${order}`;
 }
 
 export const SearchResults = memo(function SearchResults(props: SearchResultsProps) {
-  const { criteria, selectedId, onOpen, areRecentsOpen, onSelectRecent } = props;
-  const { query, status, hits, total, fetchedAt, isSlow, loadMore } = useSearchResults(criteria);
+  const { criteria, selectedId, onOpen, refresh, areRecentsOpen, onSelectRecent } = props;
+  const { query, status, results, total, loadMore } = useSearchResults(criteria);
 
-  function renderHit({ item: hit, index }: { item: Hit; index: number }) {
-    const startsSimilar = hit.similar && hits[index - 1]?.similar === false;
+  function renderResult({ item: result, index }: { item: SearchResult; index: number }) {
+    const startsSimilar = result.similar && results[index - 1]?.similar === false;
     return (
       <>
         {startsSimilar && (
@@ -48,11 +50,13 @@ export const SearchResults = memo(function SearchResults(props: SearchResultsPro
           </AppText>
         )}
         <RestaurantRow
-          listing={hit.restaurant}
+          restaurant={result}
           onOpen={onOpen}
-          isSelected={hit.restaurant.id === selectedId}
-          distance={hit.distanceMeters === null ? undefined : formatDistance(hit.distanceMeters)}
-          accessibilityDetail={hit.similar ? 'similar match' : undefined}
+          isSelected={result.id === selectedId}
+          distance={
+            result.distanceMeters === null ? undefined : formatDistance(result.distanceMeters)
+          }
+          accessibilityDetail={result.similar ? 'similar match' : undefined}
         />
       </>
     );
@@ -67,26 +71,28 @@ export const SearchResults = memo(function SearchResults(props: SearchResultsPro
 
   return (
     <>
-      <DataBanners fetchedAt={fetchedAt} isSlow={isSlow} />
+      <DataBanners fetchedAt={query.dataUpdatedAt} />
       {status === 'ready' && <RefetchError query={query} />}
       <RowList
-        data={hits}
-        keyExtractor={hit => hit.restaurant.id}
-        renderItem={renderHit}
+        data={results}
+        keyExtractor={getResultKey}
+        isOutdated={status === 'loading' && results.length > 0}
+        renderItem={renderResult}
         onEndReached={loadMore}
         scrollResetKey={JSON.stringify([criteria, areRecentsOpen])}
         ListHeaderComponent={
           <View>
             {areRecentsOpen && <RecentSuggestions onSelect={onSelectRecent} />}
-            {hits[0] && (
+            {results[0] && (
               <AnnouncedText variant="captionStrong" color="secondary" style={styles.caption}>
-                {describeResults(total, hits[0], criteria)}
+                {status === 'loading' ? 'Searching…' : describeResults(total, results[0], criteria)}
               </AnnouncedText>
             )}
           </View>
         }
         ListEmptyComponent={emptyStates[status]}
         ListFooterComponent={<NextPageStatus query={query} />}
+        {...refresh}
       />
     </>
   );

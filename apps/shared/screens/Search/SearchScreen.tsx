@@ -1,7 +1,8 @@
-import { type Listing, QUERY_LENGTH } from '@placard/domain';
+import { parseFilters, QUERY_LENGTH } from '@placard/domain';
 import { useCallback, useMemo } from 'react';
-import { parseFilters, TabScreen } from '../../components';
+import { TabScreen } from '../../components';
 import { useServices } from '../../contexts';
+import { useManualRefresh } from '../../hooks';
 import type { TabScreenProps } from '../../types';
 import { SplitView } from '../SplitView/SplitView';
 import { useSelection } from '../SplitView/useSelection';
@@ -18,28 +19,28 @@ export function SearchScreen({ navigation, route }: TabScreenProps<'Search'>) {
   const { closeRecents } = input;
   const nearMe = useNearMe();
   const { selectedId, openRestaurant } = useSelection();
+  const refresh = useManualRefresh();
 
-  const { borough, grade } = parseFilters(route.params);
+  const filters = useMemo(() => parseFilters(route.params), [route.params]);
   const { position } = nearMe;
   const q = input.query.length >= QUERY_LENGTH.min ? input.query : undefined;
-  const criteria = useMemo(() => ({ q, borough, grade, position }), [q, borough, grade, position]);
+  const criteria = useMemo(() => ({ q, ...filters, ...position }), [q, filters, position]);
 
   const openResult = useCallback(
-    (listing: Listing) => {
+    (id: string) => {
       if (q) addSearch(q);
       closeRecents();
-      openRestaurant(listing);
+      openRestaurant(id);
     },
     [q, addSearch, closeRecents, openRestaurant],
   );
 
   return (
     <SplitView>
-      <TabScreen title="Placard">
+      <TabScreen title="Placard" refresh={refresh}>
         <SearchField input={input} />
         <SearchFilters
-          borough={borough}
-          grade={grade}
+          filters={filters}
           isNearMeOn={nearMe.isOn}
           onToggleNearMe={nearMe.toggleNearMe}
           onChange={closeRecents}
@@ -47,6 +48,7 @@ export function SearchScreen({ navigation, route }: TabScreenProps<'Search'>) {
         <NearMeBanner status={nearMe.status} />
         <SearchResults
           criteria={criteria}
+          refresh={refresh}
           selectedId={selectedId}
           onOpen={openResult}
           areRecentsOpen={input.areRecentsOpen}

@@ -1,15 +1,14 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button, EmptyState, ScrollContainer } from '../../components';
+import { Button, EmptyState, ProgressBar, ScrollContainer } from '../../components';
 import { ICONS } from '../../constants';
-import { useServices, useTheme } from '../../contexts';
+import { useServices } from '../../contexts';
 import { useBottomInset, useOpenUrl } from '../../hooks';
 import type { StackScreenProps } from '../../types';
 
 export function WebsiteScreen({ route }: StackScreenProps<'Website'>) {
   const { url } = route.params;
   const { WebView } = useServices().device;
-  const { colors } = useTheme();
   const openUrl = useOpenUrl();
   const paddingBottom = useBottomInset();
   const [progress, setProgress] = useState(0);
@@ -30,21 +29,13 @@ export function WebsiteScreen({ route }: StackScreenProps<'Website'>) {
     );
   }
 
-  const percent = Math.round(progress * 100);
   return (
     <View style={[styles.screen, { paddingBottom }]}>
       <WebView url={url} onProgress={setProgress} onError={() => setHasFailed(true)} />
-      {percent < 100 && (
-        <View
-          accessible
-          role="progressbar"
-          aria-label="Loading the website"
-          aria-valuenow={percent}
-          style={[
-            styles.progress,
-            { width: `${Math.max(percent, 5)}%`, backgroundColor: colors.accent },
-          ]}
-        />
+      {progress < 1 && (
+        <View style={styles.progress}>
+          <ProgressBar label="Loading the website" progress={progress} />
+        </View>
       )}
       {browserButton}
     </View>
@@ -53,5 +44,5 @@ export function WebsiteScreen({ route }: StackScreenProps<'Website'>) {
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
-  progress: { position: 'absolute', top: 0, left: 0, height: 3 },
+  progress: { position: 'absolute', top: 0, left: 0, right: 0 },
 });

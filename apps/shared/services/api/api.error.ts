@@ -25,6 +25,11 @@ export function hasErrorCode(error: unknown, code: string): boolean {
   return error instanceof ApiError && error.code === code;
 }
 
+/** The server rejects a malformed id as invalid. To the user it is an id that does not exist. */
+export function isNotFoundError(error: unknown): boolean {
+  return hasErrorCode(error, 'NOT_FOUND') || hasErrorCode(error, 'INVALID_REQUEST');
+}
+
 export function getErrorMessage(error: unknown): string {
   return error instanceof ApiError ? error.message : UNKNOWN_ERROR_MESSAGE;
 }

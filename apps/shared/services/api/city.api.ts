@@ -1,5 +1,5 @@
 import type {
-  Directory,
+  CatalogPart,
   FeedQuery,
   GradeEvent,
   Meta,
@@ -15,11 +15,8 @@ import type { HttpClient, RequestOptions } from './http.client';
 
 const buildRestaurantPath = (id: string) => `/restaurants/${encodeURIComponent(id)}`;
 
-/** The public routes. `onRestaurants` receives every restaurant that a response contains. */
-export function createCityApi(
-  { sendRequest }: HttpClient,
-  onRestaurants: (restaurants: Restaurant[]) => void,
-) {
+/** The public routes. */
+export function createCityApi({ sendRequest }: HttpClient) {
   async function fetchData<Data>(options: RequestOptions) {
     return (await sendRequest<Reply<Data>>(options)).data.data;
   }
@@ -28,70 +25,29 @@ export function createCityApi(
     return (await sendRequest<Page<Item>>(options)).data;
   }
 
-  async function fetchDirectoryBlock(block: number, knownEtag?: string) {
-    const response = await sendRequest<Reply<Directory>>({
-      url: '/directory',
-      params: { block },
-      headers: { 'If-None-Match': knownEtag },
-      validateStatus: status => status === 200 || status === 304,
-      isOptional: true,
-    });
-    if (response.status === 304) return null;
-    return { directory: response.data.data, etag: String(response.headers.etag ?? '') };
-  }
-
   return {
     fetchMeta: () => fetchData<Meta>({ url: '/meta' }),
 
-    async searchRestaurants(params: SearchQuery, signal: AbortSignal) {
-      const page = await fetchPage<SearchResult>({ url: '/restaurants', params, signal });
-      // Distances reveal the user's position, so they are not passed on to be stored.
-      onRestaurants(page.data.map(({ similar, distanceMeters, ...restaurant }) => restaurant));
-      return page;
-    },
+    searchRestaurants: (params: SearchQuery, signal: AbortSignal) =>
+      fetchPage<SearchResult>({ url: '/restaurants', params, signal }),
 
-    async fetchRestaurant(id: string) {
-      const detail = await fetchData<RestaurantDetail>({ url: buildRestaurantPath(id) });
-      const { inspections, ...restaurant } = detail;
-      onRestaurants([restaurant]);
-      return detail;
-    },
+    fetchRestaurant: (id: string, signal: AbortSignal) =>
+      fetchData<RestaurantDetail>({ url: buildRestaurantPath(id), signal }),
 
-    async fetchNeighbors(id: string) {
-      const url = `${buildRestaurantPath(id)}/neighbors`;
-      const neighbors = await fetchData<Restaurant[]>({ url });
-      onRestaurants(neighbors);
-      return neighbors;
-    },
+    fetchNeighbors: (id: string, signal: AbortSignal) =>
+      fetchData<Restaurant[]>({ url: `${buildRestaurantPath(id)}/neighbors`, signal }),
 
-    async fetchGradeEvents(params: FeedQuery, signal: AbortSignal) {
-      const page = await fetchPage<GradeEvent>({ url: '/grade-events', params, signal });
-      onRestaurants(page.data.map(event => event.restaurant));
-      return page;
-    },
+    fetchGradeEvents: (params: FeedQuery, signal: AbortSignal) =>
+      fetchPage<GradeEvent>({ url: '/grade-events', params, signal }),
 
     fetchPlace: (placeId: string) =>
       fetchData<PlaceInfo>({ url: `/place/${placeId}`, isOptional: true }),
 
-    /**
-     * Resolves to null if the directory still has `knownEtag`. Blocks are requested one at a time,
-     * because parsing the whole directory at once would block the JavaScript thread.
-     */
-    async fetchDirectory(knownEtag: string | undefined) {
-      const first = await fetchDirectoryBlock(0, knownEtag);
-      if (!first) return null;
-      const { directory, etag } = first;
-      for (let index = 1; index < directory.blockCount; index++) {
-        const next = await fetchDirectoryBlock(index);
-        if (next?.directory.lastRefreshedAt !== directory.lastRefreshedAt) {
-          throw new Error(
-            `Directory block ${index} is not from import ${directory.lastRefreshedAt}`,
-          );
-        }
-        directory.blocks.push(...next.directory.blocks);
-      }
-      return { directory, etag };
-    },
+    fetchCatalogBlock: (index: number) =>
+      fetchData<CatalogPart>({ url: `/catalog/blocks/${index}`, isOptional: true }),
+
+    fetchCatalogChanges: (since: string) =>
+      fetchData<CatalogPart>({ url: '/catalog/changes', params: { since }, isOptional: true }),
   };
 }
 

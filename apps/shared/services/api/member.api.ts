@@ -5,7 +5,6 @@ import type {
   Feedback,
   NewPassword,
   Reply,
-  Restaurant,
   Seen,
   Session,
   User,
@@ -25,7 +24,6 @@ const buildAuthHeaders = (token: string | null) =>
 export function createMemberApi(
   { sendRequest }: HttpClient,
   { getToken, expireSession }: SessionAccess,
-  onRestaurants: (restaurants: Restaurant[]) => void,
 ) {
   async function callRoute<Data = void>(method: string, url: string, data?: unknown) {
     const token = getToken();
@@ -55,11 +53,7 @@ export function createMemberApi(
     unsubscribe: (token: string) =>
       callRoute('POST', `/unsubscribe?token=${encodeURIComponent(token)}`, {}),
 
-    async fetchFavorites() {
-      const favorites = await callRoute<Favorite[]>('GET', '/favorites');
-      onRestaurants(favorites.map(favorite => favorite.restaurant));
-      return favorites;
-    },
+    fetchFavorites: () => callRoute<Favorite[]>('GET', '/favorites'),
     saveFavorite: (id: string) => callRoute('PUT', `/favorites/${id}`, {}),
     removeFavorite: (id: string) => callRoute('DELETE', `/favorites/${id}`),
     markSeen: (id: string, seen: Seen) => callRoute('PUT', `/favorites/${id}/seen`, seen),

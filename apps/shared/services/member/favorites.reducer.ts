@@ -1,4 +1,5 @@
-import type { Favorite, Listing, Seen } from '@placard/domain';
+import { type Favorite, type Listing, rankFavorites, type Seen } from '@placard/domain';
+import type { Catalog } from '@placard/domain/catalog';
 import type { MemberAction } from './member-action.types';
 
 export function getLastSeen(favorite: Favorite): Required<Seen> {
@@ -45,4 +46,15 @@ export function applyFavoriteAction(favorites: Favorite[], action: MemberAction)
     default:
       return favorites;
   }
+}
+
+/** Replaces each restaurant that `catalog` has in a later version than the stored `favorites`. */
+export function applyCatalog(favorites: Favorite[], catalog: Catalog | null): Favorite[] {
+  const updated = favorites.map(favorite => {
+    const restaurant = catalog?.findRestaurant(favorite.restaurantId);
+    const isNewer = restaurant && restaurant.updatedAt > favorite.restaurant.updatedAt;
+    return isNewer ? { ...favorite, restaurant } : favorite;
+  });
+  const hasUpdates = updated.some((favorite, index) => favorite !== favorites[index]);
+  return hasUpdates ? rankFavorites(updated) : favorites;
 }

@@ -2,13 +2,11 @@ import type { Services } from '../services.factory';
 import { applyFavoriteAction, getLastSeen } from './favorites.reducer';
 import type { MemberAction } from './member-action.types';
 
-async function removeMemberFromDevice(services: Services) {
-  const { session, feedbackDraft, queryStorage, queryClient, queries } = services;
+async function removeMemberFromDevice({ session, feedbackDraft, queryPersistence }: Services) {
   feedbackDraft.clearDraft();
   await session.endSession();
-  // Prefetched details reveal the favorites, so every stored query is removed and meta rewritten.
-  await queryStorage.clear();
-  queryClient.setQueryData(queries.meta.queryKey, meta => meta);
+  // Stored responses reveal which restaurants the member opened.
+  await queryPersistence.removeResponses();
 }
 
 /** Signs out locally without waiting for the server, so it also works offline. */
@@ -17,10 +15,12 @@ export async function signOut(services: Services) {
   await removeMemberFromDevice(services);
 }
 
-function commitFavoriteAction({ queryClient, queries, session }: Services, action: MemberAction) {
+function commitFavoriteAction(services: Services, action: MemberAction) {
+  const { queryClient, queryPersistence, queries, session } = services;
   if (!session.getToken()) return;
   const { queryKey } = queries.favorites;
   queryClient.setQueryData(queryKey, favorites => applyFavoriteAction(favorites ?? [], action));
+  void queryPersistence.saveAccountQuery(queryKey);
   void queryClient.invalidateQueries({ queryKey });
 }
 

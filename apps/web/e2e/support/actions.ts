@@ -67,4 +67,28 @@ export async function waitForStoredKey(page, databaseName, keyPart) {
   await expect.poll(readKeys).toContain(keyPart);
 }
 
-export const waitForDirectory = page => waitForStoredKey(page, 'placard-directory', 'manifest');
+/** Waits until the stored catalog is the server's version. */
+export async function waitForCatalog(page, testEnv) {
+  const { version } = testEnv.server.context.catalog.snapshot.header;
+  async function readPreamble() {
+    const values = await accessDatabase(page, 'placard-catalog');
+    const { length, checksum } = JSON.parse(values.manifest ?? 'null')?.chunks?.[0] ?? {};
+    return values[`chunk:${length}:${checksum}`];
+  }
+  await expect(async () => expect(await readPreamble()).toContain(version)).toPass({
+    intervals: [100],
+    timeout: 20_000,
+  });
+}
+
+/** Returns everything that the app has stored, as JSON. */
+export async function dumpStorage(page) {
+  const names = await page.evaluate(async () =>
+    (await indexedDB.databases()).map(({ name }) => name),
+  );
+  const databases = await Promise.all(names.map(name => accessDatabase(page, name)));
+  return JSON.stringify([
+    databases,
+    await page.evaluate(() => [{ ...localStorage }, { ...sessionStorage }]),
+  ]);
+}

@@ -10,6 +10,9 @@ const NETWORK_LOG_PATTERN = /^Failed to load resource/;
 export const test = base.extend({
   serverEnv: [{}, { option: true }],
 
+  /** Fails every catalog request, so that the API keeps answering as on a first launch. */
+  isCatalogBlocked: [false, { option: true }],
+
   /** The real server on its own database with the fixture city, behind the API stand-in. */
   testEnv: async ({ serverEnv }, use) => {
     const testEnv = await startTestEnvironment(serverEnv, process.env.WEB_BUILD_DIRECTORY);
@@ -27,7 +30,8 @@ export const test = base.extend({
     await use({ ...body, callApi: (route, options) => callApi(route, { token, ...options }) });
   },
 
-  page: async ({ page, context }, use) => {
+  page: async ({ page, context, isCatalogBlocked }, use) => {
+    if (isCatalogBlocked) await context.route('**/catalog/**', route => route.abort());
     await context.route('https://www.google.com/maps/**', route =>
       route.fulfill({ contentType: 'text/html', body: '<html lang="en"><title>Map</title>' }),
     );

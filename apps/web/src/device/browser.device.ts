@@ -46,6 +46,7 @@ export function createBrowserDevice(): Device {
   const mapsKey = import.meta.env.VITE_GOOGLE_MAPS_KEY as string | undefined;
   return {
     appVersion: `${version} (web)`,
+    isInstalledApp: false,
     clock: () => new Date(),
     tokenStore: {
       readToken: async () => localStorage.getItem(TOKEN_KEY),

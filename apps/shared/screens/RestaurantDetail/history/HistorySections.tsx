@@ -1,4 +1,3 @@
-import type { Listing } from '@placard/domain';
 import { AppText, Banner, Card, InlineError, Section, Skeleton } from '../../../components';
 import { ICONS } from '../../../constants';
 import { type RestaurantQuery, useIsOffline } from '../../../hooks';
@@ -7,14 +6,12 @@ import { InspectionRow } from './InspectionRow';
 import { ScoreChartSection } from './ScoreChartSection';
 
 interface HistorySectionsProps {
-  restaurant: Listing;
   query: RestaurantQuery;
-  isSlow: boolean;
 }
 
-function HistoryPlaceholder({ query, isSlow }: HistorySectionsProps) {
+function HistoryPlaceholder({ query }: HistorySectionsProps) {
   const isOffline = useIsOffline();
-  if (isOffline || isSlow) {
+  if (isOffline) {
     return (
       <Banner icon={ICONS.offline} message="Inspection reports need a connection." isRounded />
     );
@@ -24,7 +21,6 @@ function HistoryPlaceholder({ query, isSlow }: HistorySectionsProps) {
 }
 
 export function HistorySections(props: HistorySectionsProps) {
-  const { restaurant } = props;
   const detail = props.query.data;
   if (!detail) {
     return (
@@ -35,20 +31,8 @@ export function HistorySections(props: HistorySectionsProps) {
   }
 
   const { inspections } = detail;
-  // The header can show a newer standing than the stored detail that these inspections come from.
-  const isOutdated =
-    detail.lastInspectionDate !== restaurant.lastInspectionDate ||
-    detail.currentGrade !== restaurant.currentGrade;
   return (
     <>
-      {isOutdated && (
-        <Banner
-          tone="caution"
-          icon={ICONS.offline}
-          message="The newest report needs a connection."
-          isRounded
-        />
-      )}
       <FindingsSection inspections={inspections} />
       <ScoreChartSection inspections={inspections} />
       <Section title="Inspection history">

@@ -1,0 +1,58 @@
+import { cityDate, type Clock, type FeedQuery, type SearchQuery } from '@placard/domain';
+import { queryOptions, skipToken } from '@tanstack/react-query';
+import type { CityApi } from '../api/city.api';
+import type { CitySource } from './city.source';
+import { QUERY_KEYS } from './query.keys';
+
+const PAGE_SIZE = 30;
+
+export type SearchCriteria = Omit<SearchQuery, 'cursor' | 'limit'>;
+
+/** The options of every query about restaurants. */
+export function createCityQueries(source: CitySource, cityApi: CityApi, clock: Clock) {
+  return {
+    getSearchOptions(criteria: SearchCriteria) {
+      const getParams = (cursor?: string) => ({ ...criteria, cursor, limit: PAGE_SIZE });
+      const keyPrefix = criteria.lat === undefined ? QUERY_KEYS.storableSearch : QUERY_KEYS.search;
+      const hasCriteria = Object.values(criteria).some(value => value !== undefined);
+      return source.buildListOptions(
+        [...keyPrefix, criteria],
+        {
+          fetchApi: (signal, cursor) => cityApi.searchRestaurants(getParams(cursor), signal),
+          readCatalog(catalog, cursor) {
+            const page = catalog.searchRestaurants(getParams(cursor));
+            return { ...page, data: page.data.map(hit => ({ ...hit.restaurant, ...hit.match })) };
+          },
+        },
+        hasCriteria,
+      );
+    },
+
+    getGradeEventOptions(filters: FeedQuery) {
+      const getParams = (cursor?: string) => ({ ...filters, cursor, limit: PAGE_SIZE });
+      return source.buildListOptions([...QUERY_KEYS.gradeEvents, filters], {
+        fetchApi: (signal, cursor) => cityApi.fetchGradeEvents(getParams(cursor), signal),
+        readCatalog: (catalog, cursor) =>
+          catalog.listGradeEvents(getParams(cursor), cityDate(clock())),
+      });
+    },
+
+    getRestaurantOptions: (id: string) =>
+      source.buildItemOptions([...QUERY_KEYS.restaurant, id], {
+        fetchApi: signal => cityApi.fetchRestaurant(id, signal),
+        readCatalog: catalog => catalog.findDetail(id),
+      }),
+
+    getNeighborOptions: (id: string) =>
+      source.buildItemOptions([...QUERY_KEYS.related, 'neighbors', id], {
+        fetchApi: signal => cityApi.fetchNeighbors(id, signal),
+        readCatalog: catalog => catalog.findNeighbors(id),
+      }),
+
+    getPlaceOptions: (placeId: string | null) =>
+      queryOptions({
+        queryKey: [...QUERY_KEYS.place, placeId],
+        queryFn: placeId ? () => cityApi.fetchPlace(placeId) : skipToken,
+      }),
+  };
+}
