@@ -1,11 +1,13 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { join } from 'node:path';
+import { readdirSync } from 'node:fs';
+import { basename, join } from 'node:path';
 import { addDowngrade, createApiCaller, waitUntil } from '@placard/dev/support/api.client';
 import { scratchDatabase } from '@placard/dev/support/databases';
 import { DAY_MS } from '@placard/domain';
 import { describe, expect, vi } from 'vitest';
 import { migrate } from '../src/db/migrate';
+import { MIGRATIONS_DIR } from '../src/paths';
 import { loadSettings } from '../src/settings/settings.loader';
 import { selectRows, test, waitForEmptyQueue } from './support/fixtures';
 import { startDatabaseProxy } from './support/tcp.proxy';
@@ -111,7 +113,7 @@ describe('replicas', () => {
   test('apply each migration once', async () => {
     const { db, drop } = await scratchDatabase({ migrated: false });
     const applied = await Promise.all([migrate(db), migrate(db)]).finally(drop);
-    expect(applied.flat()).toEqual(['001_city', '002_members', '003_places']);
+    expect(applied.flat()).toEqual(readdirSync(MIGRATIONS_DIR).map(name => basename(name, '.sql')));
   });
 
   test('share sessions', async ({ testEnv, token }) => {

@@ -13,7 +13,7 @@ export async function dumpCity(db) {
   return {
     restaurants: await selectRows(
       db,
-      `SELECT to_jsonb(r) - 'updated_at' FROM restaurants r ORDER BY id`,
+      `SELECT to_jsonb(r) - 'updated_at' - 'import_run_id' FROM restaurants r ORDER BY id`,
     ),
     inspections: await selectRows(db, 'SELECT * FROM inspections ORDER BY id'),
     events: await selectRows(
