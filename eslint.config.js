@@ -13,6 +13,7 @@ const LAYER_STACKS = [
   ['dev', 'apps/mobile', 'apps/shared', 'packages'],
   ['dev', 'apps/web', 'apps/shared', 'packages'],
   ['dev', 'servers', 'packages'],
+  ['packages/messages', 'packages/domain'],
   [
     'navigation',
     'screens',

@@ -1,5 +1,4 @@
 export * from './core';
 export * from './records';
-export * from './words';
 // Types only, so that TypeBox stays out of the app. The server imports `@placard/domain/schemas`.
 export type * from './schemas';

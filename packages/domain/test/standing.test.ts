@@ -1,12 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import {
-  changesOf,
-  deriveStanding,
-  getBandPosition,
-  scoreBand,
-  summarizeFindings,
-  themeOf,
-} from '../src';
+import { changesOf, deriveStanding, getBandPosition, scoreBand } from '../src';
 import { buildHistory, buildListing, CLOSED, RECLOSED, REOPENED } from './support/builders';
 
 const GRADE_A = ['2025-01-10', { grade: 'A', score: 12 }];
@@ -71,17 +64,18 @@ describe('caution', () => {
     expect(getStanding(GRADE_A, ['2026-04-08', { score: 13 }]).caution).toBeNull();
   });
 
-  test.each([REOPENING_TYPE, 'Inter-Agency Task Force / Initial Inspection'])(
-    'is not cleared by a later %s',
-    type => {
-      const standing = getStanding(
-        GRADE_A,
-        ['2026-04-08', { score: 110 }],
-        ['2026-04-12', { type, score: 7 }],
-      );
-      expect(standing.caution.score).toBe(110);
-    },
-  );
+  test.each([
+    REOPENING_TYPE,
+    'Cycle Inspection / Compliance Inspection',
+    'Inter-Agency Task Force / Initial Inspection',
+  ])('is not cleared by a later %s', type => {
+    const standing = getStanding(
+      GRADE_A,
+      ['2026-04-08', { score: 110 }],
+      ['2026-04-12', { type, score: 7 }],
+    );
+    expect(standing.caution.score).toBe(110);
+  });
 
   test.each([
     [27, undefined],
@@ -138,35 +132,4 @@ test.each([
     lastSeenClosedDate: null,
   };
   expect(changesOf({ ...lastSeen, restaurant: buildListing(fields) })).toEqual(expected);
-});
-
-describe('findings', () => {
-  const buildVisit = (date, ...codes) => [
-    date,
-    { score: 10, violations: codes.map(code => ({ code })) },
-  ];
-
-  test('count the last four inspections only', () => {
-    const history = buildHistory(
-      buildVisit('2022-01-01', '04L'),
-      buildVisit('2023-01-01', '04L'),
-      buildVisit('2024-01-01', '04L'),
-      buildVisit('2025-01-01', '04L'),
-      buildVisit('2026-01-01'),
-    );
-    expect(summarizeFindings(history)).toEqual({
-      visitCount: 4,
-      findings: [{ label: 'Mice', count: 3, inLatest: false }],
-    });
-  });
-
-  test('include an unknown code', () => {
-    expect(summarizeFindings(buildHistory(buildVisit('2026-01-01', '77Z'))).findings[0].label).toBe(
-      'Code 77Z',
-    );
-  });
-
-  test('do not treat 08A as a pest sighting', () => {
-    expect(themeOf('08A')).toBe('Conditions that attract pests');
-  });
 });

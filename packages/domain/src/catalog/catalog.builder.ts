@@ -1,5 +1,6 @@
 import { TermColumnWriter } from '../columns';
-import { mapValues, runInSlices } from '../core';
+import { mapValues, runInSlices, toDayNumber } from '../core';
+import { listWindowScores } from '../records';
 import type { CatalogHeader, CatalogPart } from '../schemas';
 import { type CatalogData, EMPTY_CATALOG_DATA } from './catalog.data';
 import { createDictionaryWriter } from './dictionary.writer';
@@ -34,8 +35,11 @@ export function createCatalogBuilder(previous: CatalogData, header: CatalogHeade
   function addEncodedEntry(encodedEntry: string) {
     // Indexing the decoded entry gives the server and the device identical inputs.
     const entry = ENTRY_CODEC.decode(encodedEntry, dictionaries);
-    const restaurant = toRestaurant(entry, toInspections(entry, NO_DESCRIPTIONS), header);
-    const source = Object.assign(restaurant, { events: entry.events });
+    const history = toInspections(entry, NO_DESCRIPTIONS);
+    const source = Object.assign(toRestaurant(entry, history, header), {
+      events: entry.events,
+      windowScores: listWindowScores(history),
+    });
     sourceRowsById.set(entry.id, sourceEntries.push(encodedEntry) - 1);
     for (const name of TERM_COLUMN_NAMES) {
       termWriters[name].appendRow(entry.listed ? INDEX_COLUMNS.terms[name](source) : []);
@@ -53,6 +57,17 @@ export function createCatalogBuilder(previous: CatalogData, header: CatalogHeade
 
   function addDescriptions(added: CatalogData['descriptions']) {
     Object.assign(descriptions, added);
+  }
+
+  /** A clean record expires with the data's date, without any change to its entry. */
+  function addExpiredEntries() {
+    const isExpired = (row: number, { recordDate }: CatalogHeader) =>
+      recordDate !== null && toDayNumber(recordDate) > previous.numbers.expiryDay[row]!;
+    return runInSlices(previous.encodedEntries.length, row => {
+      if (isExpired(row, header) === isExpired(row, previous.header)) return;
+      const encodedEntry = previous.encodedEntries[row]!;
+      if (!sourceRowsById.has(getEncodedId(encodedEntry))) addEncodedEntry(encodedEntry);
+    });
   }
 
   /** Merges the previous and the appended rows by id, and returns the source row of each id. */
@@ -81,6 +96,7 @@ export function createCatalogBuilder(previous: CatalogData, header: CatalogHeade
   }
 
   async function buildData(): Promise<CatalogData> {
+    await addExpiredEntries();
     if (sourceRowsById.size === 0) return { ...previous, header, descriptions };
     const sourceRows = await listSourceRows();
     const terms = { ...previous.terms };

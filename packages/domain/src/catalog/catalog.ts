@@ -1,13 +1,14 @@
 import { TermColumn } from '../columns';
 import { mapValues } from '../core';
 import { compareText } from '../records';
-import type { Inspection, Page, Restaurant, RestaurantDetail, SearchQuery } from '../schemas';
+import type { Page, Restaurant, RestaurantDetail, SearchQuery } from '../schemas';
 import { createSearchEngine, type SearchMatch } from '../search';
-import { addressKey } from '../text';
 import type { CatalogData } from './catalog.data';
+import { createComparisonQuery } from './comparison.query';
 import { createEntryReader } from './entry.reader';
 import { createFeedQuery } from './feed.query';
 import type { IndexColumns } from './index.columns';
+import { createNearbyQueries } from './nearby.query';
 import { buildPage, getPageRange } from './page.util';
 import { createRowFilter } from './row.filter';
 
@@ -30,48 +31,44 @@ export function openCatalog(data: CatalogData) {
   };
   const reader = createEntryReader(data);
   const searchRows = createSearchEngine(columns);
+  const nearby = createNearbyQueries(columns, reader);
+  const getComparison = createComparisonQuery(columns);
+
+  /** Turns a query on a row into one on a restaurant id, which gives undefined for an unknown id. */
+  function createIdQuery<Result>(queryRow: (row: number) => Result) {
+    return (id: string): Result | undefined => {
+      const row = reader.findRow(id);
+      return row === undefined ? undefined : queryRow(row);
+    };
+  }
 
   function searchRestaurants(query: SearchQuery): Page<SearchHit> {
-    const { q, lat, lng } = query;
+    const { q, lat, lng, sort } = query;
     const position = lat === undefined || lng === undefined ? undefined : { lat, lng };
     const range = getPageRange(query);
     const matchesFilters = createRowFilter(columns, query);
-    const { rows, total } = searchRows({ q, position, matchesFilters }, range);
+    const { rows, total } = searchRows({ q, position, sort, matchesFilters }, range);
     const hits = rows.map(({ row, match }) => ({ restaurant: reader.readRestaurant(row), match }));
     return buildPage(hits, range.offset, total);
   }
 
-  function findRestaurant(id: string): Restaurant | undefined {
-    const row = reader.findRow(id);
-    return row === undefined ? undefined : reader.readRestaurant(row);
-  }
-
   function listNeighborRows(row: number): number[] {
-    const rows = columns.terms.address.findRows(addressKey(reader.readRestaurant(row)) ?? '');
+    const rows = columns.terms.address.getRowsLike(row);
     return Array.from(rows).filter(otherRow => otherRow !== row);
   }
 
-  function findDetail(id: string): RestaurantDetail | undefined {
-    const row = reader.findRow(id);
-    if (row === undefined) return undefined;
+  function readDetail(row: number): RestaurantDetail {
+    const restaurant = reader.readRestaurant(row);
     return {
       neighborCount: listNeighborRows(row).length,
+      comparison: getComparison(row, restaurant.cuisine),
       inspections: reader.readInspections(row),
-      ...reader.readRestaurant(row),
+      ...restaurant,
     };
   }
 
-  /** An inspection's id starts with its restaurant's id. */
-  function findInspection(id: string): Inspection | undefined {
-    const row = reader.findRow(id.split('-')[0]!);
-    if (row === undefined) return undefined;
-    return reader.readInspections(row).find(inspection => inspection.id === id);
-  }
-
-  /** Returns the other listed restaurants at the address of restaurant `id`, by name. */
-  function findNeighbors(id: string): Restaurant[] | undefined {
-    const row = reader.findRow(id);
-    if (row === undefined) return undefined;
+  /** Returns the other listed restaurants at the address of `row`, by name. */
+  function listNeighbors(row: number): Restaurant[] {
     return listNeighborRows(row)
       .map(reader.readRestaurant)
       .sort((a, b) => compareText(getNameSortKey(a), getNameSortKey(b)) || compareText(a.id, b.id));
@@ -84,10 +81,12 @@ export function openCatalog(data: CatalogData) {
     restaurantCount: data.numbers.listed.reduce((sum, isListed) => sum + isListed, 0),
     reader,
     searchRestaurants,
-    findRestaurant,
-    findDetail,
-    findInspection,
-    findNeighbors,
+    findRestaurant: createIdQuery(reader.readRestaurant),
+    findDetail: createIdQuery(readDetail),
+    findNeighbors: createIdQuery(listNeighbors),
+    findAlternatives: createIdQuery(nearby.listAlternatives),
+    findBranches: createIdQuery(row => nearby.listBranches(row, listNeighborRows(row))),
+    findInspection: reader.findInspection,
     listGradeEvents: createFeedQuery(columns, reader),
   };
 }

@@ -10,6 +10,7 @@ import {
   INTEGER,
   TEXT,
 } from './cell.codecs';
+import type { Dictionaries } from './dictionary.writer';
 import type { CatalogEntry, EventEntry, InspectionEntry } from './entry.types';
 
 /** Increment after any change to the tables below. Devices then download the catalog again. */
@@ -60,6 +61,17 @@ export const ENTRY_COLUMNS: ColumnCodecs<CatalogEntry> = {
 };
 
 export const ENTRY_CODEC = createRowCodec(ENTRY_COLUMNS, CELL_SEPARATOR);
+
+export const COLUMN_NAMES = Object.keys(ENTRY_COLUMNS);
+
+export function decodeField<Name extends keyof CatalogEntry>(
+  encodedEntry: string,
+  name: Name,
+  dictionaries: Dictionaries,
+): CatalogEntry[Name] {
+  const cell = encodedEntry.split(CELL_SEPARATOR)[COLUMN_NAMES.indexOf(name)]!;
+  return ENTRY_COLUMNS[name].decode(cell, dictionaries);
+}
 
 export function getEncodedId(encodedEntry: string): string {
   return encodedEntry.slice(0, encodedEntry.indexOf(CELL_SEPARATOR));

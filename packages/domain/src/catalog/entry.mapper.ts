@@ -1,5 +1,5 @@
-import { fromDayNumber, toDayNumber } from '../core';
-import { deriveStanding, type Visit } from '../records';
+import { fromDayNumber, memoize, toDayNumber } from '../core';
+import { deriveStanding, deriveTrackRecord, type Visit } from '../records';
 import type { CatalogHeader, Inspection, Restaurant } from '../schemas';
 import type { CatalogEntry, Citation, InspectionEntry } from './entry.types';
 
@@ -18,13 +18,20 @@ export function toInspectionEntry(
   };
 }
 
+const formatCompactDate = memoize((date: string) => date.replace(/-/g, ''));
+
+export function getInspectionId(restaurantId: string, { date, kind }: InspectionEntry): string {
+  return `${restaurantId}-${formatCompactDate(date)}-${kind.typeKey}`;
+}
+
 export function toInspections(
-  { id: restaurantId, inspections }: CatalogEntry,
+  { id: restaurantId, inspections }: Pick<CatalogEntry, 'id' | 'inspections'>,
   descriptions: ReadonlyMap<number | null, string>,
 ): Inspection[] {
-  return inspections.map(({ date, kind, score, revision, citations }) => {
-    const { typeKey, type, action, grade, gradeDateOffset } = kind;
-    const id = `${restaurantId}-${date.replace(/-/g, '')}-${typeKey}`;
+  return inspections.map(inspection => {
+    const { date, kind, score, revision, citations } = inspection;
+    const { type, action, grade, gradeDateOffset } = kind;
+    const id = getInspectionId(restaurantId, inspection);
     const violations = citations.map(citation => ({
       id: `${id}-${citation[0]}`,
       inspectionId: id,
@@ -52,7 +59,9 @@ export function toInspections(
 export function toRestaurant(
   { inspections, events, ...fields }: CatalogEntry,
   history: Inspection[],
-  { hasRatings }: CatalogHeader,
+  { hasRatings, recordDate }: CatalogHeader,
 ): Restaurant {
-  return Object.assign(fields, deriveStanding(history), { placeId: hasRatings ? fields.id : null });
+  const standing = deriveStanding(history);
+  const trackRecord = deriveTrackRecord(history, standing, recordDate);
+  return { placeId: hasRatings ? fields.id : null, ...fields, ...standing, ...trackRecord };
 }

@@ -1,8 +1,8 @@
 import { findLowerBound, memoize } from '../core';
-import type { GradeEvent } from '../schemas';
+import type { GradeEvent, Inspection } from '../schemas';
 import type { CatalogData } from './catalog.data';
-import { ENTRY_CODEC, getEncodedId } from './entry.columns';
-import { toInspections, toRestaurant } from './entry.mapper';
+import { decodeField, ENTRY_CODEC, getEncodedId } from './entry.columns';
+import { getInspectionId, toInspections, toRestaurant } from './entry.mapper';
 
 /** Decodes rows on demand. Callers share the memoized objects and must not modify them. */
 export function createEntryReader({
@@ -23,7 +23,24 @@ export function createEntryReader({
 
   const readEntry = (row: number) => ENTRY_CODEC.decode(encodedEntries[row]!, dictionaries);
 
-  const readInspections = (row: number) => toInspections(readEntry(row), descriptionsById);
+  const readHistory = (row: number) =>
+    decodeField(encodedEntries[row]!, 'inspections', dictionaries);
+
+  function readInspections(row: number): Inspection[] {
+    const id = getEncodedId(encodedEntries[row]!);
+    return toInspections({ id, inspections: readHistory(row) }, descriptionsById);
+  }
+
+  /** An inspection's id starts with its restaurant's id. */
+  function findInspection(inspectionId: string): Inspection | undefined {
+    const id = inspectionId.split('-')[0]!;
+    const row = findRow(id);
+    if (row === undefined) return undefined;
+    const inspections = readHistory(row).filter(
+      entry => getInspectionId(id, entry) === inspectionId,
+    );
+    return toInspections({ id, inspections }, descriptionsById)[0];
+  }
 
   const readRestaurant = memoize((row: number) => {
     const entry = readEntry(row);
@@ -34,12 +51,13 @@ export function createEntryReader({
     const restaurant = readRestaurant(row);
     return readEntry(row).events.map(event => ({
       ...event,
+      stillClosed: event.stillClosed && restaurant.status === 'closed',
       restaurantId: restaurant.id,
       restaurant,
     }));
   });
 
-  return { findRow, readEntry, readInspections, readRestaurant, readEvents };
+  return { findRow, findInspection, readEntry, readInspections, readRestaurant, readEvents };
 }
 
 export type EntryReader = ReturnType<typeof createEntryReader>;

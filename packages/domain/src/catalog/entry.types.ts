@@ -1,5 +1,5 @@
 import type { CriticalFlag } from '../core';
-import type { StandingRecord } from '../records';
+import type { StandingRecord, TrackRecord } from '../records';
 import type { GradeEvent, Inspection, Restaurant } from '../schemas';
 
 export type Citation = [code: string, descriptionId: number | null, critical: CriticalFlag];
@@ -19,8 +19,11 @@ export interface InspectionEntry extends Pick<Inspection, 'date' | 'score' | 're
 
 export type EventEntry = Omit<GradeEvent, 'restaurant' | 'restaurantId'>;
 
-/** What the catalog stores for one restaurant. Its standing is derived from `inspections`. */
-export interface CatalogEntry extends Omit<Restaurant, keyof StandingRecord | 'placeId'> {
+/** What the catalog stores for one restaurant. Its other fields are derived from `inspections`. */
+export interface CatalogEntry extends Omit<
+  Restaurant,
+  keyof StandingRecord | keyof TrackRecord | 'placeId'
+> {
   /** Newest first. */
   inspections: InspectionEntry[];
   /** At most one of each kind. */

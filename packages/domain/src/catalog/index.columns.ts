@@ -1,17 +1,22 @@
 import type { ColumnDefinitions, Columns } from '../columns';
 import { EVENT_KINDS, type EventKind, FILTERS, mapValues, toDayNumber } from '../core';
+import { getExpiryDay } from '../records';
 import type { Restaurant } from '../schemas';
 import { SEARCH_COLUMNS } from '../search';
-import { addressKey } from '../text';
+import { addressKey, getChainKey } from '../text';
 import type { CatalogEntry } from './entry.types';
 
 /**
  * Increment after a change to any value that the columns below compute, which includes the rules
  * of a restaurant's standing. Devices then rebuild their stored index without a download.
  */
-export const INDEX_FORMAT = 1;
+export const INDEX_FORMAT = 2;
 
-export type IndexSource = Restaurant & Pick<CatalogEntry, 'events'>;
+export interface IndexSource extends Restaurant, Pick<CatalogEntry, 'events'> {
+  windowScores: number[];
+}
+
+const toTerms = (term: string | null) => (term ? [term] : []);
 
 /** For each event kind, the day number of the restaurant's event, or 0. */
 const EVENT_DAY_COLUMNS = Object.fromEntries(
@@ -32,12 +37,17 @@ export const INDEX_COLUMNS = {
   terms: {
     ...mapValues(FILTERS, ({ getMatches }): ((source: IndexSource) => string[]) => getMatches),
     ...SEARCH_COLUMNS.terms,
-    address(restaurant) {
-      const key = addressKey(restaurant);
-      return key ? [key] : [];
-    },
+    address: restaurant => toTerms(addressKey(restaurant)),
+    chain: ({ name }) => toTerms(name && getChainKey(name)),
+    cuisine: ({ cuisine }) => toTerms(cuisine),
   },
-  numbers: { ...EVENT_DAY_COLUMNS, ...SEARCH_COLUMNS.numbers },
+  numbers: {
+    ...EVENT_DAY_COLUMNS,
+    ...SEARCH_COLUMNS.numbers,
+    /** When the data's date passes this day, the row's other columns can change. */
+    expiryDay: ({ lastFullInspection }) =>
+      lastFullInspection ? getExpiryDay(lastFullInspection.date) : 0,
+  },
 } satisfies ColumnDefinitions<IndexSource>;
 
 export type IndexColumns = Columns<typeof INDEX_COLUMNS>;

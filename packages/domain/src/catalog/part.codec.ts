@@ -1,13 +1,17 @@
 import { mapValues, runInSlices } from '../core';
 import type { CatalogPart } from '../schemas';
 import { createDictionaryWriter } from './dictionary.writer';
-import { CATALOG_FORMAT, CELL_SEPARATOR, ENTRY_CODEC, ENTRY_COLUMNS } from './entry.columns';
+import {
+  CATALOG_FORMAT,
+  CELL_SEPARATOR,
+  COLUMN_NAMES,
+  ENTRY_CODEC,
+  ENTRY_COLUMNS,
+} from './entry.columns';
 import type { CatalogEntry } from './entry.types';
 
 /** A full download is this many parts. The count belongs to CATALOG_FORMAT. */
 export const BLOCK_COUNT = 16;
-
-const COLUMN_NAMES = Object.keys(ENTRY_COLUMNS);
 
 /** Writes `entries` column by column, which compresses better than row by row. */
 export async function encodePart(

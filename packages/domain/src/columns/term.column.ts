@@ -16,6 +16,8 @@ export const EMPTY_TERM_COLUMN: TermColumnData = {
   rowStarts: new Int32Array(1),
 };
 
+const NO_ROWS = new Int32Array(0);
+
 /** Inverts the column with a counting sort. */
 function buildPostings({ terms, termIds, rowStarts }: TermColumnData) {
   const [termCount, entryCount, rowCount] = [terms.length, termIds.length, rowStarts.length - 1];
@@ -65,7 +67,19 @@ export class TermColumn implements TermColumnData {
 
   findRows(term: string): Int32Array {
     const termId = this.findTermId(term);
-    return termId === undefined ? new Int32Array(0) : this.getRows(termId);
+    return termId === undefined ? NO_ROWS : this.getRows(termId);
+  }
+
+  /** Returns undefined for a row without terms. */
+  getFirstTermId(row: number): number | undefined {
+    const start = this.rowStarts[row]!;
+    return start < this.rowStarts[row + 1]! ? this.termIds[start] : undefined;
+  }
+
+  /** Returns the rows that have the first term of `row`, including `row`. */
+  getRowsLike(row: number): Int32Array {
+    const termId = this.getFirstTermId(row);
+    return termId === undefined ? NO_ROWS : this.getRows(termId);
   }
 
   hasTerm(row: number, termId: number | undefined): boolean {

@@ -13,6 +13,12 @@ export type Status = (typeof STATUSES)[number];
 export const EVENT_KINDS = ['graded', 'closed', 'reopened'] as const;
 export type EventKind = (typeof EVENT_KINDS)[number];
 
+export const PESTS = ['rats', 'mice', 'roaches'] as const;
+export type Pest = (typeof PESTS)[number];
+
+export const SORT_ORDERS = ['best', 'nearest', 'cleanest'] as const;
+export type SortOrder = (typeof SORT_ORDERS)[number];
+
 export const CRITICAL_FLAGS = ['Critical', 'Not Critical', 'Not Applicable'] as const;
 export type CriticalFlag = (typeof CRITICAL_FLAGS)[number];
 

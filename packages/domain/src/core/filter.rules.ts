@@ -1,9 +1,12 @@
-import { type Borough, BOROUGHS, type Grade, GRADES } from './city.constants';
+import { type Borough, BOROUGHS, type Grade, GRADES, type Status } from './city.constants';
 
 /** The fields of a restaurant that filters read. */
 interface FilterFields {
   borough: Borough | null;
   currentGrade: Grade;
+  status: Status;
+  noPests: boolean;
+  cleanRecord: boolean;
 }
 
 interface FilterDefinition<Value extends string> {
@@ -25,7 +28,14 @@ export const FILTERS = {
   }),
   grade: defineFilter({
     values: GRADES,
-    getMatches: ({ currentGrade }) => [currentGrade],
+    getMatches: ({ currentGrade, status }) => (status === 'closed' ? [] : [currentGrade]),
+  }),
+  record: defineFilter<'clean' | 'noPests'>({
+    values: ['clean', 'noPests'],
+    getMatches({ status, noPests, cleanRecord }) {
+      if (status === 'closed' || !noPests) return [];
+      return cleanRecord ? ['clean', 'noPests'] : ['noPests'];
+    },
   }),
 };
 

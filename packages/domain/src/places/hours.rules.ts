@@ -1,10 +1,7 @@
 import { addDays, type CalendarDate, cityTime } from '../core';
 import type { Hours, Listing, Shift } from '../schemas';
-import { formatTime } from '../words';
 
 export const DAY_MINUTES = 1440;
-
-const WEEKDAYS = 'Monday Tuesday Wednesday Thursday Friday Saturday Sunday'.split(' ');
 
 const weekdayOf = (date: CalendarDate) => (new Date(date).getUTCDay() + 6) % 7;
 
@@ -14,8 +11,8 @@ function shiftsOn(hours: Hours, date: CalendarDate): Shift[] {
 
 export interface Opening {
   openNow: boolean;
-  /** Null when closed, or open for the next 24 hours. */
-  closesAt: string | null;
+  /** Minutes after today's midnight. Null when closed, or open for the next 24 hours. */
+  closingMinute: number | null;
 }
 
 /** Works on New York's wall clock, as the sign on the door does, so clock changes need no care. */
@@ -24,7 +21,7 @@ export function openingAt(
   place: Pick<Listing, 'status' | 'listed'>,
   instant: Date,
 ): Opening {
-  if (place.status === 'closed' || !place.listed) return { openNow: false, closesAt: null };
+  if (place.status === 'closed' || !place.listed) return { openNow: false, closingMinute: null };
   const { date, minutes } = cityTime(instant);
   const shifts = [-1, 0, 1]
     .flatMap(days =>
@@ -41,26 +38,14 @@ export function openingAt(
   const openNow = until > minutes;
   return {
     openNow,
-    closesAt: openNow && until - minutes <= DAY_MINUTES ? formatTime(until) : null,
+    closingMinute: openNow && until - minutes <= DAY_MINUTES ? until : null,
   };
 }
 
-export function describeOpening({ openNow, closesAt }: Opening): string {
-  if (!openNow) return 'Closed';
-  return closesAt ? `Open now · closes ${closesAt}` : 'Open now · 24 hours';
-}
-
-function describeShift({ start, end }: Shift) {
-  return end - start === DAY_MINUTES
-    ? 'Open 24 hours'
-    : `${formatTime(start)} – ${formatTime(end)}`;
-}
-
 /** The seven days from today, special dates included, listed from Monday. */
-export function describeWeek(hours: Hours, today: CalendarDate) {
-  return WEEKDAYS.map((day, weekday) => {
+export function listWeekShifts(hours: Hours, today: CalendarDate) {
+  return Array.from({ length: 7 }, (_, weekday) => {
     const date = addDays(today, (weekday - weekdayOf(today) + 7) % 7);
-    const times = shiftsOn(hours, date).map(describeShift).join(', ') || 'Closed';
-    return { day, times, isToday: date === today };
+    return { date, shifts: shiftsOn(hours, date) };
   });
 }

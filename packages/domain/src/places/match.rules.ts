@@ -1,6 +1,13 @@
 import { metersApart, type Position, positionOf } from '../core';
 import type { Listing } from '../schemas';
-import { FILLER_WORDS, foldWords, houseNumber, standardWord, streetNames } from '../text';
+import {
+  FILLER_WORDS,
+  foldWords,
+  getStreetKey,
+  houseNumber,
+  standardWord,
+  tradingName,
+} from '../text';
 
 /** A business as a ratings provider lists it. */
 export interface Candidate {
@@ -27,14 +34,6 @@ const SHORT_FORMS = new Map([
   ['caffe', 'cafe'],
 ]);
 
-/** A name without its store number and company form, as a provider would list it. */
-export function tradingName(name: string): string {
-  return name
-    .replace(/(\S)\s*(\bstore\s*)?#\s*\d{2,}\w*/gi, '$1')
-    .replace(/,?\s+(inc|llc|corp|ltd)\b\.?/gi, '')
-    .trim();
-}
-
 const nameWords = (name: string) =>
   foldWords(tradingName(name))
     .filter(word => !FILLER_WORDS.has(word))
@@ -56,9 +55,7 @@ function isAtAddress(place: Listing, candidate: Candidate): boolean {
 
   const [here, there] = [positionOf(place), candidate.position];
   const meters = here && there && metersApart(here.lat - there.lat, here.lng - there.lng);
-  const [ours, theirs] = [place.street, street].map(name =>
-    streetNames(name, place.borough)[0]?.replace(/ /g, ''),
-  );
+  const [ours, theirs] = [place.street, street].map(name => getStreetKey(name, place.borough));
   if (ours !== theirs) return meters !== null && meters <= SAME_DOOR_METERS;
   return meters === null
     ? !!place.zip && place.zip === candidate.zip

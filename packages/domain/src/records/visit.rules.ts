@@ -1,4 +1,4 @@
-import { type Grade, isLetter, type Letter, severity } from '../core';
+import { BAND_FLOORS, type Grade, isLetter, type Letter, memoize, severity } from '../core';
 import type { Inspection } from '../schemas';
 
 /** As much of an inspection as decides a restaurant's standing. */
@@ -22,9 +22,19 @@ export const isClosing = ({ action }: Pick<Visit, 'action'>) => /closed/i.test(a
 
 export const isReopening = ({ action }: Pick<Visit, 'action'>) => /re-?opened/i.test(action ?? '');
 
-/** Reopening and inter-agency visits look at little and score near 0, so they vouch for nothing. */
-export const isFullInspection = ({ score, type }: Visit) =>
-  score !== null && !/re-?opening|inter-? ?agency/i.test(type ?? '');
+/** These visits look at little or follow a known failure, so a low score vouches for nothing. */
+const isPartialType = memoize((type: string | null) =>
+  /re-?opening|compliance|inter-? ?agency/i.test(type ?? ''),
+);
+
+/** A partial type counts as full when it scores in the C band. */
+export function isFullInspection<Item extends Visit>(
+  visit: Item,
+): visit is Item & { score: number } {
+  return visit.score !== null && (visit.score >= BAND_FLOORS.C || !isPartialType(visit.type));
+}
+
+export const isPartialVisit = (visit: Visit) => visit.score !== null && !isFullInspection(visit);
 
 export const compareText = (a: string, b: string) => (a < b ? -1 : a > b ? 1 : 0);
 
@@ -39,8 +49,8 @@ export function newestFirst(a: Visit, b: Visit): number {
 }
 
 /** Turns a newest-first history into days, oldest first, each led by the visit that speaks for it. */
-export function daysOf(history: readonly Visit[]): [Visit, ...Visit[]][] {
-  const days: [Visit, ...Visit[]][] = [];
+export function daysOf<Item extends Visit>(history: readonly Item[]): [Item, ...Item[]][] {
+  const days: [Item, ...Item[]][] = [];
   for (const visit of history) {
     const day = days[days.length - 1];
     if (day?.[0].date === visit.date) day.push(visit);

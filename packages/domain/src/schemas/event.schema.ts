@@ -17,7 +17,9 @@ export const GradeEventSchema = Type.Object({
   fromGrade: Nullable(GradeSchema),
   toGrade: Nullable(GradeSchema),
   date: DateSchema,
-  stillClosed: Type.Boolean({ description: 'The event continues a closure that began earlier' }),
+  stillClosed: Type.Boolean({
+    description: 'The event continues a closure that began earlier and has not ended',
+  }),
   restaurant: RestaurantSchema,
 });
 export type GradeEvent = Static<typeof GradeEventSchema>;

@@ -1,5 +1,6 @@
 import Type, { type Static } from 'typebox';
-import { QUERY_LENGTH } from '../core';
+import { PESTS, QUERY_LENGTH, SORT_ORDERS } from '../core';
+import { THEME_IDS } from '../records/theme.rules';
 import {
   BoroughSchema,
   DateSchema,
@@ -7,10 +8,14 @@ import {
   GradeSchema,
   InstantSchema,
   Nullable,
+  OneOf,
   pageParameters,
   StatusSchema,
 } from './common.schema';
 import { InspectionSchema } from './inspection.schema';
+
+const createScoreSchema = (description: string) =>
+  Nullable(Type.Object({ date: DateSchema, score: Type.Integer() }, { description }));
 
 /** What a row or a heading needs. */
 const ListingSchema = Type.Object({
@@ -28,12 +33,22 @@ const ListingSchema = Type.Object({
   gradeDate: Nullable(DateSchema),
   latestScore: Nullable(Type.Integer({ description: 'May be from a later visit than the grade' })),
   lastInspectionDate: Nullable(DateSchema),
-  caution: Nullable(
-    Type.Object(
-      { score: Type.Integer(), date: DateSchema },
-      { description: 'A newer inspection that went worse than the grade suggests' },
-    ),
-  ),
+  caution: createScoreSchema('The last full inspection, where it is worse than the grade suggests'),
+  lastFullInspection: createScoreSchema('Excludes partial visits, such as a reopening check'),
+  pendingInspection: createScoreSchema('The full inspection behind a current Grade Pending'),
+  recentPests: Type.Array(OneOf(PESTS), {
+    description: 'Codes 04K, 04L and 04M, cited on or after the day of the last full inspection',
+  }),
+  pestSightings: Type.Array(Type.Object({ date: DateSchema, pests: Type.Array(OneOf(PESTS)) }), {
+    description: 'The pests of that period by day, newest first',
+  }),
+  closureThemes: Type.Array(OneOf(THEME_IDS), {
+    description: 'The serious findings of the day that a current closure began',
+  }),
+  noPests: Type.Boolean({
+    description: 'None cited since the oldest of the last four full inspections',
+  }),
+  cleanRecord: Type.Boolean(),
   status: StatusSchema,
   closedDate: Nullable(DateSchema),
   reopenedDate: Nullable(DateSchema),
@@ -48,9 +63,29 @@ export const RestaurantSchema = Type.Object({
 });
 export type Restaurant = Static<typeof RestaurantSchema>;
 
+export const NearbyRestaurantSchema = Type.Object({
+  ...RestaurantSchema.properties,
+  distanceMeters: Type.Integer(),
+});
+export type NearbyRestaurant = Static<typeof NearbyRestaurantSchema>;
+
+const ScoreComparisonSchema = Type.Object(
+  {
+    inspectionCount: Type.Integer(),
+    average: Type.Integer(),
+    cuisineAverage: Nullable(Type.Integer()),
+    cityAverage: Type.Integer(),
+  },
+  {
+    description: 'Average scores over the last four full inspections; null with too few to compare',
+  },
+);
+export type ScoreComparison = Static<typeof ScoreComparisonSchema>;
+
 export const RestaurantDetailSchema = Type.Object({
   ...RestaurantSchema.properties,
   neighborCount: Type.Integer({ description: 'Other listed restaurants at this address' }),
+  comparison: Nullable(ScoreComparisonSchema),
   inspections: Type.Array(InspectionSchema, {
     description: 'Newest first; within a day, the one that speaks for the day comes first',
   }),
@@ -60,6 +95,7 @@ export type RestaurantDetail = Static<typeof RestaurantDetailSchema>;
 export const SearchQuerySchema = Type.Object({
   q: Type.Optional(Type.String({ minLength: QUERY_LENGTH.min, maxLength: QUERY_LENGTH.max })),
   ...filterParameters,
+  sort: Type.Optional(OneOf(SORT_ORDERS)),
   lat: Type.Optional(Type.Number({ minimum: -90, maximum: 90 })),
   lng: Type.Optional(Type.Number({ minimum: -180, maximum: 180 })),
   ...pageParameters,

@@ -15,10 +15,13 @@ export const SEARCH_COLUMNS = {
     nameWords: restaurant => spanOf(0, getNameWords(restaurant).length),
     nameKeyWords: restaurant => keyWordsOf(getNameWords(restaurant)),
     lastInspectionDay: ({ lastInspectionDate: date }) => (date ? toDayNumber(date) : 0),
+    scoreSum: ({ windowScores }) => windowScores.reduce((sum, score) => sum + score, 0),
+    scoreCount: ({ windowScores }) => windowScores.length,
+    closedNow: ({ status }) => Number(status === 'closed'),
     phone: ({ phone }) => Number(phone),
     lat: ({ lat }) => lat ?? 0,
     lng: ({ lng }) => lng ?? 0,
   },
-} satisfies ColumnDefinitions<Listing>;
+} satisfies ColumnDefinitions<Listing & { windowScores: number[] }>;
 
 export type SearchColumns = Columns<typeof SEARCH_COLUMNS>;

@@ -1,6 +1,7 @@
-import { metersApart, type Position } from '../core';
+import { metersApart, type Position, type SortOrder } from '../core';
 import type { SearchResult } from '../schemas';
 import { foldWords } from '../text';
+import { getCleanlinessRank } from './cleanliness.rank';
 import type { SearchColumns } from './search.columns';
 import { openCorpus } from './search.corpus';
 import { Matcher } from './search.matcher';
@@ -11,6 +12,7 @@ import { MAX_WORDS } from './search.tokens';
 interface SearchRequest {
   q?: string;
   position?: Position;
+  sort?: SortOrder;
   matchesFilters: (row: number) => boolean;
 }
 
@@ -29,10 +31,11 @@ export function createSearchEngine(columns: SearchColumns) {
     return from && lat ? metersApart(lat - from.lat, corpus.lng[row]! - from.lng) : null;
   }
 
-  function collectMatches({ q, position, matchesFilters }: SearchRequest) {
+  function collectMatches({ q, position, sort, matchesFilters }: SearchRequest) {
     const accept = (row: number, similar: boolean, match: typeof EXACT) => {
       if (!matchesFilters(row) || ranking.has(row)) return;
-      if (position)
+      if (sort === 'cleanest') ranking.add(row, similar, 0, getCleanlinessRank(columns, row));
+      else if (position)
         ranking.add(row, similar, match.typingCost, getDistance(row, position) ?? LAST_IN_TIE);
       // With nothing to match, the most recently inspected come first.
       else

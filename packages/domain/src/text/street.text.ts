@@ -1,5 +1,6 @@
 import type { Listing } from '../schemas';
 import { foldWords } from './fold.text';
+import { getFirstHouseNumber } from './house-number.text';
 import { digitsOf } from './numbers.text';
 
 const groups = (table: string) => table.split(/,\s+/).map(group => group.split(' '));
@@ -50,14 +51,16 @@ export function streetNames(street: string, borough: Listing['borough']): string
   return names.includes(name) ? names : [...names, name];
 }
 
-/** A house number without Queens' hyphen; empty where the city has only a stand-in such as "0". */
-export function houseNumber(building: string | null): string {
-  return /^[1-9]\d*[a-z]?/.exec(building?.toLowerCase().replace(/-/g, '') ?? '')?.[0] ?? '';
+/** Equal for all spellings of a street, such as MAC DOUGAL ST and MACDOUGAL STREET. */
+export function getStreetKey(street: string, borough: Listing['borough']): string {
+  return streetNames(street, borough)[0]!.replace(/ /g, '').replace(/^mac/, 'mc');
 }
 
 /** Equal for two restaurants in one building; null when the address is too vague to tell. */
-export function addressKey(place: Pick<Listing, 'building' | 'street' | 'borough'>): string | null {
-  const number = houseNumber(place.building);
-  if (!number || !place.street) return null;
-  return `${number}|${streetNames(place.street, place.borough)[0]}|${place.borough}`;
+export function addressKey(
+  address: Pick<Listing, 'building' | 'street' | 'borough'>,
+): string | null {
+  const { street, borough } = address;
+  const number = getFirstHouseNumber(address);
+  return number && street ? `${number}|${getStreetKey(street, borough)}|${borough}` : null;
 }

@@ -1,4 +1,4 @@
-import { newestFirst } from '../../src';
+import { deriveStanding, deriveTrackRecord, newestFirst } from '../../src';
 
 export const PROPERTY_OPTIONS = { seed: 20260720, numRuns: 100 };
 
@@ -27,20 +27,32 @@ export function buildListing(fields = {}) {
     closedDate: null,
     reopenedDate: null,
     listed: true,
+    pestSightings: [],
     ...fields,
   };
 }
 
-/** Each argument is `[date, fields]`. The result is sorted newest first. */
+/** Each argument is `[date, fields]`, where `fields.codes` become violations. The result is sorted newest first. */
 export function buildHistory(...visits) {
-  const defaults = { action: null, score: null, grade: null, gradeDate: null, violations: [] };
+  const defaults = { action: null, score: null, grade: null, gradeDate: null };
   return visits
-    .map(([date, { type = 'Cycle Inspection / Initial Inspection', ...fields }]) => ({
+    .map(([date, { type = 'Cycle Inspection / Initial Inspection', codes = [], ...fields }]) => ({
       id: `${date} ${type}`,
       date,
       type,
       ...defaults,
+      violations: codes.map(code => ({ code, description: null })),
       ...fields,
     }))
     .sort(newestFirst);
+}
+
+export function buildDetail(visits, recordDate = '2026-07-20') {
+  const inspections = buildHistory(...visits);
+  const standing = deriveStanding(inspections);
+  return buildListing({
+    ...standing,
+    ...deriveTrackRecord(inspections, standing, recordDate),
+    inspections,
+  });
 }

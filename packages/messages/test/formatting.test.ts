@@ -1,16 +1,12 @@
-import { describe, expect, test } from 'vitest';
+import { expect, test } from 'vitest';
+import { buildListing } from '../../domain/test/support/builders';
 import {
-  cityDate,
   describeStanding,
   displayName,
-  emailProblem,
-  feedbackProblem,
   formatDistance,
   formatElapsed,
-  passwordProblem,
   streetAddress,
 } from '../src';
-import { buildListing } from './support/builders';
 
 test.each([
   ["VOLTZ'S DELICATESSEN", "Voltz's Delicatessen"],
@@ -49,42 +45,20 @@ test.each([
   expect(formatElapsed(minutes * 60_000)).toBe(expected);
 });
 
-test("cityDate uses New York's time zone", () => {
-  expect(cityDate(new Date('2026-07-21T03:59:00Z'))).toBe('2026-07-20');
-});
-
 test('the shared text of a closed restaurant leads with the closure', () => {
   expect(describeStanding(buildListing({ status: 'closed', closedDate: '2026-07-18' }))).toBe(
     'Closed by health department on Jul 18, 2026. Last on record: Grade A (Jan 5, 2026).',
   );
 });
 
-describe('input validation', () => {
-  test.each([
-    ['a', 7, false],
-    ['a', 8, true],
-    ['a', 72, true],
-    ['a', 73, false],
-    ['é', 37, false],
-  ])('password of "%s" × %i is valid: %s', (character, count, expected) => {
-    expect(passwordProblem(character.repeat(count)) === undefined).toBe(expected);
-  });
-
-  test.each([
-    ['a', 9, false],
-    ['a', 10, true],
-    [' ', 20, false],
-    ['🍕', 2000, true],
-    ['a', 2001, false],
-  ])('feedback of "%s" × %i is valid: %s', (character, count, expected) => {
-    expect(feedbackProblem(character.repeat(count)) === undefined).toBe(expected);
-  });
-
-  test.each([
-    [' Name+tag@Example.COM ', true],
-    ['name@example', false],
-    ['a@b.example\r\nBcc: c@d.example', false],
-  ])('email %j is valid: %s', (email, expected) => {
-    expect(emailProblem(email) === undefined).toBe(expected);
-  });
+test.each([
+  ['55925594', 'BROADWAY', 'Bronx', '5592–5594'],
+  ['169597', 'UTICA AVENUE', 'Brooklyn', '1695–1697'],
+  ['2628', 'CARMINE STREET', 'Manhattan', '26–28'],
+  ['2628', 'BROADWAY', 'Manhattan', '2628'],
+  ['11113', 'FLATLANDS AVENUE', 'Brooklyn', '11113'],
+  ['40-42', 'MAIN STREET', 'Queens', '40-42'],
+  ['10810', 'QUEENS BOULEVARD', 'Queens', '108-10'],
+])('building %s on %s in %s reads %s', (building, street, borough, expected) => {
+  expect(streetAddress({ building, street, borough }).split(' ')[0]).toBe(expected);
 });

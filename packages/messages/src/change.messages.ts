@@ -1,5 +1,5 @@
-import type { Change } from '../records';
-import { gradeName, STANDING_LABELS } from './standing.words';
+import type { Change } from '@placard/domain';
+import { gradeName, STANDING_LABELS } from './standing.messages';
 
 const LINES = {
   unlisted: STANDING_LABELS.Unlisted,

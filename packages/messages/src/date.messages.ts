@@ -1,5 +1,5 @@
-import { type CalendarDate, cityTime, daysBetween } from '../core';
-import { countOf } from './count.words';
+import { type CalendarDate, cityTime, daysBetween } from '@placard/domain';
+import { countOf } from './count.messages';
 
 const MONTHS = 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec'.split(' ');
 
@@ -7,6 +7,11 @@ const MONTHS = 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec'.split(' ');
 export function formatDate(date: CalendarDate): string {
   const [year, month, day] = date.split('-');
   return `${MONTHS[Number(month) - 1]} ${Number(day)}, ${year}`;
+}
+
+/** "Jul 18" in the year of `today`, else "Jul 18, 2025". */
+export function formatShortDate(date: CalendarDate, today: CalendarDate): string {
+  return formatDate(date).replace(`, ${today.slice(0, 4)}`, '');
 }
 
 /** "today", "12 days ago", "5 months ago", "2 years ago" */

@@ -1,4 +1,4 @@
-import { countOf } from './count.words';
+import { countOf } from './count.messages';
 
 const METERS_PER_MILE = 1609.344;
 const METERS_PER_FOOT = 0.3048;

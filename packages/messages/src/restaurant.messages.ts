@@ -1,0 +1,47 @@
+import type { Listing } from '@placard/domain';
+import { ordinal, parseHouseRange } from '@placard/domain/text';
+import { setForReading } from './capitals.messages';
+
+export function displayName({ name }: Pick<Listing, 'name'>): string {
+  return name ? setForReading(name) : 'Name not on file';
+}
+
+const NUMBERED_STREET =
+  /\b\d+(?= (?:street|st|avenue|ave|road|rd|place|pl|drive|lane|terrace)\b)/gi;
+
+type Address = Pick<Listing, 'building' | 'street' | 'borough'>;
+
+function formatBuilding(address: Address): string | null {
+  const { building, borough } = address;
+  // The city fills a missing number with "0", "NKA" or "N/A".
+  if (!building || /^(0+|NKA|N\/A)$/i.test(building)) return null;
+  const range = parseHouseRange(address);
+  if (range) return range.join('–');
+  // Four digits can be a plain number in Queens, but five never are.
+  return borough === 'Queens' ? building.replace(/^(\d{3})(\d{2})$/, '$1-$2') : building;
+}
+
+/** "59 West 37th Street" */
+export function streetAddress(address: Address): string {
+  if (!address.street) return 'Address not on file';
+  const street = setForReading(address.street).replace(NUMBERED_STREET, ordinal);
+  const building = formatBuilding(address);
+  return building ? `${building} ${street}` : street;
+}
+
+/** "59 West 37th Street, Manhattan 10018" */
+export function fullAddress(
+  place: Pick<Listing, 'building' | 'street' | 'borough' | 'zip'>,
+): string {
+  const area = [place.borough, place.zip].filter(Boolean).join(' ');
+  return [streetAddress(place), area].filter(Boolean).join(', ');
+}
+
+export function formatPhone(digits: string): string {
+  return digits.replace(/^(\d{3})(\d{3})(\d{4})$/, '($1) $2-$3');
+}
+
+/** The link that people share and that alerts carry. */
+export function restaurantLink(publicUrl: string, id: string): string {
+  return `${publicUrl}/r/${encodeURIComponent(id)}`;
+}
