@@ -26,7 +26,7 @@ export async function startWebServer(
     name: 'placard-dev',
     configureServer: server => void server.middlewares.use(route),
     transformIndexHtml(html, { originalUrl = '' }) {
-      const entry = context.catalog.snapshot.entries.get(
+      const restaurant = context.catalog.snapshot.findRestaurant(
         /^\/r\/(\d+)/.exec(originalUrl)?.[1] ?? '',
       );
       const attrs = {
@@ -34,7 +34,7 @@ export async function startWebServer(
         content: String(context.clock().getTime() - Date.now()),
       };
       return {
-        html: entry ? withPreview(html, entry.restaurant, WEB_URL) : html,
+        html: restaurant ? withPreview(html, restaurant, WEB_URL) : html,
         tags: [{ tag: 'meta', attrs, injectTo: 'head' }],
       };
     },

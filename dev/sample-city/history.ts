@@ -58,6 +58,9 @@ export function simulateHistory(dice: Dice, { opened, today, doomed }: Span): Si
     }
     const at = visits.length;
     visit(day, TYPES.again, score, { grade: 'Z' });
+    if (score >= 28 && dice.chance(0.3)) {
+      visit(day + dice.between(20, 60), TYPES.compliance, rollScore(sloppiness));
+    }
     const [hearing, dismissed] = [day + dice.between(45, 130), dice.chance(0.25) ? 1 : 0];
     if (hearing <= today) {
       const revised = score - dismissed * 7;
@@ -84,6 +87,7 @@ export function simulateHistory(dice: Dice, { opened, today, doomed }: Span): Si
   }
 
   if (doomed >= opened) close(doomed, TYPES.initial);
+  if (dice.chance(0.02)) visit(opened + 1, TYPES.taskForce, 0);
   const first = opened + dice.between(10, 150);
   for (let day = first; day <= today;) day = cycle(day, day === first);
   return visits.filter(past => past.day <= today);

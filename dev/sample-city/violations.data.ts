@@ -16,6 +16,7 @@ const TABLE: [code: string, weight: number, description: string][] = [
     109,
     'Flies of the kinds that breed in food, refuse or drains were found on the premises.',
   ],
+  ['05A', 3, 'The sewage disposal system was not working properly.'],
   ['05D', 56, 'There was no working hand sink with soap near the kitchen or the toilets.'],
   ['06A', 51, 'A worker had soiled clothing or uncovered hair.'],
   [

@@ -1,5 +1,5 @@
 import { hash } from 'node:crypto';
-import { setForReading } from '@placard/domain';
+import { setForReading } from '@placard/messages';
 import escapeHtml from 'escape-html';
 import { createDice } from '../support/dice';
 import { sendHtml, sendJson, serve } from '../support/loopback';

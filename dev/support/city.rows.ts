@@ -17,6 +17,7 @@ export const TYPES = {
   initial: 'Cycle Inspection / Initial Inspection',
   again: 'Cycle Inspection / Re-inspection',
   reopening: 'Cycle Inspection / Reopening Inspection',
+  compliance: 'Cycle Inspection / Compliance Inspection',
   paperwork: 'Administrative Miscellaneous / Initial Inspection',
   taskForce: 'Inter-Agency Task Force / Initial Inspection',
 };

@@ -1,4 +1,7 @@
+import { parseGrade } from '@placard/api/services/import/cell.parsers';
+import { getHighlight, summarizeRecord } from '@placard/domain';
 import { expect, test } from 'vitest';
+import { buildDetail } from '../../packages/domain/test/support/builders';
 import { inventCity } from '../sample-city/city';
 import { ACTIONS } from '../support/city.rows';
 
@@ -37,4 +40,30 @@ test('the next day rewrites a pending grade to B', () => {
 
 test('the next day removes a restaurant', () => {
   expect(city.some(({ camis }) => !nextCity.has(camis))).toBe(true);
+});
+
+test('has an example of every grade, status, highlight and summary', () => {
+  const states = new Set(
+    city.flatMap(({ visits }) => {
+      const detail = buildDetail(
+        visits.map(visit => [
+          visit.date,
+          { ...visit, grade: parseGrade(visit.grade ?? '') ?? null },
+        ]),
+        NEXT_DATE,
+      );
+      return [
+        detail.currentGrade,
+        detail.status,
+        getHighlight(detail)?.kind,
+        summarizeRecord(detail, NEXT_DATE)?.kind,
+        ...detail.recentPests,
+        ...detail.closureThemes,
+      ];
+    }),
+  );
+  const expected =
+    `A B C Pending NotYetGraded None open closed reopened clean inspection rats mice roaches sewage
+    lastFullInspection earlierPests earlierScore noFullInspection`.split(/\s+/);
+  expect(expected.filter(state => !states.has(state))).toEqual([]);
 });

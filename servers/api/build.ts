@@ -1,9 +1,9 @@
 import { build } from 'esbuild';
 import { dependencies } from './package.json';
 
-// The domain package is TypeScript source, so it is compiled in. So is TypeBox, whose hundreds of
+// Our packages are TypeScript source, so they are compiled in. So is TypeBox, whose hundreds of
 // small modules would take longer to load than the rest of the server.
-const COMPILED_IN = ['@placard/domain', 'typebox'];
+const COMPILED_IN = ['@placard/domain', '@placard/messages', 'typebox'];
 
 await build({
   absWorkingDir: import.meta.dirname,

@@ -3,6 +3,7 @@ import { addDowngrade } from '@placard/dev/support/api.client';
 import { TYPES } from '@placard/dev/support/city.rows';
 import { addDays, cityDate } from '@placard/domain';
 import * as schemas from '@placard/domain/schemas';
+import Type from 'typebox';
 import { Check } from 'typebox/schema';
 import { describe, expect } from 'vitest';
 import { withPreview } from '../src/services/catalog/preview.service';
@@ -15,6 +16,7 @@ test.for([
   ['/restaurants?q=pizza&borough=', schemas.Page(schemas.SearchResultSchema)],
   ['/restaurants/90000011', schemas.Reply(schemas.RestaurantDetailSchema)],
   ['/restaurants/90000014', schemas.Reply(schemas.RestaurantDetailSchema)],
+  ['/restaurants/90000006/alternatives', schemas.Reply(Type.Array(schemas.NearbyRestaurantSchema))],
   ['/grade-events?kind=closed', schemas.Page(schemas.GradeEventSchema)],
   ['/catalog/blocks/2', schemas.Reply(schemas.CatalogPartSchema)],
 ])('GET %s matches its schema', async ([path, schema], { callApi }) => {

@@ -1,5 +1,6 @@
-import { type Listing, streetAddress } from '@placard/domain';
-import { tradingName } from '@placard/domain/places';
+import { type Listing } from '@placard/domain';
+import { streetAddress } from '@placard/messages';
+import { tradingName } from '@placard/domain/text';
 import type { TSchema } from 'typebox';
 import { Check } from 'typebox/schema';
 import type { Settings } from '../settings/settings.schema';

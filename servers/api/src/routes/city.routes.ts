@@ -77,6 +77,42 @@ export function cityRoutes(api: Api, context: Context) {
   );
 
   api.get(
+    '/restaurants/:id/alternatives',
+    {
+      schema: {
+        tags,
+        summary: 'Up to five clean records within a mile, the same cuisine first',
+        params,
+        response: answers(Reply(Type.Array(schemas.NearbyRestaurantSchema))),
+      },
+    },
+    ({ params }, reply) => ({
+      data: requireFound(
+        getCacheableSnapshot(context, reply).findAlternatives(params.id),
+        'restaurant',
+      ),
+    }),
+  );
+
+  api.get(
+    '/restaurants/:id/branches',
+    {
+      schema: {
+        tags,
+        summary: 'The five nearest restaurants of the same name at other addresses',
+        params,
+        response: answers(Reply(Type.Array(schemas.NearbyRestaurantSchema))),
+      },
+    },
+    ({ params }, reply) => ({
+      data: requireFound(
+        getCacheableSnapshot(context, reply).findBranches(params.id),
+        'restaurant',
+      ),
+    }),
+  );
+
+  api.get(
     '/inspections/:id',
     {
       schema: {

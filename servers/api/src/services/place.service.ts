@@ -1,7 +1,8 @@
 import { hash } from 'node:crypto';
 import { cityDate, DAY_MS, type PlaceInfo, type Restaurant } from '@placard/domain';
-import { describeWeek, isSamePlace, openingAt } from '@placard/domain/places';
+import { isSamePlace, openingAt } from '@placard/domain/places';
 import { addressKey } from '@placard/domain/text';
+import { describeWeek, formatTime } from '@placard/messages';
 import { ProviderFailure, type RatingsClient } from '../clients/ratings.client';
 import type { ListedBusiness } from '../clients/ratings.wire';
 import { openCounters } from '../db/repositories/counter.repository';
@@ -69,11 +70,13 @@ export function createPlaceService(context: Context) {
     const { url, ...content } = cached.content;
     const { hours, rating } = content;
     const week = hours ? describeWeek(hours, cityDate(clock())) : [];
+    const opening = hours && openingAt(hours, restaurant, clock());
     const stars =
       rating && settings.starsUrl?.replace('{rating}', String(Math.round(rating * 2) / 2));
     return {
       ...content,
-      ...(hours ? openingAt(hours, restaurant, clock()) : { openNow: null, closesAt: null }),
+      openNow: opening?.openNow ?? null,
+      closesAt: opening?.closingMinute ? formatTime(opening.closingMinute) : null,
       placeId,
       weekdayHours: week.map(({ day, times }) => `${day}: ${times}`),
       source: {

@@ -1,11 +1,11 @@
-import type { Letter, Listing } from '@placard/domain';
+import type { Letter, Listing, TrackRecord } from '@placard/domain';
 import type { CatalogEntry } from '@placard/domain/catalog';
 import { columnList, type Columns, copyInto } from '../copy';
 import { type Connection, isoInstant, type Queryable } from '../database';
 import { PACKED_HISTORY, unpackHistory } from './inspection.repository';
 
 export interface RestaurantRecord {
-  listing: Listing;
+  listing: Omit<Listing, keyof TrackRecord>;
   lastLetter: Letter | null;
   fingerprint: string;
   updatedAt: string;

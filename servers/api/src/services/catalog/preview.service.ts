@@ -1,12 +1,11 @@
+import { type Listing, getStanding } from '@placard/domain';
 import {
   describeStanding,
   displayName,
   fullAddress,
-  type Listing,
   restaurantLink,
   STANDING_LABELS,
-  standingOf,
-} from '@placard/domain';
+} from '@placard/messages';
 import escapeHtml from 'escape-html';
 
 const PREVIEW = /<!-- preview -->.*<!-- \/preview -->/s;
@@ -14,7 +13,7 @@ const PREVIEW = /<!-- preview -->.*<!-- \/preview -->/s;
 /** The web app's page with a restaurant's standing in its head, for the previews of chat apps. */
 export function withPreview(page: string, restaurant: Listing, publicUrl: string): string {
   const title = escapeHtml(
-    `${displayName(restaurant)}: ${STANDING_LABELS[standingOf(restaurant)]}`,
+    `${displayName(restaurant)}: ${STANDING_LABELS[getStanding(restaurant)]}`,
   );
   const text = escapeHtml(`${describeStanding(restaurant)} ${fullAddress(restaurant)}.`);
   const head = `<title>${title} · Placard</title>

@@ -28,5 +28,7 @@ export function searchRestaurants(catalog: Catalog, query: SearchQuery): Buffer 
   if (!q && lat === undefined && !hasFilters(query)) {
     throw invalid(`Type at least ${QUERY_LENGTH.min} characters, or give a filter or a position.`);
   }
+  if (query.sort === 'nearest' && lat === undefined)
+    throw invalid('sort=nearest needs lat and lng.');
   return writePage(catalog.searchRestaurants(query), serializeHit);
 }

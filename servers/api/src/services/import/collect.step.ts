@@ -1,4 +1,5 @@
-import { type CalendarDate, countOf } from '@placard/domain';
+import { type CalendarDate } from '@placard/domain';
+import { countOf } from '@placard/messages';
 import type { CitySource } from '../../clients/city.source';
 import type { Tally } from '../../db/repositories/import-run.repository';
 import type { ProgressLog } from '../../support/log';

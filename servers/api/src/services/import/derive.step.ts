@@ -1,5 +1,5 @@
 import { hash } from 'node:crypto';
-import { compareText, deriveStanding, isAwarded, type Listing, newestFirst } from '@placard/domain';
+import { compareText, deriveStanding, isAwarded, newestFirst } from '@placard/domain';
 import type { Citation } from '@placard/domain/catalog';
 import type { RestaurantGroup } from './group.step';
 
@@ -16,7 +16,7 @@ export function deriveRestaurant(group: RestaurantGroup) {
       : null;
     inspection.citations.sort(criticalFirst);
   }
-  const listing: Listing = {
+  const listing = {
     id,
     name,
     building,

@@ -1,4 +1,5 @@
-import { cityDate, type Clock, countOf } from '@placard/domain';
+import { cityDate, type Clock } from '@placard/domain';
+import { countOf } from '@placard/messages';
 import type { CitySource } from '../../clients/city.source';
 import { type Database, transact, withLock } from '../../db/database';
 import * as runs from '../../db/repositories/import-run.repository';

@@ -1,12 +1,11 @@
+import { changeOfEvent, worstFirst } from '@placard/domain';
 import {
-  changeOfEvent,
   describeChange,
   describeStanding,
   displayName,
   fullAddress,
   restaurantLink,
-  worstFirst,
-} from '@placard/domain';
+} from '@placard/messages';
 import { loadAlertEvents } from '../../db/repositories/event.repository';
 import type { Jobs } from '../../db/repositories/job.repository';
 import { findUser } from '../../db/repositories/user.repository';

@@ -1,5 +1,4 @@
 import {
-  countOf,
   type Favorite,
   MAX_FAVORITES,
   rankFavorites,
@@ -7,6 +6,7 @@ import {
   seenOf,
   type User,
 } from '@placard/domain';
+import { countOf } from '@placard/messages';
 import { inTransaction } from '../../db/database';
 import * as favorites from '../../db/repositories/favorite.repository';
 import { lockUser } from '../../db/repositories/user.repository';
