@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { CrashBoundary, ToastHost } from './components';
-import { ServicesContext, ThemeProvider } from './contexts';
+import { ServicesContext, ThemeProvider, TodayProvider } from './contexts';
 import { useBackgroundSync } from './hooks';
 import { AppNavigation } from './navigation';
 import { createServices } from './services';
@@ -39,7 +39,9 @@ export function PlacardApp({ device, apiUrl }: PlacardAppProps) {
             <ThemeProvider>
               <CrashBoundary>
                 <BackgroundSync />
-                <AppNavigation />
+                <TodayProvider>
+                  <AppNavigation />
+                </TodayProvider>
                 <ToastHost />
               </CrashBoundary>
             </ThemeProvider>

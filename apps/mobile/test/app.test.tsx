@@ -90,6 +90,7 @@ test('shares the standing and the public link', async () => {
 describe('website', () => {
   async function openWebsite() {
     await launchApp(DETAIL_URL);
+    await screen.findByTestId('ratings');
     await pressButton('Website');
     return screen.UNSAFE_getByType('WebView').props;
   }

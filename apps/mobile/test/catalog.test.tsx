@@ -103,7 +103,7 @@ test('1,000 favorites are readable offline', async () => {
   const [{ restaurant }] = api.responses['GET /favorites'].data;
   api.responses['GET /favorites'].data = Array.from({ length: 1000 }, (_, index) => ({
     ...buildFavorite({ ...restaurant, id: String(index), name: 'LONG NAME '.repeat(20) }),
-    changed: true,
+    lastSeenGrade: 'B',
   }));
   await createTokenStore().writeToken('session-token');
   await launchApp();

@@ -4,6 +4,11 @@ export const FAQ = {
     answer:
       'Each violation adds points, so lower is better: 0–13 points is an A, 14–27 is a B, and 28 or more is a C. Placard always shows the official grade on record and never works one out from a score.',
   },
+  cleanRecord: {
+    question: 'What is a clean record?',
+    answer:
+      'It is Placard’s label, not the city’s. The restaurant holds an A and has had at least two full inspections. Its last ones, up to four, each scored 13 points or fewer, with no closure and no signs of rats, mice or roaches in that time, and the newest is under two years old. It describes the past and is no guarantee.',
+  },
   pending: {
     question: 'What does Grade Pending mean?',
     answer:
@@ -25,9 +30,14 @@ export const FAQ = {
       'One of those most likely to make someone ill, such as food at an unsafe temperature or signs of mice. It adds at least 5 points, where a general violation adds at least 2. Most inspections find one, so look at what it was and whether it repeats.',
   },
   newerScore: {
-    question: 'Why can an A stand beside a worse score?',
+    question: 'Why can a grade stand beside a worse score?',
     answer:
-      'A routine inspection that misses an A gives no new letter. The old grade stays until a re-inspection, which can be months later. Placard shows the newer score next to the grade so that you see both.',
+      'Lower scores are better: 0–13 points is the A range, 14–27 the B range, and 28 or more the C range. A routine inspection that misses an A gives no new letter. The old grade stays until a re-inspection, which can be months later. Placard shows the last full inspection next to the grade so that you see both.',
+  },
+  partialVisits: {
+    question: 'What is a partial visit?',
+    answer:
+      'A reopening, compliance or multi-agency check. It looks at little or follows a known problem, so a low score there says little, and Placard does not count it as a full inspection. One that scores 28 or more does count.',
   },
   window: {
     question: 'Why is the card in the window different?',
@@ -42,7 +52,7 @@ export const FAQ = {
   coverage: {
     question: 'Which places are not covered?',
     answer:
-      'Food carts and trucks, groceries, temporary stalls, school and hospital cafeterias and charities get no letter grade. A restaurant that shuts for good drops out of the city’s records.',
+      'Food carts and trucks are graded by the city, and groceries by the state, but neither is in the data that Placard uses. Temporary stalls, school and hospital-run cafeterias and charities get no letter grade. A restaurant that shuts for good drops out of the city’s records.',
   },
   complaints: {
     question: 'How do I report a restaurant?',

@@ -5,10 +5,14 @@ export { faStar as starEmpty } from '@fortawesome/free-regular-svg-icons/faStar'
 export { faArrowDown as arrowDown } from '@fortawesome/free-solid-svg-icons/faArrowDown';
 export { faArrowUp as arrowUp } from '@fortawesome/free-solid-svg-icons/faArrowUp';
 export { faArrowUpFromBracket as share } from '@fortawesome/free-solid-svg-icons/faArrowUpFromBracket';
+export { faArrowUpRightFromSquare as externalLink } from '@fortawesome/free-solid-svg-icons/faArrowUpRightFromSquare';
+export { faBan as ban } from '@fortawesome/free-solid-svg-icons/faBan';
 export { faBell as bell } from '@fortawesome/free-solid-svg-icons/faBell';
 export { faChevronDown as chevronDown } from '@fortawesome/free-solid-svg-icons/faChevronDown';
 export { faChevronRight as chevronRight } from '@fortawesome/free-solid-svg-icons/faChevronRight';
+export { faChevronUp as chevronUp } from '@fortawesome/free-solid-svg-icons/faChevronUp';
 export { faCircleCheck as success } from '@fortawesome/free-solid-svg-icons/faCircleCheck';
+export { faCircleExclamation as alert } from '@fortawesome/free-solid-svg-icons/faCircleExclamation';
 export { faCircleInfo as info } from '@fortawesome/free-solid-svg-icons/faCircleInfo';
 export { faCircleQuestion as question } from '@fortawesome/free-solid-svg-icons/faCircleQuestion';
 export { faCircleXmark as clear } from '@fortawesome/free-solid-svg-icons/faCircleXmark';

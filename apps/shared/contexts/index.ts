@@ -1,2 +1,3 @@
 export * from './ServicesContext';
 export * from './ThemeContext';
+export * from './TodayContext';

@@ -7,7 +7,6 @@ export * from './useIsOffline';
 export * from './useIsSplitView';
 export * from './useMemberAction';
 export * from './useMeta';
-export * from './useNow';
 export * from './useOpenFaq';
 export * from './useOpenUrl';
 export * from './usePagedList';

@@ -1,8 +1,10 @@
-import { type Listing, positionOf, streetAddress } from '@placard/domain';
+import { type Listing, positionOf } from '@placard/domain';
+import { parseHouseRange } from '@placard/domain/text';
+import { streetAddress } from '@placard/messages';
 import type { MapApp } from '../types';
 
 /** A record without a borough can have a ZIP outside the city, so no city is assumed for it. */
-export function formatLocality({ borough, zip }: Listing): string {
+function formatLocality({ borough, zip }: Listing): string {
   return borough ? `${borough}, NY ${zip ?? ''}`.trim() : (zip ?? 'New York, NY');
 }
 
@@ -11,7 +13,10 @@ export function getDestination(restaurant: Listing): string | null {
   const position = positionOf(restaurant);
   if (position) return `${position.lat},${position.lng}`;
   if (!restaurant.street) return null;
-  return encodeURIComponent(`${streetAddress(restaurant)}, ${formatLocality(restaurant)}`);
+  // Map apps find one house number, not a range.
+  const building = parseHouseRange(restaurant)?.[0] ?? restaurant.building;
+  const address = streetAddress({ ...restaurant, building });
+  return encodeURIComponent(`${address}, ${formatLocality(restaurant)}`);
 }
 
 /** These are universal links: they open the app if it is installed, else the website. */

@@ -1,4 +1,5 @@
 export { getErrorMessage, hasErrorCode, isNotFoundError } from './api/api.error';
+export type { Relation } from './api/city.api';
 export { type CatalogState, needsDateLabel } from './catalog/catalog.state';
 export * from './directions.links';
 export * from './member/favorites.reducer';

@@ -13,6 +13,7 @@ const SEARCHES = [
   { lat: 40.7505, lng: -73.987 },
   { borough: 'Brooklyn' },
   { grade: 'A' },
+  { record: 'noPests', sort: 'cleanest' },
 ];
 
 const visitFields = fc.record({
@@ -69,6 +70,8 @@ function queryCatalog(catalog, today) {
     feeds: FEEDS.map(query => catalog.listGradeEvents(query, today)),
     details: IDS.map(id => catalog.findDetail(id) ?? 'NOT_FOUND'),
     neighbors: IDS.map(id => catalog.findNeighbors(id) ?? 'NOT_FOUND'),
+    alternatives: IDS.map(id => catalog.findAlternatives(id) ?? 'NOT_FOUND'),
+    branches: IDS.map(id => catalog.findBranches(id) ?? 'NOT_FOUND'),
   };
 }
 
@@ -79,7 +82,9 @@ async function queryApi(cityApi) {
     searches: await fetchAll(SEARCHES, cityApi.searchRestaurants),
     feeds: await fetchAll(FEEDS, cityApi.fetchGradeEvents),
     details: await fetchAll(IDS, cityApi.fetchRestaurant),
-    neighbors: await fetchAll(IDS, cityApi.fetchNeighbors),
+    neighbors: await fetchAll(IDS, id => cityApi.fetchRelated(id, 'neighbors')),
+    alternatives: await fetchAll(IDS, id => cityApi.fetchRelated(id, 'alternatives')),
+    branches: await fetchAll(IDS, id => cityApi.fetchRelated(id, 'branches')),
   };
 }
 

@@ -13,7 +13,7 @@ type ListParams<Name extends string = never> =
   Partial<Record<Name | 'selected', string>> | undefined;
 
 export type TabParams = {
-  Search: ListParams<'q' | FilterName>;
+  Search: ListParams<'q' | 'sort' | FilterName>;
   GradeUpdates: ListParams<'kind' | FilterName>;
   Favorites: ListParams;
   Profile: undefined;

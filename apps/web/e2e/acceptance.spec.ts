@@ -96,14 +96,14 @@ test('8: in airplane mode a cached detail shows the Offline banner and no rating
 }) => {
   await page.goto('/?q=pizza');
   await getRow(page, "Vesparello's Pizza").click();
-  await expect(getText(page, 'From Sample Reviews')).toBeVisible();
+  await expect(page.getByTestId('ratings')).toBeVisible();
   await goBack(page);
 
   await context.setOffline(true);
   await getRow(page, "Vesparello's Pizza").click();
   await expect(getText(page, /^Offline · /)).toBeVisible();
   await expect(page.getByRole('button', { name: /12 points, Grade A/ })).toBeVisible();
-  await expect(getText(page, 'From Sample Reviews')).toHaveCount(0);
+  await expect(page.getByTestId('ratings')).toHaveCount(0);
 });
 
 for (const [app, expectedUrl] of [

@@ -13,7 +13,7 @@ const SIGNED_OUT_SCREENS = [
   ['/updates', 'Drowsy Heron'],
   ['/updates?kind=closed', 'Wobbly Walrus'],
   ['/saved', 'Sign in to save favorites.'],
-  ['/r/90000007', 'From Sample Reviews'],
+  ['/r/90000007', 'on Sample Reviews'],
   ['/r/90000004', 'Tweed Teapot', 'Directions'],
   ['/r/90000011', 'Inspection history', /68 points.*Closed/],
   ['/about', 'Data source'],

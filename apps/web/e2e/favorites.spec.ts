@@ -84,7 +84,7 @@ test('a stale cached Detail does not clear Changed', async ({ page, testEnv, mem
   testEnv.api.fault = { only: 'GET /(restaurants|favorites|catalog)', answer: 500 };
   await testEnv.runImport();
   await page.goto('/r/90000001');
-  await expect(getText(page, 'Grade A · 12 points')).toBeVisible();
+  await expect(getText(page, 'Latest score: 12 points')).toBeVisible();
   await expect(getButton(page, 'Saved')).toBeVisible();
   expect((await member.callApi('GET /favorites')).data[0].changed).toBe(true);
 });

@@ -16,7 +16,7 @@ import { expect, test } from './support/fixtures';
 test('a row is one spoken sentence', async ({ page }) => {
   await page.goto('/?q=quillenwick');
   await expect(getAllRows(page)).toHaveAccessibleName(
-    'Quillenwick Diner, grade A, Newer inspection: 19 points, 1406 Broadway, Manhattan',
+    /^Quillenwick Diner, grade A, .+ inspection: B range, 19 points · mice, 1406 Broadway, Manhattan$/,
   );
 });
 
@@ -25,7 +25,7 @@ test('a closed restaurant leads with Closed and shows its A as the last grade', 
 }) => {
   await page.goto('/?q=walrus');
   await expect(getAllRows(page)).toHaveText(
-    /^Closed.*Closed by health department.*Last grade on record: A/s,
+    /^Closed.*Last on record: A.*Closed by health department .+ · rats, mice$/s,
   );
 });
 

@@ -61,9 +61,11 @@ interface FilterChipsProps {
   filters: Filters;
   onChange: (changes: Filters) => void;
   leadingChip?: ReactNode;
+  /** Rendered before the grade chips. */
+  recordChips?: ReactNode;
 }
 
-export function FilterChips({ filters, onChange, leadingChip }: FilterChipsProps) {
+export function FilterChips({ filters, onChange, leadingChip, recordChips }: FilterChipsProps) {
   return (
     <View>
       <ChipRow
@@ -78,6 +80,7 @@ export function FilterChips({ filters, onChange, leadingChip }: FilterChipsProps
         options={GRADE_OPTIONS}
         selected={filters.grade}
         onSelect={grade => onChange({ grade })}
+        leadingChip={recordChips}
       />
     </View>
   );

@@ -1,3 +1,4 @@
+import type { PropsWithChildren } from 'react';
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -6,15 +7,17 @@ import { useTheme } from '../../contexts';
 import { AppText } from '../base/AppText';
 import { Button, type ButtonProps } from '../controls/Button';
 
-interface ActionSheetProps {
+interface ActionSheetProps extends PropsWithChildren {
   isVisible: boolean;
   title: string;
   message?: string;
   actions: ButtonProps[];
+  closeLabel?: string;
   onClose: () => void;
 }
 
-export function ActionSheet({ isVisible, title, message, actions, onClose }: ActionSheetProps) {
+export function ActionSheet(props: ActionSheetProps) {
+  const { isVisible, title, message, actions, closeLabel = 'Cancel', onClose, children } = props;
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const animationType = useReducedMotion() ? 'none' : 'fade';
@@ -49,10 +52,11 @@ export function ActionSheet({ isVisible, title, message, actions, onClose }: Act
               {message}
             </AppText>
           )}
+          {children}
           {actions.map(action => (
             <Button key={action.label} {...action} onPress={() => runAction(action)} />
           ))}
-          <Button label="Cancel" variant="plain" onPress={onClose} />
+          <Button label={closeLabel} variant="plain" onPress={onClose} />
         </ScrollView>
       </View>
     </Modal>

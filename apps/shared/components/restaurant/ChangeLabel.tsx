@@ -1,4 +1,5 @@
-import { type Change, describeChange, speakChange, trendOf } from '@placard/domain';
+import { type Change, trendOf } from '@placard/domain';
+import { describeChange, speakChange } from '@placard/messages';
 import { StyleSheet, View } from 'react-native';
 import { ICONS, SPACING } from '../../constants';
 import { AppText } from '../base/AppText';

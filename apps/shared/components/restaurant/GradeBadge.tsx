@@ -1,4 +1,5 @@
-import { type Letter, type Standing, STANDING_LABELS } from '@placard/domain';
+import { type Letter, type Standing } from '@placard/domain';
+import { STANDING_LABELS } from '@placard/messages';
 import { memo } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { BADGE_COLORS } from '../../constants';

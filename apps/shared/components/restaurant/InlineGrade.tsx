@@ -1,4 +1,5 @@
-import { type Grade, gradeName, isLetter } from '@placard/domain';
+import { type Grade, isLetter } from '@placard/domain';
+import { gradeName } from '@placard/messages';
 import { AppText } from '../base/AppText';
 import { GradeBadge } from './GradeBadge';
 

@@ -1,30 +1,27 @@
+import { getHighlight, getStanding, isAwarded, isLetter, type Listing } from '@placard/domain';
 import {
-  cautionLine,
-  closureLine,
   displayName,
+  formatDistance,
+  formatHighlight,
   gradeName,
-  isAwarded,
-  isLetter,
-  type Listing,
   STANDING_LABELS,
-  standingOf,
   streetAddress,
-} from '@placard/domain';
+} from '@placard/messages';
 import { type ComponentType, memo, type ReactNode } from 'react';
 import { Pressable, type PressableProps, StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants';
-import { useTheme } from '../../contexts';
+import { useTheme, useToday } from '../../contexts';
 import { AppText } from '../base/AppText';
 import { GradeBadge } from './GradeBadge';
+import { HighlightLine } from './HighlightLine';
 
 export interface RestaurantRowProps extends Pick<
   PressableProps,
   'accessibilityActions' | 'onAccessibilityAction'
 > {
-  restaurant: Listing;
+  restaurant: Listing & { distanceMeters?: number | null };
   onOpen: (id: string) => void;
   isSelected?: boolean;
-  distance?: string;
   /** An extra line. `accessibilityDetail` is its text for screen readers. */
   children?: ReactNode;
   accessibilityDetail?: string;
@@ -32,17 +29,15 @@ export interface RestaurantRowProps extends Pick<
   PressableComponent?: ComponentType<PressableProps>;
 }
 
-function getStatusLine(restaurant: Listing): string | null {
-  if (!restaurant.listed) return STANDING_LABELS.Unlisted;
-  return restaurant.status === 'closed' ? closureLine(restaurant) : null;
+function getLastGradeLabel(restaurant: Listing): string | null {
+  if (getStanding(restaurant) !== 'Closed' || !isAwarded(restaurant.currentGrade)) return null;
+  return `Last on record: ${gradeName(restaurant.currentGrade)}`;
 }
 
-function getLastGradeLine(restaurant: Listing): string | null {
-  if (standingOf(restaurant) !== 'Closed' || !isAwarded(restaurant.currentGrade)) return null;
-  return `Last grade on record: ${gradeName(restaurant.currentGrade)}`;
-}
-
-function getGradeAccessibilityLabel({ currentGrade }: Listing): string {
+/** Returns null where the highlight states the standing. */
+function getGradeAccessibilityLabel(restaurant: Listing): string | null {
+  const { currentGrade } = restaurant;
+  if (getStanding(restaurant) !== currentGrade) return null;
   return isLetter(currentGrade) ? `grade ${currentGrade}` : STANDING_LABELS[currentGrade];
 }
 
@@ -50,27 +45,29 @@ export const RestaurantRow = memo(function RestaurantRow({
   restaurant,
   onOpen,
   isSelected,
-  distance,
   children,
   accessibilityDetail,
   PressableComponent = Pressable,
   ...accessibilityProps
 }: RestaurantRowProps) {
   const { colors } = useTheme();
+  const today = useToday();
+  const { cuisine, borough, distanceMeters } = restaurant;
   const name = displayName(restaurant);
   const address = streetAddress(restaurant);
-  const statusLine = getStatusLine(restaurant);
-  const lastGradeLine = getLastGradeLine(restaurant);
-  const caution = restaurant.listed ? cautionLine(restaurant) : null;
-  const summary = [distance, restaurant.cuisine, restaurant.borough].filter(Boolean).join(' · ');
+  const distance = typeof distanceMeters === 'number' && formatDistance(distanceMeters);
+  const lastGrade = getLastGradeLabel(restaurant);
+  const highlight = getHighlight(restaurant);
+  const highlightText = highlight ? formatHighlight(highlight, today) : '';
+  const summary = [distance, cuisine, borough, lastGrade].filter(Boolean).join(' · ');
   const labelParts = [
     name,
-    statusLine ?? getGradeAccessibilityLabel(restaurant),
-    lastGradeLine,
-    caution,
+    getGradeAccessibilityLabel(restaurant),
+    highlightText,
+    lastGrade,
     accessibilityDetail,
     address,
-    restaurant.borough,
+    borough,
     distance,
   ];
 
@@ -88,7 +85,7 @@ export const RestaurantRow = memo(function RestaurantRow({
       ]}
       {...accessibilityProps}
     >
-      <GradeBadge standing={standingOf(restaurant)} isDecorative />
+      <GradeBadge standing={getStanding(restaurant)} isDecorative />
       <View style={styles.lines}>
         <AppText variant="rowTitle" numberOfLines={3}>
           {name}
@@ -97,21 +94,7 @@ export const RestaurantRow = memo(function RestaurantRow({
           {summary ? `${address}\n${summary}` : address}
         </AppText>
         {children}
-        {statusLine !== null && (
-          <AppText variant="captionStrong" color={restaurant.listed ? 'danger' : 'text'}>
-            {statusLine}
-          </AppText>
-        )}
-        {lastGradeLine !== null && (
-          <AppText variant="caption" color="secondary">
-            {lastGradeLine}
-          </AppText>
-        )}
-        {caution !== null && (
-          <AppText variant="captionStrong" color="caution">
-            {caution}
-          </AppText>
-        )}
+        {highlight && <HighlightLine highlight={highlight} text={highlightText} />}
       </View>
     </PressableComponent>
   );

@@ -1,4 +1,5 @@
-import { BAND_RANGES, countOf, getBandPosition, LETTERS, scoreBand } from '@placard/domain';
+import { BAND_RANGES, getBandPosition, LETTERS, scoreBand } from '@placard/domain';
+import { countOf } from '@placard/messages';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants';
 import { useTheme } from '../../contexts';
@@ -9,10 +10,9 @@ const MARKER_SIZE = 18;
 interface ScoreScaleProps {
   label: string;
   score: number;
-  detail?: string;
 }
 
-export function ScoreScale({ label, score, detail }: ScoreScaleProps) {
+export function ScoreScale({ label, score }: ScoreScaleProps) {
   const { colors } = useTheme();
   const band = scoreBand(score);
   const title = `${label}: ${countOf(score, 'point')}`;
@@ -24,10 +24,10 @@ export function ScoreScale({ label, score, detail }: ScoreScaleProps) {
 
   return (
     <View style={styles.container}>
-      <View>
+      <View style={styles.heading}>
         <AppText variant="bodyStrong">{title}</AppText>
         <AppText variant="caption" color="secondary">
-          {detail ? `${detail} · lower is better` : 'Lower is better'}
+          Lower is better
         </AppText>
       </View>
       <View accessible role="img" aria-label={`In the ${band} range, ${BAND_RANGES[band]} points`}>
@@ -59,6 +59,13 @@ export function ScoreScale({ label, score, detail }: ScoreScaleProps) {
 
 const styles = StyleSheet.create({
   container: { gap: SPACING.xs },
+  heading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: SPACING.sm,
+  },
   track: { flexDirection: 'row', alignItems: 'center', gap: 2, height: MARKER_SIZE + 2 },
   band: { flex: 1, height: 6, borderRadius: 3 },
   marker: {

@@ -1,8 +1,9 @@
-import { cityDate, daysBetween, formatAge, formatDate, formatElapsed } from '@placard/domain';
+import { daysBetween } from '@placard/domain';
+import { formatAge, formatDate, formatElapsed } from '@placard/messages';
 import { useStore } from 'zustand';
 import { ICONS } from '../../constants';
-import { useServices } from '../../contexts';
-import { useIsOffline, useManualRefresh, useMeta, useNow } from '../../hooks';
+import { useNow, useServices, useToday } from '../../contexts';
+import { useIsOffline, useManualRefresh, useMeta } from '../../hooks';
 import { needsDateLabel } from '../../services';
 import { Banner } from './Banner';
 
@@ -33,13 +34,13 @@ function OfflineBanner({ fetchedAt }: DataBannersProps) {
 function RecordDateBanner({ isOffline }: { isOffline: boolean }) {
   const { catalog, device } = useServices();
   const now = useNow(device.clock);
+  const today = useToday();
   const { onRefresh } = useManualRefresh();
   const serverDate = useMeta()?.recordDate;
   const copyDate = useStore(catalog.store, state =>
     needsDateLabel(state, isOffline, now) ? state.catalog?.header.recordDate : null,
   );
 
-  const today = cityDate(now);
   const isServerOld = !!serverDate && daysBetween(serverDate, today) > MAX_FRESH_DAYS;
   const date = copyDate ?? (isServerOld ? serverDate : null);
   if (!date) return null;

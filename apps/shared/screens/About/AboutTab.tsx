@@ -1,4 +1,4 @@
-import { countOf, formatDate, formatInstant } from '@placard/domain';
+import { countOf, formatDate, formatInstant } from '@placard/messages';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Card, MenuRow, ScrollContainer } from '../../components';
 import { ICONS, SPACING } from '../../constants';

@@ -1,4 +1,5 @@
-import { changesOf, displayName, type Favorite } from '@placard/domain';
+import { changesOf, type Favorite } from '@placard/domain';
+import { displayName } from '@placard/messages';
 import { memo, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Pressable } from 'react-native-gesture-handler';

@@ -1,11 +1,5 @@
-import {
-  countOf,
-  displayName,
-  emailProblem,
-  FEEDBACK_LENGTH,
-  feedbackLength,
-  feedbackProblem,
-} from '@placard/domain';
+import { emailProblem, FEEDBACK_LENGTH, feedbackLength, feedbackProblem } from '@placard/domain';
+import { countOf, displayName } from '@placard/messages';
 import { StyleSheet } from 'react-native';
 import {
   AppText,

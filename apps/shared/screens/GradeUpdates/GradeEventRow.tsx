@@ -1,4 +1,5 @@
-import { changeOfEvent, formatDate, type GradeEvent } from '@placard/domain';
+import { changeOfEvent, type GradeEvent } from '@placard/domain';
+import { formatDate } from '@placard/messages';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
@@ -14,10 +15,12 @@ interface GradeEventRowProps extends Pick<RestaurantRowProps, 'onOpen' | 'isSele
   event: GradeEvent;
 }
 
-function describeDates({ kind, date, restaurant }: GradeEvent): string {
-  const { reopenedDate } = restaurant;
-  if (kind !== 'closed' || !reopenedDate) return formatDate(date);
-  return `${formatDate(date)} · Reopened ${formatDate(reopenedDate)}`;
+function describeDates({ kind, date, stillClosed, restaurant }: GradeEvent): string {
+  if (kind !== 'closed') return formatDate(date);
+  const { closedDate, reopenedDate } = restaurant;
+  if (stillClosed) return `after a visit on ${formatDate(date)}`;
+  const firstDay = formatDate(closedDate ?? date);
+  return reopenedDate ? `${firstDay} · Reopened ${formatDate(reopenedDate)}` : firstDay;
 }
 
 export const GradeEventRow = memo(function GradeEventRow({ event, ...props }: GradeEventRowProps) {

@@ -1,16 +1,18 @@
-import { countOf, displayName } from '@placard/domain';
+import { countOf, displayName } from '@placard/messages';
 import {
-  Button,
+  AppText,
   Card,
   DataBanners,
   EmptyState,
   ErrorState,
+  NotFoundState,
   ScrollContainer,
   Section,
   Skeleton,
 } from '../../components';
 import { ICONS } from '../../constants';
-import { useRestaurant } from '../../hooks';
+import { useIsOffline, useRestaurant } from '../../hooks';
+import { isNotFoundError } from '../../services';
 import type { StackScreenProps } from '../../types';
 import { ReportSummary } from './ReportSummary';
 import { ViolationRow } from './ViolationRow';
@@ -21,6 +23,7 @@ export function InspectionReportScreen({
 }: StackScreenProps<'InspectionReport'>) {
   const { id, inspectionId } = route.params;
   const { query } = useRestaurant(id, { refetchOnMount: false });
+  const isOffline = useIsOffline();
   const detail = query.data;
   const inspection = detail?.inspections.find(candidate => candidate.id === inspectionId);
   const openRestaurant = () => navigation.popTo('RestaurantDetail', { id });
@@ -28,12 +31,13 @@ export function InspectionReportScreen({
   function renderContent() {
     if (!detail || !inspection) {
       if (query.isFetching) return <Skeleton rowCount={3} />;
-      if (query.error) return <ErrorState error={query.error} onRetry={query.refetch} />;
-      return (
-        <EmptyState icon={ICONS.clipboard} title="The city no longer publishes this report.">
-          <Button label="See the restaurant" onPress={openRestaurant} />
-        </EmptyState>
-      );
+      if (query.error && !isNotFoundError(query.error)) {
+        return <ErrorState error={query.error} onRetry={query.refetch} />;
+      }
+      const message = isOffline
+        ? 'It may be newer than the records saved on this device.'
+        : 'The link may be mistyped, or the city may have removed it.';
+      return <NotFoundState title="We could not find that report." message={message} />;
     }
 
     const { violations } = inspection;
@@ -54,6 +58,11 @@ export function InspectionReportScreen({
               ))}
             </Card>
           </Section>
+        )}
+        {inspection.type !== null && (
+          <AppText variant="caption" color="secondary">
+            The city files this visit as “{inspection.type}”.
+          </AppText>
         )}
       </>
     );

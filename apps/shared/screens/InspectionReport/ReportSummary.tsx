@@ -1,8 +1,15 @@
-import { formatDate, type Inspection, isClosing, STANDING_LABELS } from '@placard/domain';
+import { type Inspection, isAwarded, isClosing, isFullInspection } from '@placard/domain';
+import {
+  countOf,
+  describeAction,
+  describeResultingGrade,
+  formatDate,
+  formatInspectionType,
+  listReportNotes,
+} from '@placard/messages';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Banner, Card, GradeBadge, ScoreScale, TextButton } from '../../components';
 import { ICONS, SPACING } from '../../constants';
-import { listReportNotes } from './report.text';
 
 interface ReportSummaryProps {
   inspection: Inspection;
@@ -15,9 +22,10 @@ export function ReportSummary({
   restaurantName,
   onOpenRestaurant,
 }: ReportSummaryProps) {
-  const { date, type, action, score, grade } = inspection;
+  const { date, score, grade } = inspection;
   const isClosure = isClosing(inspection);
-  const standing = isClosure ? 'Closed' : grade;
+  const awardedGrade = isAwarded(grade) ? grade : null;
+  const standing = isClosure ? 'Closed' : awardedGrade;
   return (
     <Card>
       <View style={styles.heading}>
@@ -25,7 +33,7 @@ export function ReportSummary({
           <AppText role="heading" variant="name">
             {formatDate(date)}
           </AppText>
-          <AppText color="secondary">{type ?? 'Inspection'}</AppText>
+          <AppText color="secondary">{formatInspectionType(inspection)}</AppText>
           <TextButton label={restaurantName} onPress={onOpenRestaurant} />
         </View>
         {standing && <GradeBadge standing={standing} />}
@@ -34,18 +42,18 @@ export function ReportSummary({
         <AppText variant="captionStrong" color="secondary">
           Grade from this inspection
         </AppText>
-        <AppText>{grade ? STANDING_LABELS[grade] : 'None was given'}</AppText>
+        <AppText>{describeResultingGrade(inspection)}</AppText>
       </View>
       <View>
         <AppText variant="captionStrong" color="secondary">
           Action taken
         </AppText>
-        <AppText color={isClosure ? 'danger' : 'text'}>{action ?? 'None on record'}</AppText>
+        <AppText color={isClosure ? 'danger' : 'text'}>{describeAction(inspection)}</AppText>
       </View>
-      {score === null ? (
-        <AppText color="secondary">This inspection was not scored.</AppText>
+      {isFullInspection(inspection) ? (
+        <ScoreScale label="Score" score={inspection.score} />
       ) : (
-        <ScoreScale label="Score" score={score} />
+        score !== null && <AppText variant="bodyStrong">Score: {countOf(score, 'point')}</AppText>
       )}
       {listReportNotes(inspection).map(note => (
         <Banner key={note} icon={ICONS.info} message={note} isRounded />

@@ -1,4 +1,4 @@
-import { countOf, formatDate } from '@placard/domain';
+import { countOf, formatDate } from '@placard/messages';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { AppText, Card, Icon, ProgressBar, Section, TextButton } from '../../components';

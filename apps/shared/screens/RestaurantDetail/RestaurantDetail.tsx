@@ -1,8 +1,7 @@
-import type { Listing } from '@placard/domain';
+import { type Restaurant, needsAlternatives } from '@placard/domain';
 import { useDeferredValue } from 'react';
-import { RefreshControl } from 'react-native';
+import { RefreshControl, type ScrollViewProps } from 'react-native';
 import {
-  Button,
   DataBanners,
   ErrorState,
   NotFoundState,
@@ -10,57 +9,53 @@ import {
   ScrollContainer,
   Skeleton,
 } from '../../components';
-import { ICONS } from '../../constants';
-import {
-  type RestaurantQuery,
-  useManualRefresh,
-  useRestaurant,
-  useStackNavigation,
-} from '../../hooks';
+import { type RestaurantQuery, useManualRefresh, useRestaurant } from '../../hooks';
 import { isNotFoundError } from '../../services';
 import { ActionBar } from './actions/ActionBar';
 import { useMarkSeen } from './actions/useMarkSeen';
+import { DetailFooter } from './footer/DetailFooter';
 import { HeaderCard } from './header/HeaderCard';
 import { StatusBanner } from './header/StatusBanner';
 import { HistorySections } from './history/HistorySections';
-import { LocationSection } from './location/LocationSection';
-import { NeighborsSection } from './location/NeighborsSection';
-import { RatingsCard } from './ratings/RatingsCard';
+import { MapSection } from './location/MapSection';
+import { RelatedSection } from './related/RelatedSection';
 
-interface DetailContentProps {
-  restaurant: Listing;
+const SCROLL_EVENT_INTERVAL_MS = 32;
+
+interface DetailContentProps extends Pick<ScrollViewProps, 'onScroll'> {
+  restaurant: Restaurant;
   query: RestaurantQuery;
 }
 
-function DetailContent({ restaurant, query }: DetailContentProps) {
-  const navigation = useStackNavigation();
+function DetailContent({ restaurant, query, onScroll }: DetailContentProps) {
   const refresh = useManualRefresh();
   const detail = query.data;
-  // False on the first render, so the name and grade are painted before the other sections.
+  // False on the first render, so the header is painted before the other sections.
   const isHeaderPainted = useDeferredValue(true, false);
   useMarkSeen(restaurant);
 
   return (
-    <ScrollContainer refreshControl={<RefreshControl {...refresh} />}>
+    <ScrollContainer
+      refreshControl={<RefreshControl {...refresh} />}
+      onScroll={onScroll}
+      scrollEventThrottle={SCROLL_EVENT_INTERVAL_MS}
+    >
       <StatusBanner restaurant={restaurant} />
-      <HeaderCard
-        restaurant={restaurant}
-        inspections={detail?.inspections}
-        isSummaryOnly={!isHeaderPainted}
-      />
+      <HeaderCard restaurant={restaurant} detail={detail} />
       {isHeaderPainted && (
         <>
           <ActionBar restaurant={restaurant} />
-          <RatingsCard restaurant={restaurant} placeId={detail?.placeId ?? null} />
-          <HistorySections query={query} />
-          <LocationSection restaurant={restaurant} />
-          {!!detail?.neighborCount && <NeighborsSection restaurantId={restaurant.id} />}
-          <Button
-            label="Report a problem"
-            variant="plain"
-            icon={ICONS.comment}
-            onPress={() => navigation.navigate('Feedback', { restaurantId: restaurant.id })}
-          />
+          <HistorySections query={query}>
+            {restaurant.listed && needsAlternatives(restaurant) && (
+              <RelatedSection relation="alternatives" restaurantId={restaurant.id} />
+            )}
+          </HistorySections>
+          <MapSection restaurant={restaurant} />
+          {detail && <RelatedSection relation="branches" restaurantId={restaurant.id} />}
+          {!!detail?.neighborCount && (
+            <RelatedSection relation="neighbors" restaurantId={restaurant.id} />
+          )}
+          <DetailFooter restaurant={restaurant} />
         </>
       )}
     </ScrollContainer>
@@ -69,21 +64,23 @@ function DetailContent({ restaurant, query }: DetailContentProps) {
 
 function DetailError({ query }: { query: RestaurantQuery }) {
   const { error, refetch } = query;
-  if (isNotFoundError(error)) {
-    return <NotFoundState title="We could not find that restaurant." />;
-  }
+  if (isNotFoundError(error)) return <NotFoundState title="We could not find that restaurant." />;
   return <ErrorState error={error} onRetry={refetch} />;
 }
 
+interface RestaurantDetailProps extends Pick<ScrollViewProps, 'onScroll'> {
+  id: string;
+}
+
 /** The content of the Detail screen and of the split view's detail pane. */
-export function RestaurantDetail({ id }: { id: string }) {
+export function RestaurantDetail({ id, onScroll }: RestaurantDetailProps) {
   const { query, restaurant } = useRestaurant(id);
   return (
     <>
       <DataBanners fetchedAt={query.dataUpdatedAt} />
       {query.data && <RefetchError query={query} />}
       {restaurant ? (
-        <DetailContent restaurant={restaurant} query={query} />
+        <DetailContent restaurant={restaurant} query={query} onScroll={onScroll} />
       ) : (
         <ScrollContainer>
           {query.error ? <DetailError query={query} /> : <Skeleton rowCount={3} />}

@@ -1,21 +1,8 @@
-import { displayName } from '@placard/domain';
-import { useEffect } from 'react';
-import { useRestaurant } from '../../hooks';
 import type { StackScreenProps } from '../../types';
+import { useScrolledTitle } from './header/useScrolledTitle';
 import { RestaurantDetail } from './RestaurantDetail';
 
-export function RestaurantDetailScreen({
-  navigation,
-  route,
-}: StackScreenProps<'RestaurantDetail'>) {
+export function RestaurantDetailScreen({ route }: StackScreenProps<'RestaurantDetail'>) {
   const { id } = route.params;
-  const detail = useRestaurant(id, { refetchOnMount: false }).query.data;
-  const name = detail && displayName(detail);
-
-  // `title` is the browser tab's title and the next screen's back label.
-  useEffect(() => {
-    if (name) navigation.setOptions({ title: name });
-  }, [navigation, name]);
-
-  return <RestaurantDetail key={id} id={id} />;
+  return <RestaurantDetail key={id} id={id} onScroll={useScrolledTitle(id)} />;
 }

@@ -11,7 +11,7 @@ export function NoMatches({ filters }: { filters: Filters }) {
     <EmptyState
       icon={ICONS.search}
       title="No restaurants match."
-      message="Try the address or the phone number. Food carts and groceries are not covered."
+      message="Try the address or the phone number. Food carts and groceries are not in this data."
     >
       {hasFilters(filters) && (
         <Button label="Clear filters" variant="outlined" onPress={clearFilters} />

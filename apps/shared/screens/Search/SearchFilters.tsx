@@ -1,4 +1,4 @@
-import type { Filters } from '@placard/domain';
+import type { Filters, SortOrder } from '@placard/domain';
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { Chip, FilterChips } from '../../components';
@@ -7,6 +7,7 @@ import type { TabScreenProps } from '../../types';
 
 interface SearchFiltersProps {
   filters: Filters;
+  sort: SortOrder | undefined;
   isNearMeOn: boolean;
   onToggleNearMe: () => void;
   /** Called when any chip is pressed. */
@@ -15,10 +16,10 @@ interface SearchFiltersProps {
 
 /** Memoized, so that the chips do not re-render on each keystroke. */
 export const SearchFilters = memo(function SearchFilters(props: SearchFiltersProps) {
-  const { filters, isNearMeOn, onToggleNearMe, onChange } = props;
+  const { filters, sort, isNearMeOn, onToggleNearMe, onChange } = props;
   const navigation = useNavigation<TabScreenProps<'Search'>['navigation']>();
 
-  function changeFilters(changes: Filters) {
+  function changeFilters(changes: Filters & { sort?: SortOrder }) {
     onChange();
     navigation.setParams(changes);
   }
@@ -32,6 +33,32 @@ export const SearchFilters = memo(function SearchFilters(props: SearchFiltersPro
     <FilterChips
       filters={filters}
       onChange={changeFilters}
+      recordChips={
+        <>
+          <Chip
+            role="checkbox"
+            label="Clean record"
+            isSelected={filters.record === 'clean'}
+            onPress={() =>
+              changeFilters({ record: filters.record === 'clean' ? undefined : 'clean' })
+            }
+          />
+          <Chip
+            role="checkbox"
+            label="No pests"
+            isSelected={filters.record === 'noPests'}
+            onPress={() =>
+              changeFilters({ record: filters.record === 'noPests' ? undefined : 'noPests' })
+            }
+          />
+          <Chip
+            role="checkbox"
+            label="Cleanest first"
+            isSelected={sort === 'cleanest'}
+            onPress={() => changeFilters({ sort: sort === 'cleanest' ? undefined : 'cleanest' })}
+          />
+        </>
+      }
       leadingChip={
         <Chip
           role="checkbox"

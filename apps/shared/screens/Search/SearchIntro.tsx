@@ -1,4 +1,5 @@
-import { BAND_RANGES, countOf, LETTERS } from '@placard/domain';
+import { BAND_RANGES, LETTERS } from '@placard/domain';
+import { countOf } from '@placard/messages';
 import { StyleSheet, View } from 'react-native';
 import { AppText, GradeBadge, TextButton } from '../../components';
 import { SPACING } from '../../constants';

@@ -1,4 +1,5 @@
-import { countOf, formatDistance, type SearchResult } from '@placard/domain';
+import { type SearchResult } from '@placard/domain';
+import { countOf } from '@placard/messages';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
@@ -29,8 +30,13 @@ interface SearchResultsProps {
   onSelectRecent: (query: string) => void;
 }
 
-function describeResults(total: number, first: SearchResult, { q, lat }: SearchCriteria): string {
+function describeResults(
+  total: number,
+  first: SearchResult,
+  { q, lat, sort }: SearchCriteria,
+): string {
   if (first.similar) return `No exact match · ${countOf(total, 'similar restaurant')}`;
+  if (sort === 'cleanest') return `${countOf(total, 'restaurant')} · cleanest first`;
   if (q) return countOf(total, 'restaurant');
   const order = lat !== undefined ? 'nearest first' : 'latest inspections first';
   return `${countOf(total, 'restaurant')} · ${order}`;
@@ -53,9 +59,6 @@ export const SearchResults = memo(function SearchResults(props: SearchResultsPro
           restaurant={result}
           onOpen={onOpen}
           isSelected={result.id === selectedId}
-          distance={
-            result.distanceMeters === null ? undefined : formatDistance(result.distanceMeters)
-          }
           accessibilityDetail={result.similar ? 'similar match' : undefined}
         />
       </>

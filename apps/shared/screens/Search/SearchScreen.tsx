@@ -22,9 +22,13 @@ export function SearchScreen({ navigation, route }: TabScreenProps<'Search'>) {
   const refresh = useManualRefresh();
 
   const filters = useMemo(() => parseFilters(route.params), [route.params]);
+  const sort = route.params?.sort === 'cleanest' ? ('cleanest' as const) : undefined;
   const { position } = nearMe;
   const q = input.query.length >= QUERY_LENGTH.min ? input.query : undefined;
-  const criteria = useMemo(() => ({ q, ...filters, ...position }), [q, filters, position]);
+  const criteria = useMemo(
+    () => ({ q, sort, ...filters, ...position }),
+    [q, sort, filters, position],
+  );
 
   const openResult = useCallback(
     (id: string) => {
@@ -41,6 +45,7 @@ export function SearchScreen({ navigation, route }: TabScreenProps<'Search'>) {
         <SearchField input={input} />
         <SearchFilters
           filters={filters}
+          sort={sort}
           isNearMeOn={nearMe.isOn}
           onToggleNearMe={nearMe.toggleNearMe}
           onChange={closeRecents}

@@ -1,4 +1,5 @@
-import { type AppleCredential, type Credentials, displayName } from '@placard/domain';
+import { type AppleCredential, type Credentials } from '@placard/domain';
+import { displayName } from '@placard/messages';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';

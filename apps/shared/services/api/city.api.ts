@@ -13,6 +13,9 @@ import type {
 } from '@placard/domain';
 import type { HttpClient, RequestOptions } from './http.client';
 
+/** The lists of other restaurants that Detail shows. Each is the last segment of its route. */
+export type Relation = 'neighbors' | 'alternatives' | 'branches';
+
 const buildRestaurantPath = (id: string) => `/restaurants/${encodeURIComponent(id)}`;
 
 /** The public routes. */
@@ -34,8 +37,8 @@ export function createCityApi({ sendRequest }: HttpClient) {
     fetchRestaurant: (id: string, signal: AbortSignal) =>
       fetchData<RestaurantDetail>({ url: buildRestaurantPath(id), signal }),
 
-    fetchNeighbors: (id: string, signal: AbortSignal) =>
-      fetchData<Restaurant[]>({ url: `${buildRestaurantPath(id)}/neighbors`, signal }),
+    fetchRelated: (id: string, relation: Relation, signal: AbortSignal) =>
+      fetchData<Restaurant[]>({ url: `${buildRestaurantPath(id)}/${relation}`, signal }),
 
     fetchGradeEvents: (params: FeedQuery, signal: AbortSignal) =>
       fetchPage<GradeEvent>({ url: '/grade-events', params, signal }),

@@ -1,4 +1,4 @@
-import { type Favorite, type Listing, rankFavorites, type Seen } from '@placard/domain';
+import { type Favorite, rankFavorites, type Restaurant, type Seen } from '@placard/domain';
 import type { Catalog } from '@placard/domain/catalog';
 import type { MemberAction } from './member-action.types';
 
@@ -12,12 +12,12 @@ export function getLastSeen(favorite: Favorite): Required<Seen> {
 }
 
 /** The server-assigned fields stay empty until the list is refetched. */
-function buildOptimisticFavorite(restaurant: Listing): Favorite {
+function buildOptimisticFavorite(restaurant: Restaurant): Favorite {
   return {
     userId: '',
     createdAt: '',
     restaurantId: restaurant.id,
-    restaurant: { placeId: null, updatedAt: '', ...restaurant },
+    restaurant,
     gradeAtSave: restaurant.currentGrade,
     lastSeenGrade: restaurant.currentGrade,
     lastSeenStatus: restaurant.status,
@@ -48,13 +48,13 @@ export function applyFavoriteAction(favorites: Favorite[], action: MemberAction)
   }
 }
 
-/** Replaces each restaurant that `catalog` has in a later version than the stored `favorites`. */
+/** Takes each restaurant from `catalog`, unless `favorites` has it from a later import. */
 export function applyCatalog(favorites: Favorite[], catalog: Catalog | null): Favorite[] {
-  const updated = favorites.map(favorite => {
-    const restaurant = catalog?.findRestaurant(favorite.restaurantId);
-    const isNewer = restaurant && restaurant.updatedAt > favorite.restaurant.updatedAt;
-    return isNewer ? { ...favorite, restaurant } : favorite;
-  });
-  const hasUpdates = updated.some((favorite, index) => favorite !== favorites[index]);
-  return hasUpdates ? rankFavorites(updated) : favorites;
+  return rankFavorites(
+    favorites.map(favorite => {
+      const restaurant = catalog?.findRestaurant(favorite.restaurantId);
+      const isCurrent = restaurant && restaurant.updatedAt >= favorite.restaurant.updatedAt;
+      return isCurrent ? { ...favorite, restaurant } : favorite;
+    }),
+  );
 }

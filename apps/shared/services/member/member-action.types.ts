@@ -1,8 +1,8 @@
-import type { Favorite, Listing } from '@placard/domain';
+import type { Favorite, Restaurant } from '@placard/domain';
 
 /** An operation that needs a session. It is serializable, so it can survive Apple's redirect. */
 export type MemberAction =
-  | { type: 'saveFavorite'; restaurant: Listing }
+  | { type: 'saveFavorite'; restaurant: Restaurant }
   | { type: 'removeFavorite'; favorite: Favorite; canUndo?: boolean }
   | { type: 'restoreFavorite'; favorite: Favorite }
   | { type: 'setAlerts'; enabled: boolean }

@@ -1,10 +1,19 @@
 import { cityDate, type Clock, type FeedQuery, type SearchQuery } from '@placard/domain';
 import { queryOptions, skipToken } from '@tanstack/react-query';
-import type { CityApi } from '../api/city.api';
+import type { CityApi, Relation } from '../api/city.api';
 import type { CitySource } from './city.source';
 import { QUERY_KEYS } from './query.keys';
 
 const PAGE_SIZE = 30;
+
+const CATALOG_METHODS = {
+  neighbors: 'findNeighbors',
+  alternatives: 'findAlternatives',
+  branches: 'findBranches',
+} as const;
+
+/** Several parts of Detail observe the ratings, and their mounts must share one request. */
+const PLACE_STALE_TIME_MS = 60_000;
 
 export type SearchCriteria = Omit<SearchQuery, 'cursor' | 'limit'>;
 
@@ -43,16 +52,17 @@ export function createCityQueries(source: CitySource, cityApi: CityApi, clock: C
         readCatalog: catalog => catalog.findDetail(id),
       }),
 
-    getNeighborOptions: (id: string) =>
-      source.buildItemOptions([...QUERY_KEYS.related, 'neighbors', id], {
-        fetchApi: signal => cityApi.fetchNeighbors(id, signal),
-        readCatalog: catalog => catalog.findNeighbors(id),
+    getRelatedOptions: (id: string, relation: Relation) =>
+      source.buildItemOptions([...QUERY_KEYS.related, relation, id], {
+        fetchApi: signal => cityApi.fetchRelated(id, relation, signal),
+        readCatalog: catalog => catalog[CATALOG_METHODS[relation]](id),
       }),
 
     getPlaceOptions: (placeId: string | null) =>
       queryOptions({
         queryKey: [...QUERY_KEYS.place, placeId],
         queryFn: placeId ? () => cityApi.fetchPlace(placeId) : skipToken,
+        staleTime: PLACE_STALE_TIME_MS,
       }),
   };
 }

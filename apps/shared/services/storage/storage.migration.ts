@@ -1,3 +1,4 @@
+import { deriveTrackRecord, type Favorite } from '@placard/domain';
 import { type AsyncStorage, createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { hashKey, type QueryClient } from '@tanstack/react-query';
 import { QUERY_KEYS } from '../queries/query.keys';
@@ -18,6 +19,14 @@ interface MigrationContext {
   queryPersistence: QueryPersistence;
 }
 
+/** Layout 1 had no track record. Its fields stay empty until the catalog or the API supplies them. */
+function upgradeFavorite({ restaurant, ...favorite }: Favorite): Favorite {
+  return {
+    ...favorite,
+    restaurant: { ...restaurant, ...deriveTrackRecord([], restaurant, null), placeId: null },
+  };
+}
+
 async function copyMemberQueries({
   responseDatabase,
   queryClient,
@@ -27,7 +36,9 @@ async function copyMemberQueries({
     const json = await responseDatabase.getItem(`v1:${hashKey(queryKey)}`);
     if (json === null) continue;
     const { data, dataUpdatedAt } = JSON.parse(json) as Version1Query;
-    queryClient.setQueryData(queryKey, data, { updatedAt: dataUpdatedAt });
+    const upgraded =
+      queryKey === QUERY_KEYS.favorites ? (data as Favorite[]).map(upgradeFavorite) : data;
+    queryClient.setQueryData(queryKey, upgraded, { updatedAt: dataUpdatedAt });
     await queryPersistence.saveAccountQuery(queryKey);
     // The first screen then restores and refetches it, as on any other launch.
     queryClient.removeQueries({ queryKey });

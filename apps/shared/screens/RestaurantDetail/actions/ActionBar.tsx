@@ -1,19 +1,15 @@
-import {
-  describeStanding,
-  displayName,
-  fullAddress,
-  type Listing,
-  restaurantLink,
-} from '@placard/domain';
+import { type Restaurant } from '@placard/domain';
+import { describeStanding, displayName, fullAddress, restaurantLink } from '@placard/messages';
 import { StyleSheet, View } from 'react-native';
 import { ICONS, SPACING } from '../../../constants';
 import { useServices } from '../../../contexts';
 import { useFavorites, useMemberAction, useMeta } from '../../../hooks';
 import { ActionButton } from './ActionButton';
 import { DirectionsButton } from './DirectionsButton';
+import { WebsiteButton } from './WebsiteButton';
 
 interface ActionProps {
-  restaurant: Listing;
+  restaurant: Restaurant;
 }
 
 function SaveButton({ restaurant }: ActionProps) {
@@ -51,6 +47,7 @@ export function ActionBar({ restaurant }: ActionProps) {
     <View style={styles.bar}>
       <SaveButton restaurant={restaurant} />
       <DirectionsButton restaurant={restaurant} />
+      <WebsiteButton restaurant={restaurant} />
       <ShareButton restaurant={restaurant} />
     </View>
   );

@@ -7,15 +7,27 @@ interface ActionButtonProps {
   icon: IconDefinition;
   label: string;
   color?: ColorName;
+  isDisabled?: boolean;
   onPress: () => void;
 }
 
-export function ActionButton({ icon, label, color = 'accent', onPress }: ActionButtonProps) {
+export function ActionButton({
+  icon,
+  label,
+  color = 'accent',
+  isDisabled,
+  onPress,
+}: ActionButtonProps) {
   const { colors } = useTheme();
+  const contentColor = isDisabled ? 'secondary' : color;
   return (
-    <Touchable onPress={onPress} style={[styles.button, { backgroundColor: colors.surface }]}>
-      <Icon icon={icon} size={20} color={color} />
-      <AppText variant="captionStrong" color={color}>
+    <Touchable
+      disabled={isDisabled}
+      onPress={onPress}
+      style={[styles.button, isDisabled && styles.disabled, { backgroundColor: colors.surface }]}
+    >
+      <Icon icon={icon} size={20} color={contentColor} />
+      <AppText variant="captionStrong" color={contentColor}>
         {label}
       </AppText>
     </Touchable>
@@ -25,11 +37,12 @@ export function ActionButton({ icon, label, color = 'accent', onPress }: ActionB
 const styles = StyleSheet.create({
   button: {
     flexGrow: 1,
-    minWidth: 88,
+    minWidth: 60,
     alignItems: 'center',
     gap: SPACING.xs,
-    paddingHorizontal: SPACING.sm,
+    paddingHorizontal: SPACING.xs,
     paddingVertical: 10,
     borderRadius: RADIUS.control,
   },
+  disabled: { opacity: 0.5 },
 });

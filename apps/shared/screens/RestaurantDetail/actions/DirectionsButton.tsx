@@ -1,4 +1,5 @@
-import { fullAddress, type Listing } from '@placard/domain';
+import { type Listing } from '@placard/domain';
+import { fullAddress } from '@placard/messages';
 import { useState } from 'react';
 import { ActionSheet, type ButtonProps } from '../../../components';
 import { ICONS } from '../../../constants';

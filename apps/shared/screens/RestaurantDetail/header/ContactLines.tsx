@@ -1,4 +1,6 @@
-import { formatPhone, fullAddress, type Listing } from '@placard/domain';
+import { type Listing } from '@placard/domain';
+import { isDialablePhone } from '@placard/domain/text';
+import { formatPhone, fullAddress } from '@placard/messages';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Icon, Touchable } from '../../../components';
 import { ICONS, SPACING } from '../../../constants';
@@ -17,7 +19,7 @@ export function ContactLines({ restaurant }: { restaurant: Listing }) {
           {fullAddress(restaurant)}
         </AppText>
       </View>
-      {phone !== null && (
+      {phone !== null && isDialablePhone(phone) && (
         <Touchable
           role="link"
           aria-label={`Call ${formatPhone(phone)}`}

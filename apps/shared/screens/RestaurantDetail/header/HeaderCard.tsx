@@ -1,18 +1,19 @@
 import {
-  displayName,
-  type Inspection,
-  type Listing,
+  getStanding,
+  type Restaurant,
+  type RestaurantDetail,
   type Standing,
-  STANDING_LABELS,
-  standingOf,
 } from '@placard/domain';
+import { displayName, STANDING_LABELS } from '@placard/messages';
 import { StyleSheet, View } from 'react-native';
-import { AppText, Card, GradeBadge, ScoreScale, Touchable } from '../../../components';
+import { AppText, Card, GradeBadge, Touchable } from '../../../components';
 import { type FaqId, SPACING } from '../../../constants';
-import { useOpenFaq, useToday } from '../../../hooks';
-import { CautionNotes } from './CautionNotes';
+import { useOpenFaq } from '../../../hooks';
+import { RatingsSlot } from '../ratings/RatingsSlot';
 import { ContactLines } from './ContactLines';
-import { describeGrade, describeLatestScore } from './header.text';
+import { LatestScore } from './LatestScore';
+import { RecordNotes } from './RecordNotes';
+import { RecordSentences } from './RecordSentences';
 
 const FAQ_BY_STANDING: Record<Standing, FaqId> = {
   A: 'scores',
@@ -26,25 +27,24 @@ const FAQ_BY_STANDING: Record<Standing, FaqId> = {
 };
 
 interface HeaderCardProps {
-  restaurant: Listing;
-  inspections: Inspection[] | undefined;
-  /** Omits the score scale and the contact lines. */
-  isSummaryOnly: boolean;
+  restaurant: Restaurant;
+  /** Undefined while the API is loading it. */
+  detail: RestaurantDetail | undefined;
 }
 
-export function HeaderCard({ restaurant, inspections = [], isSummaryOnly }: HeaderCardProps) {
+export function HeaderCard({ restaurant, detail }: HeaderCardProps) {
   const openFaq = useOpenFaq();
-  const today = useToday();
-  const standing = standingOf(restaurant);
-  const grade = describeGrade(restaurant, inspections, today);
+  const standing = getStanding(restaurant);
+  const standingFaqId = FAQ_BY_STANDING[standing];
+  const faqId = standingFaqId === 'scores' && restaurant.caution ? 'newerScore' : standingFaqId;
 
   return (
     <Card>
-      <View style={styles.summary}>
+      <View style={styles.identity}>
         <Touchable
           role="link"
           aria-label={`${STANDING_LABELS[standing]}. What it means`}
-          onPress={() => openFaq(FAQ_BY_STANDING[standing])}
+          onPress={() => openFaq(faqId)}
           style={styles.badge}
         >
           <GradeBadge standing={standing} size="large" />
@@ -57,33 +57,22 @@ export function HeaderCard({ restaurant, inspections = [], isSummaryOnly }: Head
             {displayName(restaurant)}
           </AppText>
           {restaurant.cuisine !== null && <AppText color="secondary">{restaurant.cuisine}</AppText>}
-          {grade && (
-            <View style={styles.grade}>
-              <AppText variant="bodyStrong">{grade.title}</AppText>
-              <AppText variant="caption" color="secondary">
-                {grade.detail}
-              </AppText>
-            </View>
-          )}
+          <RatingsSlot restaurant={restaurant} />
         </View>
       </View>
-      {restaurant.listed && <CautionNotes restaurant={restaurant} today={today} />}
-      {!isSummaryOnly && restaurant.listed && restaurant.latestScore !== null && (
-        <ScoreScale
-          label="Latest score"
-          score={restaurant.latestScore}
-          detail={describeLatestScore(restaurant, inspections)}
-        />
+      <RecordSentences restaurant={restaurant} detail={detail} />
+      {restaurant.listed && <RecordNotes restaurant={restaurant} />}
+      {restaurant.listed && (
+        <LatestScore restaurant={restaurant} inspections={detail?.inspections} />
       )}
-      {!isSummaryOnly && <ContactLines restaurant={restaurant} />}
+      <ContactLines restaurant={restaurant} />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  summary: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', gap: SPACING.lg },
+  identity: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', gap: SPACING.md },
   badge: { alignItems: 'center', gap: SPACING.xs },
   // With large text the badge's link widens, and this column wraps below it.
-  lines: { flexGrow: 1, flexBasis: '55%', gap: 2 },
-  grade: { marginTop: SPACING.sm },
+  lines: { flexGrow: 1, flexShrink: 1, flexBasis: '55%', gap: 2 },
 });

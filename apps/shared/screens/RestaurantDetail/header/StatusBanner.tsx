@@ -1,9 +1,9 @@
-import { closureLine, formatAge, type Listing, STANDING_LABELS } from '@placard/domain';
+import { type Listing } from '@placard/domain';
+import { closureLine, formatAge, STANDING_LABELS } from '@placard/messages';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components';
 import { RADIUS, SPACING } from '../../../constants';
-import { useTheme } from '../../../contexts';
-import { useToday } from '../../../hooks';
+import { useTheme, useToday } from '../../../contexts';
 
 const UNLISTED_EXPLANATION =
   'It may have shut for good or changed owners. Its past inspections are below.';

@@ -1,7 +1,8 @@
-import { AppText, Banner, Card, InlineError, Section, Skeleton } from '../../../components';
+import type { PropsWithChildren } from 'react';
+import { Banner, Card, InlineError, Section, Skeleton } from '../../../components';
 import { ICONS } from '../../../constants';
 import { type RestaurantQuery, useIsOffline } from '../../../hooks';
-import { FindingsSection } from './FindingsSection';
+import { FindingsSection } from '../findings/FindingsSection';
 import { InspectionRow } from './InspectionRow';
 import { ScoreChartSection } from './ScoreChartSection';
 
@@ -20,31 +21,30 @@ function HistoryPlaceholder({ query }: HistorySectionsProps) {
   return <Skeleton rowCount={2} />;
 }
 
-export function HistorySections(props: HistorySectionsProps) {
-  const detail = props.query.data;
+/** `children` are rendered between the findings and the scores. */
+export function HistorySections({ query, children }: PropsWithChildren<HistorySectionsProps>) {
+  const detail = query.data;
   if (!detail) {
     return (
       <Section title="Inspection history">
-        <HistoryPlaceholder {...props} />
+        <HistoryPlaceholder query={query} />
       </Section>
     );
   }
 
   const { inspections } = detail;
+  if (inspections.length === 0) return null;
   return (
     <>
       <FindingsSection inspections={inspections} />
-      <ScoreChartSection inspections={inspections} />
+      {children}
+      <ScoreChartSection detail={detail} />
       <Section title="Inspection history">
-        {inspections.length === 0 ? (
-          <AppText color="secondary">The health department has not inspected it yet.</AppText>
-        ) : (
-          <Card layout="rows">
-            {inspections.map(inspection => (
-              <InspectionRow key={inspection.id} inspection={inspection} />
-            ))}
-          </Card>
-        )}
+        <Card layout="rows">
+          {inspections.map(inspection => (
+            <InspectionRow key={inspection.id} inspection={inspection} />
+          ))}
+        </Card>
       </Section>
     </>
   );

@@ -1,30 +1,26 @@
-import {
-  countOf,
-  formatDate,
-  type Inspection,
-  isClosing,
-  isReopening,
-  STANDING_LABELS,
-} from '@placard/domain';
+import { type Inspection, isClosing, isPartialVisit, isReopening } from '@placard/domain';
+import { countOf, formatDate, formatInspectionType, STANDING_LABELS } from '@placard/messages';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Icon, InlineGrade, Tag, Touchable } from '../../../components';
 import { ICONS, SPACING } from '../../../constants';
-import { useStackNavigation } from '../../../hooks';
+import { useOpenReport } from './useOpenReport';
 
 export const InspectionRow = memo(function InspectionRow({
   inspection,
 }: {
   inspection: Inspection;
 }) {
-  const navigation = useStackNavigation();
-  const { id, restaurantId, date, type, score, grade, violations } = inspection;
+  const openReport = useOpenReport();
+  const { date, score, grade, violations } = inspection;
+  const type = formatInspectionType(inspection);
+  const typeLabel = isPartialVisit(inspection) ? `${type} · partial visit` : type;
   const criticalCount = violations.filter(({ critical }) => critical === 'Critical').length;
   const criticalLabel = `${criticalCount} critical`;
   const scoreLabel = score === null ? 'No score' : countOf(score, 'point');
   const labelParts = [
     formatDate(date),
-    type,
+    typeLabel,
     scoreLabel,
     grade && STANDING_LABELS[grade],
     criticalCount > 0 && criticalLabel,
@@ -35,9 +31,7 @@ export const InspectionRow = memo(function InspectionRow({
   return (
     <Touchable
       aria-label={labelParts.filter(Boolean).join(', ')}
-      onPress={() =>
-        navigation.navigate('InspectionReport', { id: restaurantId, inspectionId: id })
-      }
+      onPress={() => openReport(inspection)}
       style={styles.row}
     >
       <View style={styles.lines}>
@@ -49,7 +43,7 @@ export const InspectionRow = memo(function InspectionRow({
           </View>
         </View>
         <AppText variant="caption" color="secondary">
-          {type ?? 'Inspection'}
+          {typeLabel}
         </AppText>
         <View style={styles.line}>
           {isClosing(inspection) && <Tag label="Closed" fill="dangerFill" />}

@@ -1,73 +1,37 @@
-import { BAND_RANGES, countOf, formatDate, type Inspection, LETTERS } from '@placard/domain';
+import { BAND_RANGES, LETTERS, type RestaurantDetail } from '@placard/domain';
+import { countOf, formatDate } from '@placard/messages';
 import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Circle, Path, Polyline, Rect } from 'react-native-svg';
 import { AppText, Card, Section } from '../../../components';
 import { SPACING } from '../../../constants';
-import { useTheme } from '../../../contexts';
 import { buildChartPoints, type ChartPoint } from './chart.points';
+import { ScoreComparison } from './ScoreComparison';
+import { PLOT_PADDING, ScorePlot } from './ScorePlot';
 
-const BAND_HEIGHT = 40;
-const PLOT_HEIGHT = BAND_HEIGHT * LETTERS.length;
-/** Keeps markers at the edges of the plot from being clipped. */
-const PADDING = 8;
-
-function describePoint({ date, score, isClosure }: ChartPoint): string {
-  const parts = [score !== null && countOf(score, 'point'), isClosure && 'closed'];
+function describePoint({ date, score, isFull, isClosure }: ChartPoint): string {
+  const parts = [
+    score !== null && countOf(score, 'point'),
+    !isFull && 'partial visit',
+    isClosure && 'closed',
+  ];
   return `${formatDate(date)}: ${parts.filter(Boolean).join(', ')}`;
 }
 
-function Plot({ points, width }: { points: ChartPoint[]; width: number }) {
-  const { colors } = useTheme();
-  const getX = (point: ChartPoint) => PADDING * 2 + point.x * (width - PADDING * 4);
-  const getY = (point: ChartPoint) => PADDING + (1 - point.y) * PLOT_HEIGHT;
-  const scoredPoints = points.filter(point => point.score !== null);
-  return (
-    <Svg width={width} height={PLOT_HEIGHT + PADDING * 2}>
-      {LETTERS.map((letter, index) => (
-        <Rect
-          key={letter}
-          y={PADDING + PLOT_HEIGHT - (index + 1) * BAND_HEIGHT}
-          width={width}
-          height={BAND_HEIGHT - 1}
-          fill={colors[`band${letter}`]}
-          fillOpacity={0.16}
-        />
-      ))}
-      <Polyline
-        points={scoredPoints.map(point => `${getX(point)},${getY(point)}`).join(' ')}
-        fill="none"
-        stroke={colors.text}
-        strokeWidth={1.5}
-        strokeLinejoin="round"
-      />
-      {points.map(point =>
-        point.isClosure ? (
-          <Path
-            key={point.date}
-            d={`M${getX(point)} ${getY(point) - 8} l8 8 l-8 8 l-8 -8 z`}
-            fill={colors.danger}
-            stroke={colors.background}
-          />
-        ) : (
-          <Circle key={point.date} cx={getX(point)} cy={getY(point)} r={4} fill={colors.text} />
-        ),
-      )}
-    </Svg>
-  );
-}
-
-export const ScoreChartSection = memo(function ScoreChartSection(props: {
-  inspections: Inspection[];
+export const ScoreChartSection = memo(function ScoreChartSection({
+  detail,
+}: {
+  detail: RestaurantDetail;
 }) {
   const [width, setWidth] = useState(0);
-  const points = buildChartPoints(props.inspections);
+  const { inspections, comparison, cuisine } = detail;
+  const points = buildChartPoints(inspections);
   const [first, last] = [points[0], points[points.length - 1]];
   if (!first || !last || first === last) return null;
 
   return (
     <Section title="Scores over time">
       <Card>
+        {comparison && <ScoreComparison comparison={comparison} cuisine={cuisine} />}
         <View
           accessible
           role="img"
@@ -87,11 +51,12 @@ export const ScoreChartSection = memo(function ScoreChartSection(props: {
             ))}
           </View>
           <View style={styles.plot} onLayout={event => setWidth(event.nativeEvent.layout.width)}>
-            <Plot points={points} width={width} />
+            <ScorePlot points={points} width={width} />
           </View>
         </View>
         <AppText variant="caption" color="secondary">
           {formatDate(first.date)} to {formatDate(last.date)}. Lower is better.
+          {points.some(point => !point.isFull && !point.isClosure) && ' ○\u00a0Partial\u00a0visit'}
           {points.some(point => point.isClosure) && (
             <AppText variant="caption" color="danger">
               {' ◆\u00a0Closure'}
@@ -104,11 +69,11 @@ export const ScoreChartSection = memo(function ScoreChartSection(props: {
 });
 
 const styles = StyleSheet.create({
-  chart: { flexDirection: 'row', gap: SPACING.sm, marginVertical: -PADDING },
+  chart: { flexDirection: 'row', gap: SPACING.sm, marginVertical: -PLOT_PADDING },
   axis: {
     flexDirection: 'column-reverse',
     justifyContent: 'space-around',
-    marginVertical: PADDING,
+    marginVertical: PLOT_PADDING,
   },
   plot: { flex: 1 },
 });

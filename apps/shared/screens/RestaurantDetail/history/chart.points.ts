@@ -1,10 +1,19 @@
-import { daysBetween, daysOf, getBandPosition, type Inspection, isClosing } from '@placard/domain';
+import {
+  daysBetween,
+  daysOf,
+  getBandPosition,
+  type Inspection,
+  isClosing,
+  isFullInspection,
+} from '@placard/domain';
 
 export interface ChartPoint {
   date: string;
   /** Null for a closure that has no score. It is drawn at the top. */
   score: number | null;
   isClosure: boolean;
+  /** Only full inspections are on the line. */
+  isFull: boolean;
   /** From 0 (oldest) to 1 (newest). */
   x: number;
   /** From 0 (best) to 1 (worst). */
@@ -16,7 +25,10 @@ export function buildChartPoints(inspections: Inspection[]): ChartPoint[] {
   const days = daysOf(inspections)
     .map(visits => ({
       date: visits[0].date,
-      score: visits.find(visit => visit.score !== null)?.score ?? null,
+      score:
+        (visits.find(isFullInspection) ?? visits.find(visit => visit.score !== null))?.score ??
+        null,
+      isFull: visits.some(isFullInspection),
       isClosure: visits.some(isClosing),
     }))
     .filter(day => day.score !== null || day.isClosure);

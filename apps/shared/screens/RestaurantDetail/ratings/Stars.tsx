@@ -23,7 +23,7 @@ export function Stars({ rating, imageUrl }: StarsProps) {
         <Image source={{ uri: imageUrl }} resizeMode="contain" style={styles.image} />
       ) : (
         STAR_NUMBERS.map(starNumber => (
-          <Icon key={starNumber} icon={getStarIcon(starNumber, rating)} color="text" />
+          <Icon key={starNumber} icon={getStarIcon(starNumber, rating)} size={12} color="text" />
         ))
       )}
     </View>
@@ -31,6 +31,6 @@ export function Stars({ rating, imageUrl }: StarsProps) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: 2 },
-  image: { width: 102, height: 18 },
+  row: { flexDirection: 'row', gap: 1 },
+  image: { width: 79, height: 14 },
 });

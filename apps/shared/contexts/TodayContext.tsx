@@ -1,7 +1,7 @@
 import { cityDate, type Clock } from '@placard/domain';
 import { focusManager } from '@tanstack/react-query';
-import { useEffect, useMemo, useState } from 'react';
-import { useServices } from '../contexts';
+import { createContext, type PropsWithChildren, useContext, useEffect, useState } from 'react';
+import { useServices } from './ServicesContext';
 
 const TICK_INTERVAL_MS = 30_000;
 
@@ -22,8 +22,13 @@ export function useNow(clock: Clock): Date {
   return now;
 }
 
+const TodayContext = createContext('');
+
 /** The current date in New York. */
-export function useToday(): string {
+export const useToday = () => useContext(TodayContext);
+
+/** One timer serves every row, and rows re-render only when the date changes. */
+export function TodayProvider({ children }: PropsWithChildren) {
   const now = useNow(useServices().device.clock);
-  return useMemo(() => cityDate(now), [now]);
+  return <TodayContext value={cityDate(now)}>{children}</TodayContext>;
 }

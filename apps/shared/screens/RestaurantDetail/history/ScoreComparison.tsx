@@ -1,0 +1,45 @@
+import type { ScoreComparison as Comparison } from '@placard/domain';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../../components';
+import { SPACING } from '../../../constants';
+
+interface ScoreComparisonProps {
+  comparison: Comparison;
+  cuisine: string | null;
+}
+
+function Average({ label, score }: { label: string; score: number }) {
+  return (
+    <View accessible style={styles.average}>
+      <AppText variant="name">{score}</AppText>
+      <AppText variant="caption" color="secondary" style={styles.label}>
+        {label}
+      </AppText>
+    </View>
+  );
+}
+
+export function ScoreComparison({ comparison, cuisine }: ScoreComparisonProps) {
+  const { inspectionCount, average, cuisineAverage, cityAverage } = comparison;
+  return (
+    <View testID="score-comparison" style={styles.container}>
+      <AppText variant="captionStrong">
+        Average points over its last {inspectionCount} full inspections
+      </AppText>
+      <View style={styles.averages}>
+        <Average label="Here" score={average} />
+        {cuisine !== null && cuisineAverage !== null && (
+          <Average label={cuisine} score={cuisineAverage} />
+        )}
+        <Average label="Whole city" score={cityAverage} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { gap: SPACING.sm, marginBottom: SPACING.xs },
+  averages: { flexDirection: 'row', gap: SPACING.sm },
+  average: { flex: 1, alignItems: 'center' },
+  label: { textAlign: 'center' },
+});
