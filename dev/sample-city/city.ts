@@ -1,7 +1,7 @@
 import { addDays, type CalendarDate, cityDate, type Clock, daysBetween } from '@placard/domain';
 import { type InventedRestaurant, type PortalRow, toRows } from '../support/city.rows';
 import { createDice } from '../support/dice';
-import { inventAddress } from './addresses';
+import { CHELSEA_MARKET_ADDRESS, inventAddress } from './addresses';
 import { simulateHistory } from './history';
 import { inventName } from './names';
 
@@ -44,6 +44,7 @@ export function inventCity(date: CalendarDate, storefronts = STOREFRONTS): Inven
       camis,
       ...name,
       ...inventAddress(createDice(`address ${storefront - stall}`)),
+      ...(storefront < FOOD_HALL_STALLS && CHELSEA_MARKET_ADDRESS),
       visits: history
         .filter(({ day }) => day >= oldest)
         .map(visit => ({ date: dates[visit.day]!, ...visit })),

@@ -80,12 +80,17 @@ const CUISINES = (
   kinds: list(kinds),
 }));
 
+// As in the city's data, a chain can be filed under a long and a short name.
 const CHAINS = [
   { dba: "DIPPLIN' DONUTS", cuisine_description: 'Donuts', weight: 6 },
   { dba: 'MOONTERN COFFEE', cuisine_description: 'Coffee/Tea', weight: 3 },
   { dba: "MCQUIBBLE'S", cuisine_description: 'Hamburgers', weight: 2 },
   { dba: 'HEROWRIGHT SUBS', cuisine_description: 'Sandwiches', weight: 2 },
   { dba: "P.T. CLUCKERBY'S", cuisine_description: 'Chicken', weight: 1 },
+  { dba: 'GUMBOLEAUX', cuisine_description: 'Chicken', weight: 2 },
+  { dba: 'GUMBOLEAUX BAYOU KITCHEN', cuisine_description: 'Chicken', weight: 0.5 },
+  { dba: 'BURRITOVA', cuisine_description: 'Mexican', weight: 1 },
+  { dba: 'SLICEWICK', cuisine_description: 'Pizza', weight: 1 },
 ];
 
 export function inventName(dice: Dice) {

@@ -43,6 +43,7 @@ export interface InventedRestaurant {
   cuisine_description: string;
   latitude: string;
   longitude: string;
+  nta: string;
   visits: InventedVisit[];
 }
 
@@ -73,7 +74,7 @@ export function toRows(restaurants: InventedRestaurant[], recordDate: CalendarDa
         return [
           place.camis, place.dba, place.boro, place.building, place.street, place.zipcode, place.phone,
           place.cuisine_description, date, action, code, description, flag, String(score), grade,
-          grade && grade !== 'N' ? date : '', recorded, type, place.latitude, place.longitude, '',
+          grade && grade !== 'N' ? date : '', recorded, type, place.latitude, place.longitude, place.nta,
         ];
       });
     }),

@@ -67,3 +67,18 @@ test('has an example of every grade, status, highlight and summary', () => {
     lastFullInspection earlierPests earlierScore noFullInspection`.split(/\s+/);
   expect(expected.filter(state => !states.has(state))).toEqual([]);
 });
+
+test('every located restaurant has an NTA code', () => {
+  expect(city.filter(({ latitude, nta }) => latitude !== '0' && !nta)).toEqual([]);
+});
+
+test('has a food hall at Chelsea Market', () => {
+  const stalls = city.filter(({ building, street }) => building === '75' && street === '9 AVENUE');
+  expect(stalls.length).toBeGreaterThanOrEqual(12);
+});
+
+test('files a chain under a long and a short name', () => {
+  expect(city.map(({ dba }) => dba)).toEqual(
+    expect.arrayContaining(['GUMBOLEAUX', 'GUMBOLEAUX BAYOU KITCHEN']),
+  );
+});

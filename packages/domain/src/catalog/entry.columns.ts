@@ -54,6 +54,7 @@ export const ENTRY_COLUMNS: ColumnCodecs<CatalogEntry> = {
   cuisine: createDictionaryCodec('cuisine'),
   lat: createNullableCodec(COORDINATE),
   lng: createNullableCodec(COORDINATE),
+  nta: createDictionaryCodec('nta'),
   listed: BOOLEAN,
   updatedAt: createDictionaryCodec('updatedAt'),
   inspections: createListCodec(createRowCodec(INSPECTION_COLUMNS, ','), ';'),

@@ -1,4 +1,5 @@
 import { fromDayNumber, memoize, toDayNumber } from '../core';
+import { findNeighborhood } from '../gazetteer';
 import { deriveStanding, deriveTrackRecord, type Visit } from '../records';
 import type { CatalogHeader, Inspection, Restaurant } from '../schemas';
 import type { CatalogEntry, Citation, InspectionEntry } from './entry.types';
@@ -57,11 +58,13 @@ export function toInspections(
 }
 
 export function toRestaurant(
-  { inspections, events, ...fields }: CatalogEntry,
+  { inspections, events, nta, ...fields }: CatalogEntry,
   history: Inspection[],
   { hasRatings, recordDate }: CatalogHeader,
 ): Restaurant {
   const standing = deriveStanding(history);
   const trackRecord = deriveTrackRecord(history, standing, recordDate);
-  return { placeId: hasRatings ? fields.id : null, ...fields, ...standing, ...trackRecord };
+  const { id, lat, lng, borough } = fields;
+  const neighborhood = findNeighborhood({ lat, lng, borough, nta });
+  return { placeId: hasRatings ? id : null, neighborhood, ...fields, ...standing, ...trackRecord };
 }

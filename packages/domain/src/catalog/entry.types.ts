@@ -19,11 +19,13 @@ export interface InspectionEntry extends Pick<Inspection, 'date' | 'score' | 're
 
 export type EventEntry = Omit<GradeEvent, 'restaurant' | 'restaurantId'>;
 
-/** What the catalog stores for one restaurant. Its other fields are derived from `inspections`. */
+/** What the catalog stores for one restaurant. Its other fields are derived from these. */
 export interface CatalogEntry extends Omit<
   Restaurant,
-  keyof StandingRecord | keyof TrackRecord | 'placeId'
+  keyof StandingRecord | keyof TrackRecord | 'placeId' | 'neighborhood'
 > {
+  /** The city's 2010 Neighborhood Tabulation Area code, such as `QN70`. */
+  nta: string | null;
   /** Newest first. */
   inspections: InspectionEntry[];
   /** At most one of each kind. */

@@ -26,6 +26,7 @@ export function buildEntry({ history = [], ...fields } = {}) {
     cuisine: null,
     lat: null,
     lng: null,
+    nta: null,
     listed: true,
     updatedAt: HEADER.lastRefreshedAt,
     inspections: history.map((visit, index) =>

@@ -5,7 +5,7 @@ import { type Connection, isoInstant, type Queryable } from '../database';
 import { PACKED_HISTORY, unpackHistory } from './inspection.repository';
 
 export interface RestaurantRecord {
-  listing: Omit<Listing, keyof TrackRecord>;
+  listing: Omit<Listing, keyof TrackRecord | 'neighborhood'> & Pick<CatalogEntry, 'nta'>;
   lastLetter: Letter | null;
   fingerprint: string;
   updatedAt: string;
@@ -23,6 +23,7 @@ const COLUMNS: Columns<RestaurantRecord> = {
   cuisine: ({ listing }) => listing.cuisine,
   lat: ({ listing }) => listing.lat,
   lng: ({ listing }) => listing.lng,
+  nta: ({ listing }) => listing.nta,
   current_grade: ({ listing }) => listing.currentGrade,
   grade_date: ({ listing }) => listing.gradeDate,
   latest_score: ({ listing }) => listing.latestScore,
@@ -101,7 +102,7 @@ export async function* streamRestaurants(
     `DECLARE city NO SCROLL CURSOR FOR
      SELECT row_to_json(fields) AS restaurant, ${PACKED_HISTORY} AS history
      FROM restaurants r, LATERAL (
-       SELECT id, name, building, street, borough, zip, phone, cuisine, lat, lng, listed,
+       SELECT id, name, building, street, borough, zip, phone, cuisine, lat, lng, nta, listed,
               ${isoInstant('updated_at')} AS "updatedAt"
      ) fields
      WHERE r.import_run_id > $1`,

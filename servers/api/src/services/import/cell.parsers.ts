@@ -12,6 +12,8 @@ export const parseId = (text: string) => /^\d{1,20}$/.exec(whole(text))?.[0];
 
 export const parseZip = (text: string) => /^\d{5}\b/.exec(text)?.[0] ?? null;
 
+export const parseNta = (text: string) => /^[A-Z]{2}\d{2,4}$/.exec(text.toUpperCase())?.[0] ?? null;
+
 export function parsePhone(text: string) {
   return /^1?(\d{10})$/.exec(whole(text).replace(/[\s().+-]/g, ''))?.[1] ?? null;
 }

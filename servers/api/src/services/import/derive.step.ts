@@ -8,7 +8,7 @@ const criticalFirst = (a: Citation, b: Citation) =>
 
 /** Puts a restaurant's history in order and works out its standing. */
 export function deriveRestaurant(group: RestaurantGroup) {
-  const { id, name, building, street, borough, zip, phone, cuisine, lat, lng } = group;
+  const { id, name, building, street, borough, zip, phone, cuisine, lat, lng, nta } = group;
   const history = group.inspections.sort(newestFirst);
   for (const inspection of history) {
     inspection.gradeDate = isAwarded(inspection.grade)
@@ -27,6 +27,7 @@ export function deriveRestaurant(group: RestaurantGroup) {
     cuisine,
     lat,
     lng,
+    nta,
     listed: true,
     ...deriveStanding(history),
   };

@@ -9,7 +9,17 @@ const MAX_PER_PARENT = 1000;
 
 export interface RestaurantGroup extends Pick<
   CityRow,
-  'id' | 'name' | 'building' | 'street' | 'borough' | 'zip' | 'phone' | 'cuisine' | 'lat' | 'lng'
+  | 'id'
+  | 'name'
+  | 'building'
+  | 'street'
+  | 'borough'
+  | 'zip'
+  | 'phone'
+  | 'cuisine'
+  | 'lat'
+  | 'lng'
+  | 'nta'
 > {
   inspections: InspectionRecord[];
 }
@@ -100,7 +110,7 @@ export class CityGroups {
   }
 
   private mergeRestaurant(row: CityRow): RestaurantGroup {
-    const { id, name, building, street, borough, zip, phone, cuisine } = row;
+    const { id, name, building, street, borough, zip, phone, cuisine, nta } = row;
     const [lat, lng] = row.lat && row.lng ? [row.lat, row.lng] : [null, null];
     let group = this.restaurants.get(id);
     if (!group) {
@@ -115,6 +125,7 @@ export class CityGroups {
         cuisine,
         lat,
         lng,
+        nta,
         inspections: [],
       };
       this.restaurants.set(id, group);
@@ -128,6 +139,7 @@ export class CityGroups {
     group.cuisine = greater(group.cuisine, cuisine);
     group.lat = greater(group.lat, lat);
     group.lng = greater(group.lng, lng);
+    group.nta = greater(group.nta, nta);
     return group;
   }
 

@@ -25,6 +25,7 @@ export const COLUMN_TITLES = {
   recordDate: 'RECORD DATE',
   lat: 'LATITUDE',
   lng: 'LONGITUDE',
+  nta: 'NTA',
 };
 
 export type Column = keyof typeof COLUMN_TITLES;

@@ -62,6 +62,7 @@ export function createRowParser(header: Header, describe: (description: string) 
   const cuisine = read('cuisine', parsers.parseText);
   const lat = read('lat', parsers.parseCoordinate);
   const lng = read('lng', parsers.parseCoordinate);
+  const nta = read('nta', parsers.parseNta);
   const date = read('date', parsers.parseDate);
   const type = read('type', parsers.parseText);
   const action = read('action', parsers.parseText);
@@ -93,6 +94,7 @@ export function createRowParser(header: Header, describe: (description: string) 
       cuisine: cuisine(cells),
       lat: lat(cells),
       lng: lng(cells),
+      nta: nta(cells),
       date: date(cells) ?? refuse('INSPECTION DATE is blank'),
       type: type(cells),
       action: action(cells),

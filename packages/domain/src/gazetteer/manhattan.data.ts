@@ -1,0 +1,67 @@
+// Model-labelled. Columns: name | aliases | NTA codes | centers. Indentation nests areas.
+export const MANHATTAN_TABLE = `
+Lower Manhattan|Downtown Manhattan,Downtown
+  Financial District|FiDi|MN25,MN24,MN99|40.705 -74.010,40.709 -74.007,40.710 -74.012,40.707 -74.013,40.703 -74.013,40.712 -74.010
+    South Street Seaport|Seaport,Seaport District|MN25|40.7065 -74.002
+  Battery Park City|BPC|MN25|40.712 -74.016,40.716 -74.015,40.707 -74.018
+  Tribeca||MN24,MN25|40.716 -74.009,40.720 -74.009,40.719 -74.005,40.723 -74.009
+  Civic Center||MN24,MN25|40.714 -74.003
+  Chinatown||MN27,MN24|40.715 -73.998,40.717 -73.995,40.714 -73.994,40.717 -74.000,40.7175 -73.997
+  Two Bridges||MN27,MN28|40.711 -73.994
+  Little Italy||MN24|40.719 -73.998,40.720 -73.996
+  Lower East Side|LES|MN27,MN28|40.721 -73.988,40.718 -73.990,40.720 -73.984,40.715 -73.984,40.721 -73.992,40.715 -73.990
+  SoHo||MN24|40.724 -74.000,40.722 -74.003,40.726 -74.002,40.721 -74.000,40.724 -73.998
+    Hudson Square||MN24|40.726 -74.008
+  Nolita||MN24,MN27|40.722 -73.995,40.7235 -73.994
+  NoHo||MN23,MN22|40.727 -73.993
+Greenwich Village|The Village|MN23|40.729 -74.000,40.733 -73.994,40.734 -73.997,40.729 -73.997,40.731 -73.992,40.731 -74.000
+  West Village||MN23|40.733 -74.004,40.737 -74.005,40.737 -74.001,40.731 -74.006
+    Meatpacking District|Meatpacking|MN23,MN13|40.740 -74.007
+East Village|EV|MN22,MN28|40.728 -73.987,40.725 -73.988,40.731 -73.984,40.732 -73.988,40.727 -73.984
+  Alphabet City|Loisaida|MN28,MN22|40.724 -73.981,40.728 -73.979
+Stuyvesant Town|StuyTown,Peter Cooper Village,Stuyvesant Town-Peter Cooper Village|MN50|40.732 -73.978
+Gramercy|Gramercy Park|MN21,MN20|40.737 -73.984,40.734 -73.984,40.739 -73.986
+Union Square||MN13,MN21,MN23|40.736 -73.990
+Flatiron|Flatiron District|MN13,MN21|40.740 -73.990,40.739 -73.993,40.741 -73.987,40.742 -73.991
+NoMad||MN13,MN17,MN21,MN20|40.745 -73.988,40.744 -73.985,40.746 -73.990
+Kips Bay||MN20,MN21|40.741 -73.979,40.743 -73.978,40.739 -73.976
+  Curry Hill|Rose Hill,Little India|MN20,MN21|40.742 -73.982
+Chelsea|West Chelsea|MN13,MN17|40.743 -73.999,40.747 -74.004,40.745 -73.994,40.747 -73.993,40.743 -74.005,40.749 -73.998,40.751 -74.005,40.740 -73.998,40.744 -74.008
+Midtown|Midtown Manhattan,Midtown South|MN17,MN99|40.755 -73.982,40.760 -73.979,40.764 -73.979,40.751 -73.983,40.750 -73.992,40.765 -73.982,40.750 -73.987
+  Midtown West
+    Hudson Yards||MN13,MN15|40.754 -74.000,40.757 -74.002
+    Hell's Kitchen|Clinton|MN15,MN13|40.761 -73.991,40.765 -73.988,40.757 -73.995,40.764 -73.995,40.768 -73.989
+    Theater District||MN17,MN15|40.761 -73.985,40.763 -73.983
+      Times Square||MN17|40.757 -73.987,40.758 -73.985
+    Garment District|Fashion District|MN17,MN13|40.754 -73.990,40.753 -73.987,40.754 -73.993
+  Koreatown|K-Town|MN17|40.7475 -73.986
+  Midtown East||MN19,MN17,MN20|40.755 -73.975,40.760 -73.971,40.752 -73.977,40.762 -73.973,40.760 -73.967
+    Murray Hill||MN20,MN17|40.747 -73.977,40.749 -73.980,40.746 -73.981,40.746 -73.973
+    Turtle Bay||MN19|40.754 -73.969,40.752 -73.971
+    Tudor City||MN19,MN20|40.749 -73.971
+    Sutton Place||MN19|40.757 -73.963
+Upper East Side|UES|MN40,MN31,MN32|40.774 -73.959,40.777 -73.960,40.771 -73.956
+  Lenox Hill||MN31,MN40|40.764 -73.961,40.767 -73.967,40.768 -73.958,40.764 -73.967
+  Yorkville||MN32|40.775 -73.951,40.780 -73.949
+  Carnegie Hill||MN40|40.783 -73.955
+Roosevelt Island||MN31|40.762 -73.950,40.756 -73.955
+Upper West Side|UWS|MN12,MN14|40.782 -73.979,40.787 -73.975,40.793 -73.973,40.779 -73.978
+  Lincoln Square||MN14|40.773 -73.983,40.773 -73.989
+  Manhattan Valley||MN12,MN09|40.799 -73.965
+Central Park||MN99|40.772 -73.973,40.782 -73.965,40.794 -73.956
+Upper Manhattan|Uptown
+  Morningside Heights||MN09|40.806 -73.965,40.811 -73.960
+  Harlem|Central Harlem|MN03,MN11,MN34,MN09|40.804 -73.953,40.809 -73.948,40.815 -73.943,40.823 -73.939,40.806 -73.944
+    West Harlem
+      Manhattanville||MN06,MN09|40.817 -73.957
+      Hamilton Heights||MN04,MN06|40.824 -73.950,40.830 -73.948
+        Sugar Hill||MN04|40.828 -73.942
+    East Harlem|Spanish Harlem,El Barrio|MN33,MN34|40.790 -73.947,40.797 -73.940,40.802 -73.936,40.797 -73.946
+  Washington Heights|Wash Heights,The Heights|MN35,MN36|40.837 -73.942,40.846 -73.937,40.850 -73.934
+    Hudson Heights||MN35|40.854 -73.938
+    Fort George||MN35,MN01|40.858 -73.929
+  Inwood||MN01,MN35|40.865 -73.926,40.868 -73.919
+  Marble Hill||MN01|40.876 -73.910
+Randall's Island|Wards Island|MN99|40.793 -73.922
+Governors Island||MN99|40.690 -74.018
+`;
