@@ -11,6 +11,8 @@ const SEARCHES = [
   ...['pizza', 'piza', 'heron', 'broadway', '59 w 37th st', 'zinc', '2125550101'].map(q => ({ q })),
   { q: 'pizza', lat: 40.7505, lng: -73.987 },
   { lat: 40.7505, lng: -73.987 },
+  { q: 'pizza near herald square' },
+  { neighborhood: 'Midtown' },
   { borough: 'Brooklyn' },
   { grade: 'A' },
   { record: 'noPests', sort: 'cleanest' },

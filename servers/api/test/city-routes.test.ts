@@ -13,7 +13,7 @@ const findEvent = async (callApi, kind, id) =>
   (await callApi(`GET /grade-events?kind=${kind}`)).data.find(event => event.restaurantId === id);
 
 test.for([
-  ['/restaurants?q=pizza&borough=', schemas.Page(schemas.SearchResultSchema)],
+  ['/restaurants?q=pizza&borough=', schemas.SearchPageSchema],
   ['/restaurants/90000011', schemas.Reply(schemas.RestaurantDetailSchema)],
   ['/restaurants/90000014', schemas.Reply(schemas.RestaurantDetailSchema)],
   ['/restaurants/90000006/alternatives', schemas.Reply(Type.Array(schemas.NearbyRestaurantSchema))],

@@ -1,7 +1,7 @@
 import { TermColumn } from '../columns';
 import { mapValues } from '../core';
 import { compareText } from '../records';
-import type { Page, Restaurant, RestaurantDetail, SearchQuery } from '../schemas';
+import type { Restaurant, RestaurantDetail, SearchQuery } from '../schemas';
 import { createSearchEngine, type SearchMatch } from '../search';
 import type { CatalogData } from './catalog.data';
 import { createComparisonQuery } from './comparison.query';
@@ -10,7 +10,6 @@ import { createFeedQuery } from './feed.query';
 import type { IndexColumns } from './index.columns';
 import { createNearbyQueries } from './nearby.query';
 import { buildPage, getPageRange } from './page.util';
-import { createRowFilter } from './row.filter';
 
 export interface SearchHit {
   restaurant: Restaurant;
@@ -30,7 +29,7 @@ export function openCatalog(data: CatalogData) {
     numbers: data.numbers,
   };
   const reader = createEntryReader(data);
-  const searchRows = createSearchEngine(columns);
+  const searchRows = createSearchEngine(columns, reader.readRestaurant);
   const nearby = createNearbyQueries(columns, reader);
   const getComparison = createComparisonQuery(columns);
 
@@ -42,14 +41,24 @@ export function openCatalog(data: CatalogData) {
     };
   }
 
-  function searchRestaurants(query: SearchQuery): Page<SearchHit> {
-    const { q, lat, lng, sort } = query;
+  function searchRestaurants(query: SearchQuery) {
+    const { q = '', lat, lng } = query;
     const position = lat === undefined || lng === undefined ? undefined : { lat, lng };
-    const range = getPageRange(query);
-    const matchesFilters = createRowFilter(columns, query);
-    const { rows, total } = searchRows({ q, position, sort, matchesFilters }, range);
-    const hits = rows.map(({ row, match }) => ({ restaurant: reader.readRestaurant(row), match }));
-    return buildPage(hits, range.offset, total);
+    const sort = query.sort ?? (position ? 'nearest' : 'best');
+    const { offset, limit } = getPageRange(query);
+    const { hits, total, interpretation } = searchRows({
+      q,
+      filters: query,
+      position,
+      sort,
+      offset,
+      limit,
+    });
+    const data = hits.map(({ row, match }): SearchHit => ({
+      restaurant: reader.readRestaurant(row),
+      match,
+    }));
+    return { ...buildPage(data, offset, total), interpretation };
   }
 
   function listNeighborRows(row: number): number[] {
@@ -78,7 +87,7 @@ export function openCatalog(data: CatalogData) {
     data,
     header: data.header,
     /** The number of listed restaurants. */
-    restaurantCount: data.numbers.listed.reduce((sum, isListed) => sum + isListed, 0),
+    restaurantCount: columns.terms.listed.findRows('listed').length,
     reader,
     searchRestaurants,
     findRestaurant: createIdQuery(reader.readRestaurant),

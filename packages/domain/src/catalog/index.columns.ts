@@ -1,9 +1,9 @@
-import type { ColumnDefinitions, Columns } from '../columns';
-import { EVENT_KINDS, type EventKind, FILTERS, mapValues, toDayNumber } from '../core';
+import { type ColumnDefinitions, type Columns, toTerms } from '../columns';
+import { EVENT_KINDS, type EventKind, toDayNumber } from '../core';
 import { getExpiryDay } from '../records';
 import type { Restaurant } from '../schemas';
 import { SEARCH_COLUMNS } from '../search';
-import { addressKey, getChainKey } from '../text';
+import { addressKey } from '../text';
 import type { CatalogEntry } from './entry.types';
 
 /**
@@ -15,8 +15,6 @@ export const INDEX_FORMAT = 2;
 export interface IndexSource extends Restaurant, Pick<CatalogEntry, 'events'> {
   windowScores: number[];
 }
-
-const toTerms = (term: string | null) => (term ? [term] : []);
 
 /** For each event kind, the day number of the restaurant's event, or 0. */
 const EVENT_DAY_COLUMNS = Object.fromEntries(
@@ -35,11 +33,8 @@ const EVENT_DAY_COLUMNS = Object.fromEntries(
  */
 export const INDEX_COLUMNS = {
   terms: {
-    ...mapValues(FILTERS, ({ getMatches }): ((source: IndexSource) => string[]) => getMatches),
     ...SEARCH_COLUMNS.terms,
     address: restaurant => toTerms(addressKey(restaurant)),
-    chain: ({ name }) => toTerms(name && getChainKey(name)),
-    cuisine: ({ cuisine }) => toTerms(cuisine),
   },
   numbers: {
     ...EVENT_DAY_COLUMNS,

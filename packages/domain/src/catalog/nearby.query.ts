@@ -1,5 +1,6 @@
-import { metersApart, positionOf } from '../core';
+import { positionOf } from '../core';
 import type { NearbyRestaurant } from '../schemas';
+import { getRowDistance } from '../search';
 import type { EntryReader } from './entry.reader';
 import type { IndexColumns } from './index.columns';
 
@@ -12,17 +13,19 @@ interface RowDistance {
   distanceMeters: number;
 }
 
-export function createNearbyQueries({ terms, numbers }: IndexColumns, reader: EntryReader) {
+export function createNearbyQueries(columns: IndexColumns, reader: EntryReader) {
+  const { terms } = columns;
+
   /** Returns the located `candidateRows` other than `originRow`, with their distances from it. */
   function measureDistances(originRow: number, candidateRows: Int32Array): RowDistance[] {
     const origin = positionOf(reader.readRestaurant(originRow));
     if (!origin) return [];
-    return Array.from(candidateRows)
-      .filter(row => row !== originRow && numbers.lat[row] !== 0)
-      .map(row => ({
-        row,
-        distanceMeters: metersApart(numbers.lat[row]! - origin.lat, numbers.lng[row]! - origin.lng),
-      }));
+    const distances: RowDistance[] = [];
+    candidateRows.forEach(row => {
+      const distanceMeters = getRowDistance(columns, row, origin);
+      if (row !== originRow && distanceMeters !== null) distances.push({ row, distanceMeters });
+    });
+    return distances;
   }
 
   function readNearest(candidates: RowDistance[]): NearbyRestaurant[] {

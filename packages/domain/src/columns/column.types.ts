@@ -12,3 +12,5 @@ export interface Columns<Definitions extends ColumnDefinitions<never>> {
   terms: Record<keyof Definitions['terms'], TermColumn>;
   numbers: Record<keyof Definitions['numbers'], Float64Array>;
 }
+
+export const toTerms = (term: string | null) => (term ? [term] : []);

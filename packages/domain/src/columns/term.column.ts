@@ -1,4 +1,4 @@
-import { findLowerBound } from '../core';
+import { findTextIndex } from '../core';
 
 /** A dictionary-coded column that holds an ordered list of strings in each row. */
 export interface TermColumnData {
@@ -50,7 +50,7 @@ export class TermColumn implements TermColumnData {
   }
 
   findTermId(term: string): number | undefined {
-    const termId = findLowerBound(this.terms, candidate => candidate >= term);
+    const termId = findTextIndex(this.terms, term);
     return this.terms[termId] === term ? termId : undefined;
   }
 
@@ -60,9 +60,10 @@ export class TermColumn implements TermColumnData {
     return rows.subarray(starts[termId], starts[termId + 1]);
   }
 
-  countRows(termId: number): number {
-    const { starts } = this.postings;
-    return starts[termId + 1]! - starts[termId]!;
+  /** Returns the rows of the term ids from `start` up to `end`. */
+  getRangeRows({ start, end }: { start: number; end: number }): Int32Array {
+    const { starts, rows } = this.postings;
+    return rows.subarray(starts[start], starts[end]);
   }
 
   findRows(term: string): Int32Array {
@@ -70,10 +71,19 @@ export class TermColumn implements TermColumnData {
     return termId === undefined ? NO_ROWS : this.getRows(termId);
   }
 
+  countTerms(row: number): number {
+    return this.rowStarts[row + 1]! - this.rowStarts[row]!;
+  }
+
   /** Returns undefined for a row without terms. */
   getFirstTermId(row: number): number | undefined {
     const start = this.rowStarts[row]!;
     return start < this.rowStarts[row + 1]! ? this.termIds[start] : undefined;
+  }
+
+  getFirstTerm(row: number): string | undefined {
+    const termId = this.getFirstTermId(row);
+    return termId === undefined ? undefined : this.terms[termId];
   }
 
   /** Returns the rows that have the first term of `row`, including `row`. */

@@ -29,7 +29,7 @@ export const MAX_FEED_DAYS = 366;
 
 export const DEFAULT_PAGE_SIZE = 20;
 
-export const QUERY_LENGTH = { min: 2, max: 120 } as const;
+export const QUERY_LENGTH = { min: 2, max: 500 } as const;
 
 export interface Position {
   lat: number;

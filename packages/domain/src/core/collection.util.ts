@@ -43,3 +43,30 @@ export function memoize<Key, Value>(computeValue: (key: Key) => Value): (key: Ke
     return value;
   };
 }
+
+/** Returns a cache that is emptied when it reaches `maxSize`, so its keys can come from user input. */
+export function createBoundedCache<Value>(maxSize: number) {
+  const values = new Map<string, Value>();
+  return (key: string, computeValue: () => Value): Value => {
+    let value = values.get(key);
+    if (value === undefined) {
+      if (values.size >= maxSize) values.clear();
+      value = computeValue();
+      values.set(key, value);
+    }
+    return value;
+  };
+}
+
+/** Returns the index of the first of `sortedTexts` that is not below `text`. */
+export function findTextIndex(sortedTexts: string[], text: string): number {
+  return findLowerBound(sortedTexts, candidate => candidate >= text);
+}
+
+/** Returns the range of `sortedTexts` that start with `prefix`, which must be ASCII. */
+export function findPrefixRange(sortedTexts: string[], prefix: string) {
+  return {
+    start: findTextIndex(sortedTexts, prefix),
+    end: findTextIndex(sortedTexts, `${prefix}~`),
+  };
+}

@@ -1,9 +1,14 @@
+import { AREAS } from '../gazetteer/area.constants';
+import { getAreaNames } from '../gazetteer/neighborhood.rules';
 import { type Borough, BOROUGHS, type Grade, GRADES, type Status } from './city.constants';
+import { CUISINES } from './cuisine.constants';
 
 /** The fields of a restaurant that filters read. */
 interface FilterFields {
   borough: Borough | null;
+  neighborhood: string | null;
   currentGrade: Grade;
+  cuisine: string | null;
   status: Status;
   noPests: boolean;
   cleanRecord: boolean;
@@ -11,6 +16,8 @@ interface FilterFields {
 
 interface FilterDefinition<Value extends string> {
   values: readonly Value[];
+  /** The city can add values, so any text is accepted. */
+  isOpenSet?: boolean;
   /** Returns the values of this filter that `restaurant` matches. */
   getMatches: (restaurant: FilterFields) => Value[];
 }
@@ -29,6 +36,15 @@ export const FILTERS = {
   grade: defineFilter({
     values: GRADES,
     getMatches: ({ currentGrade, status }) => (status === 'closed' ? [] : [currentGrade]),
+  }),
+  cuisine: defineFilter({
+    values: CUISINES,
+    isOpenSet: true,
+    getMatches: ({ cuisine }) => (cuisine ? [cuisine] : []),
+  }),
+  neighborhood: defineFilter({
+    values: AREAS.map(({ name }) => name),
+    getMatches: ({ neighborhood }) => (neighborhood ? getAreaNames(neighborhood) : []),
   }),
   record: defineFilter<'clean' | 'noPests'>({
     values: ['clean', 'noPests'],
@@ -49,8 +65,11 @@ export const FILTER_NAMES = Object.keys(FILTERS) as FilterName[];
 export function parseFilters(parameters: Partial<Record<FilterName, unknown>> = {}): Filters {
   return Object.fromEntries(
     FILTER_NAMES.map(name => {
-      const values: readonly string[] = FILTERS[name].values;
-      return [name, values.find(value => value === parameters[name])];
+      const { values, isOpenSet }: FilterDefinition<string> = FILTERS[name];
+      const value = parameters[name];
+      const isValid =
+        typeof value === 'string' && (isOpenSet ? value !== '' : values.includes(value));
+      return [name, isValid ? value : undefined];
     }),
   );
 }

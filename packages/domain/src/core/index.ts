@@ -9,3 +9,4 @@ export * from './band.scale';
 export * from './city.bounds';
 export * from './collection.util';
 export * from './filter.rules';
+export * from './cuisine.constants';

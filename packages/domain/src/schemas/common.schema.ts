@@ -52,8 +52,8 @@ export const pageParameters = {
   ),
 };
 
-export const filterParameters = mapValues(FILTERS, ({ values }) =>
-  Type.Optional(OneOf(values)),
+export const filterParameters = mapValues(FILTERS, ({ values, isOpenSet }) =>
+  Type.Optional(isOpenSet ? Type.String({ maxLength: 100, examples: values }) : OneOf(values)),
 ) as {
   [Name in FilterName]: Type.TOptional<Type.TUnsafe<FilterValue<Name>>>;
 };

@@ -9,6 +9,7 @@ import {
   InstantSchema,
   Nullable,
   OneOf,
+  Page,
   pageParameters,
   StatusSchema,
 } from './common.schema';
@@ -24,6 +25,7 @@ const ListingSchema = Type.Object({
   building: Nullable(Type.String()),
   street: Nullable(Type.String()),
   borough: Nullable(BoroughSchema),
+  neighborhood: Nullable(Type.String({ description: 'Model-labelled; null without a position' })),
   zip: Nullable(Type.String()),
   phone: Nullable(Type.String({ description: 'Ten digits' })),
   cuisine: Nullable(Type.String()),
@@ -105,6 +107,31 @@ export type SearchQuery = Static<typeof SearchQuerySchema>;
 export const SearchResultSchema = Type.Object({
   ...RestaurantSchema.properties,
   similar: Type.Boolean({ description: 'A loose match, listed after every true one' }),
-  distanceMeters: Nullable(Type.Integer()),
+  outsidePlace: Type.Boolean({ description: 'It is not in the place that the query names' }),
+  distanceMeters: Nullable(
+    Type.Integer({ description: 'From the position, or else from the place that the query names' }),
+  ),
 });
 export type SearchResult = Static<typeof SearchResultSchema>;
+
+const SearchInterpretationSchema = Type.Object({
+  cuisine: Nullable(
+    Type.String({ description: 'Set when the query asks for a cuisine, not a name' }),
+  ),
+  place: Nullable(
+    Type.Object({
+      kind: OneOf(['area', 'venue', 'landmark', 'corner', 'street', 'address']),
+      name: Type.String({ description: "Streets are in the city's spelling; a corner is 'A & B'" }),
+    }),
+  ),
+  matchCount: Type.Integer({
+    description: 'The results that are neither similar nor outside the place',
+  }),
+});
+export type SearchInterpretation = Static<typeof SearchInterpretationSchema>;
+
+export const SearchPageSchema = Type.Object({
+  ...Page(SearchResultSchema).properties,
+  interpretation: SearchInterpretationSchema,
+});
+export type SearchPage = Static<typeof SearchPageSchema>;

@@ -1,19 +1,31 @@
-import type { ColumnDefinitions, Columns } from '../columns';
-import { toDayNumber } from '../core';
+import { type ColumnDefinitions, type Columns, toTerms } from '../columns';
+import { FILTERS, mapValues, positionOf, toDayNumber } from '../core';
 import type { Listing } from '../schemas';
-import { getNameWords, keyWordsOf, spanOf, tokenizeRestaurant } from './search.tokens';
+import { foldWords, getChainKey, listHouseNumbers, listNameKeys, streetNames } from '../text';
+import { getCellKey } from './lookup/grid.cells';
+
+interface SearchSource extends Listing {
+  windowScores: number[];
+}
 
 export const SEARCH_COLUMNS = {
   terms: {
-    tokens: restaurant => tokenizeRestaurant(restaurant).map(({ term }) => term),
-    /** Parallel to `tokens`. */
-    tokenShapes: restaurant =>
-      tokenizeRestaurant(restaurant).map(({ kind, field, span }) => `${kind} ${field} ${span}`),
+    ...mapValues(FILTERS, ({ getMatches }): ((source: SearchSource) => string[]) => getMatches),
+    listed: () => ['listed'],
+    /** In the order of the name. */
+    nameWords: ({ name }) => foldWords(name ?? ''),
+    /** The name without spaces: first without its filler words, then with them. */
+    nameKey: ({ name }) => listNameKeys(foldWords(name ?? '')),
+    chain: ({ name }) => toTerms(name && getChainKey(name)),
+    house: listHouseNumbers,
+    street: ({ street, borough }) => (street ? streetNames(street, borough) : []),
+    zip: ({ zip }) => toTerms(zip),
+    cell(restaurant) {
+      const position = positionOf(restaurant);
+      return toTerms(position && getCellKey(position));
+    },
   },
   numbers: {
-    listed: () => 1,
-    nameWords: restaurant => spanOf(0, getNameWords(restaurant).length),
-    nameKeyWords: restaurant => keyWordsOf(getNameWords(restaurant)),
     lastInspectionDay: ({ lastInspectionDate: date }) => (date ? toDayNumber(date) : 0),
     scoreSum: ({ windowScores }) => windowScores.reduce((sum, score) => sum + score, 0),
     scoreCount: ({ windowScores }) => windowScores.length,
@@ -22,6 +34,6 @@ export const SEARCH_COLUMNS = {
     lat: ({ lat }) => lat ?? 0,
     lng: ({ lng }) => lng ?? 0,
   },
-} satisfies ColumnDefinitions<Listing & { windowScores: number[] }>;
+} satisfies ColumnDefinitions<SearchSource>;
 
 export type SearchColumns = Columns<typeof SEARCH_COLUMNS>;

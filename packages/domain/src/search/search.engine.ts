@@ -1,74 +1,69 @@
-import { metersApart, type Position, type SortOrder } from '../core';
-import type { SearchResult } from '../schemas';
-import { foldWords } from '../text';
-import { getCleanlinessRank } from './cleanliness.rank';
+import { hasFilters, mapValues } from '../core';
+import type { Listing, SearchInterpretation } from '../schemas';
+import { createRegionIndex } from './lookup/region.index';
+import { createStreetIndex } from './lookup/street.index';
+import { findBestMatch } from './match/match.set';
+import { createQueryMatcher, type MatchedInterpretation } from './match/query.matcher';
+import { findQueriedFood } from './match/word.expander';
+import { createQueryParser } from './parse/query.parser';
+import { createRowFilter } from './row.filter';
 import type { SearchColumns } from './search.columns';
-import { openCorpus } from './search.corpus';
-import { Matcher } from './search.matcher';
-import { matchPhone } from './search.phone';
-import { LAST_IN_TIE, Ranking } from './search.ranking';
-import { MAX_WORDS } from './search.tokens';
+import type { RowPage, SearchRequest } from './search.types';
+import { sortMatches } from './sort/match.sorter';
+import { groupIntoTiers, isSimilar } from './sort/match.tiers';
+import { createRowBrowser } from './sort/row.browser';
 
-interface SearchRequest {
-  q?: string;
-  position?: Position;
-  sort?: SortOrder;
-  matchesFilters: (row: number) => boolean;
+type ReadRestaurant = (row: number) => Listing;
+
+function getCuisine({ interpretation: { what } }: MatchedInterpretation): string | null {
+  const food = findQueriedFood(what);
+  return food && !food.isDish ? food.cuisines[0]! : null;
 }
 
-export type SearchMatch = Pick<SearchResult, 'similar' | 'distanceMeters'>;
+function getPlace(
+  { terms }: SearchColumns,
+  readRestaurant: ReadRestaurant,
+  { interpretation, matches }: MatchedInterpretation,
+): SearchInterpretation['place'] {
+  const { region, streets, house } = interpretation;
+  if (!streets) return region?.place ?? null;
+  const { row } = findBestMatch(matches)!;
+  const { building, street } = readRestaurant(row);
+  const isAtAddress =
+    house !== undefined && terms.house.hasTerm(row, terms.house.findTermId(house));
+  return isAtAddress
+    ? { kind: 'address', name: `${building} ${street}` }
+    : { kind: 'street', name: street! };
+}
 
-const EXACT = { typingCost: 0, fullCost: 0 };
+/** Returns the search function for `columns`. Its stages are parse, match, filter and sort. */
+export function createSearchEngine(columns: SearchColumns, readRestaurant: ReadRestaurant) {
+  const parseQuery = createQueryParser(
+    createStreetIndex(columns.terms.street.terms),
+    createRegionIndex(columns),
+  );
+  const matchQuery = createQueryMatcher(columns);
+  const browseRows = createRowBrowser(columns);
 
-/** Returns the search function for `columns`. Matches that tie are ordered by row index. */
-export function createSearchEngine(columns: SearchColumns) {
-  const corpus = openCorpus(columns);
-  const matcher = new Matcher(corpus);
-  const ranking = new Ranking(corpus.size);
+  return function searchRows(request: SearchRequest): RowPage {
+    const query = request.q ? parseQuery(request.q) : null;
+    if (!query) return browseRows(request);
 
-  function getDistance(row: number, from: Position | undefined) {
-    const lat = corpus.lat[row]!;
-    return from && lat ? metersApart(lat - from.lat, corpus.lng[row]! - from.lng) : null;
-  }
+    const results = matchQuery(query);
+    let tiers = groupIntoTiers(results);
 
-  function collectMatches({ q, position, sort, matchesFilters }: SearchRequest) {
-    const accept = (row: number, similar: boolean, match: typeof EXACT) => {
-      if (!matchesFilters(row) || ranking.has(row)) return;
-      if (sort === 'cleanest') ranking.add(row, similar, 0, getCleanlinessRank(columns, row));
-      else if (position)
-        ranking.add(row, similar, match.typingCost, getDistance(row, position) ?? LAST_IN_TIE);
-      // With nothing to match, the most recently inspected come first.
-      else
-        ranking.add(
-          row,
-          similar,
-          match.fullCost,
-          q ? 0 : LAST_IN_TIE - corpus.lastInspectionDay[row]!,
-        );
+    if (hasFilters(request.filters)) {
+      const matchesFilters = createRowFilter(columns, request.filters);
+      tiers = mapValues(tiers, matches => matches.filter(({ row }) => matchesFilters(row)));
+    }
+
+    const [best] = results;
+    const [firstMatch] = tiers.good;
+    const interpretation = {
+      cuisine: best ? getCuisine(best) : null,
+      place: best ? getPlace(columns, readRestaurant, best) : null,
+      matchCount: firstMatch && isSimilar(firstMatch) ? 0 : tiers.good.length + tiers.weak.length,
     };
-
-    if (!q) {
-      for (let row = 0; row < corpus.size; row++) {
-        if (position ? corpus.lat[row] : corpus.listed[row]) accept(row, false, EXACT);
-      }
-      return;
-    }
-    const phoneRows = matchPhone(q, corpus.phone);
-    if (phoneRows?.length) {
-      for (const row of phoneRows) accept(row, false, EXACT);
-      return;
-    }
-    const words = foldWords(q).slice(0, MAX_WORDS);
-    if (words.length > 0) matcher.match(words, { accept });
-  }
-
-  return function searchRows(request: SearchRequest, range: { offset: number; limit: number }) {
-    ranking.clear();
-    collectMatches(request);
-    const rows = ranking.page(range.offset, range.limit).map(({ row, similar }) => ({
-      row,
-      match: { similar, distanceMeters: getDistance(row, request.position) } satisfies SearchMatch,
-    }));
-    return { rows, total: ranking.count };
+    return { ...sortMatches(columns, tiers, best?.interpretation.region, request), interpretation };
   };
 }

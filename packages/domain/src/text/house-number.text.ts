@@ -45,3 +45,12 @@ export function houseNumber(building: string | null): string {
 export function getFirstHouseNumber(address: Address): string {
   return parseHouseRange(address)?.[0] ?? houseNumber(address.building);
 }
+
+/** Returns each number that the address is typed with: both ends of a range, and 764 for 764A. */
+export function listHouseNumbers(address: Address): string[] {
+  const number = houseNumber(address.building);
+  const numbers = [...(parseHouseRange(address) ?? []), number, number.replace(/[a-z]$/, '')];
+  return numbers.filter(
+    (candidate, index) => candidate !== '' && numbers.indexOf(candidate) === index,
+  );
+}

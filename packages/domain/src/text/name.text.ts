@@ -1,4 +1,4 @@
-import { FILLER_WORDS, foldWords } from './fold.text';
+import { FILLER_WORDS } from './fold.text';
 
 /** A name without its store number and company form, as a provider would list it. */
 export function tradingName(name: string): string {
@@ -8,9 +8,13 @@ export function tradingName(name: string): string {
     .trim();
 }
 
-/** Equal for the branches of a chain. Empty if `name` has no distinctive word. */
-export function getChainKey(name: string): string {
-  return foldWords(tradingName(name).replace(/\(.*\)/, ''))
-    .filter(word => !FILLER_WORDS.has(word))
-    .join('');
+/** Joins the words of a name without its filler, so that spacing and "The" make no difference. */
+export function getNameKey(words: string[]): string {
+  return words.filter(word => !FILLER_WORDS.has(word)).join('');
+}
+
+/** Returns the key of `words`, and also all of them joined if that differs. */
+export function listNameKeys(words: string[]): string[] {
+  const [key, joined] = [getNameKey(words), words.join('')];
+  return (key === joined ? [key] : [key, joined]).filter(Boolean);
 }

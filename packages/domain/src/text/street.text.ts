@@ -13,7 +13,7 @@ export const ADDRESS_WORDS = [
   ...STREET_KINDS,
   ...groups(`boulevard blvd, parkway pkwy pky, turnpike tpke tpk, highway hwy, square sq,
     expressway expy expwy, plaza plz, circle cir, center ctr, broadway bway, fort ft, mount mt,
-    point pt, international intl, east e, west w, north n, south s`),
+    point pt, heights hts, international intl, east e, west w, north n, south s`),
 ];
 
 const FULL_WORDS = new Map(

@@ -18,6 +18,7 @@ export function buildListing(fields = {}) {
     cuisine: null,
     lat: null,
     lng: null,
+    neighborhood: null,
     currentGrade: 'A',
     gradeDate: '2026-01-05',
     latestScore: 9,

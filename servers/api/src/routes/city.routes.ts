@@ -31,9 +31,9 @@ export function cityRoutes(api: Api, context: Context) {
       preValidation: dropEmptyParameters,
       schema: {
         tags,
-        summary: 'Search by name, address, cuisine or phone, best first',
+        summary: 'Search by name, food, place, address, phone or pasted link',
         querystring: schemas.SearchQuerySchema,
-        response: answers(Page(schemas.SearchResultSchema)),
+        response: answers(schemas.SearchPageSchema),
       },
     },
     ({ query }, reply) => {

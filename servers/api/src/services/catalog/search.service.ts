@@ -13,10 +13,10 @@ function serializeMatch(match: SearchHit['match']): Buffer {
   return Buffer.from(`,${JSON.stringify(match).slice(1)}`);
 }
 
-const EXACT_MATCH = serializeMatch({ similar: false, distanceMeters: null });
+const EXACT_MATCH = serializeMatch({ similar: false, outsidePlace: false, distanceMeters: null });
 
 function serializeHit({ restaurant, match }: SearchHit): Buffer[] {
-  const isExact = !match.similar && match.distanceMeters === null;
+  const isExact = !match.similar && !match.outsidePlace && match.distanceMeters === null;
   return [serializeRestaurant(restaurant), isExact ? EXACT_MATCH : serializeMatch(match)];
 }
 
@@ -25,7 +25,7 @@ export function searchRestaurants(catalog: Catalog, query: SearchQuery): Buffer 
   const { q, lat, lng } = query;
   if ((lat === undefined) !== (lng === undefined))
     throw invalid('Give both lat and lng, or neither.');
-  if (!q && lat === undefined && !hasFilters(query)) {
+  if (!q && lat === undefined && !query.sort && !hasFilters(query)) {
     throw invalid(`Type at least ${QUERY_LENGTH.min} characters, or give a filter or a position.`);
   }
   if (query.sort === 'nearest' && lat === undefined)

@@ -1,4 +1,4 @@
-import type { SearchColumns } from './search.columns';
+import type { SearchColumns } from '../search.columns';
 
 /** One typical score is added to every mean, so that a single lucky inspection does not lead. */
 const PRIOR_SCORE = 17;
