@@ -4,6 +4,7 @@ const TRANSFORMED_PACKAGES = [
   '@shopify/flash-list',
   '@fortawesome/react-native-fontawesome',
   '@invertase',
+  'flatqueue',
 ];
 
 /** Every test runs once per platform, with that platform's module resolution. */

@@ -13,7 +13,7 @@ onFlowComplete:
     timeout: 120000
 - setAirplaneMode: enabled
 - launchApp
-- tapOn: 'Search restaurants|Name, address or phone'
+- tapOn: 'Search restaurants|Name, food, area or address'
 - inputText: pizzq
 - extendedWaitUntil:
     visible: '.*Pizza, grade A.*'

@@ -3,7 +3,7 @@ name: Search, read a report and find the search again
 ---
 - launchApp:
     clearState: true
-- tapOn: 'Search restaurants|Name, address or phone'
+- tapOn: 'Search restaurants|Name, food, area or address'
 - inputText: pizza
 - pressKey: Enter
 - tapOn: '.*Pizza, grade A.*'
@@ -13,5 +13,5 @@ name: Search, read a report and find the search again
 - tapOn: '.*Cycle Inspection.*'
 - assertVisible: Action taken
 - launchApp
-- tapOn: 'Search restaurants|Name, address or phone'
+- tapOn: 'Search restaurants|Name, food, area or address'
 - assertVisible: pizza

@@ -14,7 +14,7 @@ import { mockApi } from './support/api.mock';
 import { launchApp, pressButton, registeredName, returnToForeground } from './support/app.launcher';
 
 const DETAIL_URL = 'placard://r/90000001';
-const ROW_LABEL = "Vesparello's Pizza, grade A, 1401 Broadway, Manhattan";
+const ROW_LABEL = /^Vesparello's Pizza, grade A, 1401 Broadway, [\w ]+, Manhattan$/;
 
 let listRequests;
 beforeEach(async () => {

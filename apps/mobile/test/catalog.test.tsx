@@ -52,7 +52,7 @@ describe('with a stored catalog', () => {
     api.isReachable = false;
     await relaunchApp('placard://r/90000001');
     await pressButton(/^May 1, 2026, /);
-    expect(await screen.findByText('A shelf was worn.')).toBeOnTheScreen();
+    expect(await screen.findByText('Code 10F: A shelf was worn.')).toBeOnTheScreen();
   });
 
   test('Profile shows its date and size', async () => {

@@ -105,6 +105,18 @@ describe('position', () => {
       .spyOn(PermissionsAndroid, 'requestMultiple')
       .mockResolvedValue({ fine: 'denied', coarse: result });
 
+  beforeEach(() => {
+    jest.spyOn(PermissionsAndroid, 'check').mockResolvedValue(false);
+  });
+
+  test('does not request a permission that is already granted', async () => {
+    PermissionsAndroid.check.mockResolvedValue(true);
+    const requestMultiple = mockPermission('granted');
+    Geolocation.getCurrentPosition.mockImplementation(resolvePosition);
+    await device.getPosition();
+    expect(requestMultiple).not.toHaveBeenCalled();
+  });
+
   test('is returned with only the approximate permission', async () => {
     mockPermission('granted');
     Geolocation.getCurrentPosition.mockImplementation(resolvePosition);

@@ -2,6 +2,7 @@ const LIGHT_COLORS = {
   background: '#FFFFFF',
   surface: '#F5F5F5',
   card: '#FFFFFF',
+  cardSurface: '#F5F5F5',
   border: '#E0E0E0',
   text: '#000000',
   secondary: '#666666',
@@ -30,6 +31,7 @@ const DARK_COLORS: Colors = {
   background: '#000000',
   surface: '#1C1C1E',
   card: '#1C1C1E',
+  cardSurface: '#2C2C2E',
   border: '#38383A',
   text: '#FFFFFF',
   secondary: '#ABABAB',
@@ -84,10 +86,12 @@ export const LAYOUT = {
   buttonHeight: 48,
   swipeActionWidth: 72,
   listPaneWidth: 420,
+  sheetMaxWidth: 480,
   splitViewMinWidth: 768,
   contentMaxWidth: 680,
 } as const;
 
 export const CARD_SHADOW = '0 2px 14px rgba(0, 0, 0, 0.1)';
 export const PRESSED_OPACITY = 0.55;
+export const DIMMED_OPACITY = 0.25;
 export const TRANSITION_MS = 200;

@@ -8,6 +8,7 @@ const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 /** Each entry is a path, a text that shows it has loaded, and optionally a button to press. */
 const SIGNED_OUT_SCREENS = [
   ['/', 'How grades work'],
+  ['/', 'How grades work', 'Neighborhood'],
   ['/?q=broadway', 'Quillenwick'],
   ['/?q=zzzzqq', 'No restaurants match.'],
   ['/updates', 'Drowsy Heron'],

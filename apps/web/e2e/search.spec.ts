@@ -8,6 +8,7 @@ import {
   getText,
   goBack,
   selectChip,
+  selectOption,
   submitSearch,
   waitForCatalog,
 } from './support/actions';
@@ -16,7 +17,7 @@ import { expect, test } from './support/fixtures';
 test('a row is one spoken sentence', async ({ page }) => {
   await page.goto('/?q=quillenwick');
   await expect(getAllRows(page)).toHaveAccessibleName(
-    /^Quillenwick Diner, grade A, .+ inspection: B range, 19 points · mice, 1406 Broadway, Manhattan$/,
+    /^Quillenwick Diner, grade A, .+ inspection: B range, 19 points · mice, 1406 Broadway, [\w ]+, Manhattan$/,
   );
 });
 
@@ -36,10 +37,21 @@ test('a typo is labeled as a similar match', async ({ page }) => {
 
 test('the empty state clears the filters', async ({ page }) => {
   await page.goto('/?q=pizza');
-  await selectChip(page, 'C');
+  await selectOption(page, 'Grade', /^C$/);
   await expect(getText(page, 'No restaurants match.')).toBeVisible();
   await getButton(page, 'Clear filters').click();
   await expect(getAllRows(page)).toHaveCount(2);
+});
+
+test('the empty state explains delivery brands', async ({ page }) => {
+  await page.goto('/?q=zzzzqq');
+  await expect(page.getByText('Delivery brands often cook under another')).toBeVisible();
+});
+
+test('one character shows a hint', async ({ page }) => {
+  await page.goto('/');
+  await page.getByRole('searchbox').fill('p');
+  await expect(getText(page, 'Type one more character to search.')).toBeVisible();
 });
 
 test.describe('while the API answers', () => {
@@ -124,11 +136,42 @@ test.describe('recent searches', () => {
     await getButton(page, 'Remove pizza from recent searches').click();
     await expect(page.getByRole('button', { name: /^(pizza|noodle)$/ })).toHaveText(['noodle']);
   });
+
+  for (const [layout, fieldText] of [
+    ['list', ''],
+    ['row', 'pizza'],
+  ]) {
+    test(`lose only one to a double tap in the ${layout}`, async ({ page }) => {
+      await page.goto('/');
+      for (const query of ['query 1', 'query 2', 'query 3']) await submitSearch(page, query);
+      await page.getByRole('searchbox').fill(fieldText);
+      await expect(page).not.toHaveURL(/query/);
+      await page.getByRole('searchbox').blur();
+      await page.getByRole('searchbox').click();
+      await getButton(page, 'Remove query 3 from recent searches').dblclick({ delay: 50 });
+      await expect(page.getByRole('button', { name: /^query \d$/ })).toHaveText([
+        'query 2',
+        'query 1',
+      ]);
+    });
+  }
+
+  test('leave the first result on a small screen', async ({ page }) => {
+    await page.setViewportSize({ width: 320, height: 568 });
+    await page.goto('/');
+    for (let index = 0; index < 9; index++) await submitSearch(page, `query ${index}`);
+    await submitSearch(page, 'pizza');
+    await page.getByRole('searchbox').click();
+    await expect(getButton(page, 'pizza')).toBeVisible();
+    await expect(getAllRows(page).first()).toBeInViewport({ ratio: 1 });
+  });
 });
 
 async function importLongList(testEnv) {
+  // Every row is inspected, because a first inspection would move a row to the top.
+  const visit = { date: '2025-01-06', score: 9, grade: 'A', codes: ['10F'] };
   for (let index = 100; index < 300; index++) {
-    testEnv.city[index] = invent(`90000${index}`, 'BRISKET BARGE', []);
+    testEnv.city[index] = invent(`90000${index}`, 'BRISKET BARGE', [visit]);
   }
   await testEnv.runImport();
 }
@@ -171,6 +214,16 @@ test.describe('a long list', () => {
     await testEnv.runImport();
     await context.setOffline(false);
     await expect(page.getByRole('button', { name: /Closed by.*1698 Broadway/ })).toBeInViewport();
+  });
+
+  test('hides the title and keeps the field on a scroll down', async ({ page }) => {
+    await expect(page.getByRole('heading', { name: 'Placard' })).not.toBeInViewport();
+    await expect(page.getByRole('searchbox')).toBeInViewport({ ratio: 1 });
+  });
+
+  test('shows the title again on a short scroll up', async ({ page }) => {
+    await page.mouse.wheel(0, -100);
+    await expect(page.getByRole('heading', { name: 'Placard' })).toBeInViewport({ ratio: 1 });
   });
 
   test('keeps its scroll position under Detail', async ({ page }) => {
@@ -216,8 +269,71 @@ test.describe('Near me', () => {
     expect(await dumpStorage(page)).not.toMatch(/40\.7531|distanceMeters/);
   });
 
-  test('explains a position outside the city', async ({ page }) => {
+  test('reads the position again on Refresh', async ({ page, context }) => {
+    await enableNearMe(page, 40.753, -73.987);
+    await expect(getAllRows(page).first()).toContainText('Quillenwick Diner');
+    await context.setGeolocation({ latitude: 40.759, longitude: -73.83 });
+    await getButton(page, 'Refresh').click();
+    await expect(getRow(page, 'Lanzhulin Noodle Shop')).toContainText('10 ft');
+  });
+
+  test('says that places without coordinates are left out, until dismissed', async ({ page }) => {
+    const note = getText(page, 'Places with no map location are left out.');
+    await enableNearMe(page, 40.753, -73.987);
+    await expect(note).toBeVisible();
+    await getButton(page, 'Dismiss').click();
+    await expect(note).toHaveCount(0);
+  });
+
+  test('lets a failure be dismissed', async ({ page }) => {
+    const banner = page.getByText('You seem to be outside New York City.');
     await enableNearMe(page, 42.36, -71.06);
+    await expect(banner).toBeVisible();
+    await getButton(page, 'Dismiss').click();
+    await expect(banner).toHaveCount(0);
+  });
+
+  test.describe('with the permission granted', () => {
+    test.use({
+      permissions: ['geolocation'],
+      geolocation: { latitude: 40.753, longitude: -73.987 },
+    });
+    const getChip = page => page.getByRole('checkbox', { name: 'Near me' });
+
+    test('is turned on by "near me" in the query', async ({ page }) => {
+      await page.goto('/');
+      await submitSearch(page, 'pizza near me');
+      await expect(getAllRows(page).first()).toHaveText(/Vesparello.*0\.2 mi/s);
+    });
+
+    test('lists what is nearby for "near me" alone', async ({ page }) => {
+      await page.goto('/?q=near+me');
+      await expect(getAllRows(page).first()).toHaveText(/Quillenwick Diner.*10 ft/s);
+    });
+
+    test('removes "near me" from the query when turned off', async ({ page }) => {
+      await page.goto('/?q=pizza+near+me');
+      await expect(getChip(page)).toBeChecked();
+      await getChip(page).click();
+      await expect(page.getByRole('searchbox')).toHaveValue('pizza');
+    });
+
+    test('is turned on by the Nearest order', async ({ page }) => {
+      await page.goto('/?q=pizza');
+      await selectOption(page, 'Sort', 'Nearest');
+      await expect(getChip(page)).toBeChecked();
+    });
+
+    test('clears the Nearest order when turned off', async ({ page }) => {
+      await page.goto('/?q=pizza&sort=nearest');
+      await expect(getChip(page)).toBeChecked();
+      await getChip(page).click();
+      await expect(page).toHaveURL('/?q=pizza');
+    });
+  });
+
+  test('explains that Newark is outside the city', async ({ page }) => {
+    await enableNearMe(page, 40.7357, -74.1724);
     await expect(page.getByText('You seem to be outside New York City.')).toBeVisible();
   });
 

@@ -9,6 +9,16 @@ export function displayName({ name }: Pick<Listing, 'name'>): string {
 const NUMBERED_STREET =
   /\b\d+(?= (?:street|st|avenue|ave|road|rd|place|pl|drive|lane|terrace)\b)/gi;
 
+/** "West 37th Street" for "WEST 37 STREET" */
+export function formatStreet(street: string): string {
+  return setForReading(street).replace(NUMBERED_STREET, ordinal);
+}
+
+/** "Astoria, Queens". Empty where the city gives neither. */
+export function formatLocality(place: Pick<Listing, 'neighborhood' | 'borough'>): string {
+  return [place.neighborhood, place.borough].filter(Boolean).join(', ');
+}
+
 type Address = Pick<Listing, 'building' | 'street' | 'borough'>;
 
 function formatBuilding(address: Address): string | null {
@@ -24,7 +34,7 @@ function formatBuilding(address: Address): string | null {
 /** "59 West 37th Street" */
 export function streetAddress(address: Address): string {
   if (!address.street) return 'Address not on file';
-  const street = setForReading(address.street).replace(NUMBERED_STREET, ordinal);
+  const street = formatStreet(address.street);
   const building = formatBuilding(address);
   return building ? `${building} ${street}` : street;
 }

@@ -3,10 +3,12 @@ import Geolocation from '@react-native-community/geolocation';
 import { PermissionsAndroid, Platform } from 'react-native';
 
 const POSITION_TIMEOUT_MS = 6000;
-const MAX_POSITION_AGE_MS = 30_000;
+const MAX_POSITION_AGE_MS = 5000;
 
 /** From Android 12 the user may grant only the approximate location, which is sufficient. */
 async function requestAndroidPermission(): Promise<boolean> {
+  // A request pauses the activity, and Near me reads the position again each time it resumes.
+  if (await PermissionsAndroid.check('android.permission.ACCESS_COARSE_LOCATION')) return true;
   const results = await PermissionsAndroid.requestMultiple([
     'android.permission.ACCESS_FINE_LOCATION',
     'android.permission.ACCESS_COARSE_LOCATION',

@@ -38,6 +38,7 @@ function buildEntry(grade, updatedAt) {
     zip: '10018',
     phone: '2125550101',
     cuisine: 'Pizza',
+    nta: 'MN17',
     lat: 40.7505,
     lng: -73.987,
     listed: true,
@@ -89,8 +90,12 @@ async function buildResponses(grade) {
     'GET /catalog/changes': { data: part },
     'GET /catalog/blocks/0': { data: part },
     'GET /catalog/blocks/*': { data: await encodePart({ header, descriptions }, []) },
-    'GET /restaurants': buildPage([{ ...restaurant, similar: false, distanceMeters: null }]),
+    'GET /restaurants': {
+      ...buildPage([{ ...restaurant, similar: false, outsidePlace: false, distanceMeters: null }]),
+      interpretation: { cuisine: null, place: null, matchCount: 1 },
+    },
     [`GET /restaurants/${RESTAURANT_ID}`]: { data: catalog.findDetail(RESTAURANT_ID) },
+    [`GET /restaurants/${RESTAURANT_ID}/branches`]: { data: [] },
     'GET /grade-events': buildPage([]),
     [`GET /place/${RESTAURANT_ID}`]: {
       data: {

@@ -1,28 +1,44 @@
-import { StyleSheet, View } from 'react-native';
+import { type PressableProps, StyleSheet, View } from 'react-native';
 import { RADIUS, SPACING } from '../../constants';
 import { useTheme } from '../../contexts';
 import { AppText } from '../base/AppText';
 import { Icon, type IconDefinition } from '../base/Icon';
 import { Touchable } from '../base/Touchable';
 
-interface ChipProps {
+interface ChipProps extends Pick<PressableProps, 'aria-label' | 'aria-expanded'> {
   label: string;
-  isSelected: boolean;
+  isSelected?: boolean;
   onPress: () => void;
-  role?: 'radio' | 'checkbox';
+  role?: 'radio' | 'checkbox' | 'button';
   icon?: IconDefinition;
+  trailingIcon?: IconDefinition;
 }
 
-export function Chip({ label, isSelected, onPress, role = 'radio', icon }: ChipProps) {
+export function Chip({
+  label,
+  isSelected = false,
+  onPress,
+  role = 'radio',
+  icon,
+  trailingIcon,
+  ...accessibilityProps
+}: ChipProps) {
   const { colors } = useTheme();
   const labelColor = isSelected ? 'background' : 'text';
   return (
-    <Touchable role={role} aria-checked={isSelected} onPress={onPress} style={styles.target}>
+    <Touchable
+      role={role}
+      aria-checked={role === 'button' ? undefined : isSelected}
+      onPress={onPress}
+      style={styles.target}
+      {...accessibilityProps}
+    >
       <View style={[styles.chip, { backgroundColor: isSelected ? colors.text : colors.surface }]}>
         {icon && <Icon icon={icon} size={13} color={isSelected ? labelColor : 'accent'} />}
-        <AppText variant="captionStrong" color={labelColor}>
+        <AppText variant="captionStrong" color={labelColor} style={styles.label}>
           {label}
         </AppText>
+        {trailingIcon && <Icon icon={trailingIcon} size={10} color={labelColor} />}
       </View>
     </Touchable>
   );
@@ -39,4 +55,5 @@ const styles = StyleSheet.create({
     paddingVertical: 7,
     borderRadius: RADIUS.chip,
   },
+  label: { flexShrink: 1 },
 });

@@ -1,6 +1,7 @@
+import { formatRemoveSearchLabel } from '@placard/messages';
 import { StyleSheet, View } from 'react-native';
-import { ICONS, SPACING } from '../../constants';
-import { useServices } from '../../contexts';
+import { DIMMED_OPACITY, ICONS, SPACING } from '../../constants';
+import { useSearchRemoval } from '../../hooks';
 import { AppText } from '../base/AppText';
 import { Icon } from '../base/Icon';
 import { Touchable } from '../base/Touchable';
@@ -12,10 +13,10 @@ interface RecentSearchRowProps {
 }
 
 export function RecentSearchRow({ query, onSelect }: RecentSearchRowProps) {
-  const { removeSearch } = useServices().recentSearches;
+  const { isRemoving, startRemoval } = useSearchRemoval(query);
   return (
-    <View style={styles.row}>
-      <Touchable onPress={() => onSelect(query)} style={styles.query}>
+    <View style={[styles.row, isRemoving && styles.dimmed]}>
+      <Touchable disabled={isRemoving} onPress={() => onSelect(query)} style={styles.query}>
         <Icon icon={ICONS.history} />
         <AppText numberOfLines={2} style={styles.text}>
           {query}
@@ -23,8 +24,8 @@ export function RecentSearchRow({ query, onSelect }: RecentSearchRowProps) {
       </Touchable>
       <IconButton
         icon={ICONS.close}
-        label={`Remove ${query} from recent searches`}
-        onPress={() => removeSearch(query)}
+        label={formatRemoveSearchLabel(query)}
+        onPress={startRemoval}
       />
     </View>
   );
@@ -32,6 +33,7 @@ export function RecentSearchRow({ query, onSelect }: RecentSearchRowProps) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', marginRight: -SPACING.md },
+  dimmed: { opacity: DIMMED_OPACITY },
   query: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   text: { flex: 1 },
 });

@@ -1,7 +1,7 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef } from 'react';
 import { ActivityIndicator, Platform, StyleSheet, View } from 'react-native';
-import { SPACING } from '../../constants';
+import { DIMMED_OPACITY, SPACING } from '../../constants';
 import { useTheme } from '../../contexts';
 import { useBottomInset } from '../../hooks';
 
@@ -10,6 +10,8 @@ interface RowListProps<Item> extends FlashListProps<Item> {
   scrollResetKey?: string;
   /** The rows belong to a previous query, so they are dimmed under a spinner. */
   isOutdated?: boolean;
+  /** The list extends this far under a collapsing header, and pads its content by as much. */
+  headerOverlap?: number;
 }
 
 /** About two rows. Every off-screen row that is mounted delays the paint of new results. */
@@ -19,7 +21,12 @@ const NO_SCROLL_ANCHORING = { disabled: true };
 // React Native Web dismisses the keyboard on programmatic scrolls too, which would interrupt typing.
 const KEYBOARD_DISMISS_MODE = Platform.OS === 'web' ? 'none' : 'on-drag';
 
-export function RowList<Item>({ scrollResetKey, isOutdated, ...props }: RowListProps<Item>) {
+export function RowList<Item>({
+  scrollResetKey,
+  isOutdated,
+  headerOverlap = 0,
+  ...props
+}: RowListProps<Item>) {
   const { colors } = useTheme();
   const listRef = useRef<FlashListRef<Item>>(null);
   const paddingBottom = useBottomInset() + SPACING.lg;
@@ -29,7 +36,7 @@ export function RowList<Item>({ scrollResetKey, isOutdated, ...props }: RowListP
   }, [scrollResetKey]);
 
   return (
-    <View style={styles.fill}>
+    <View style={[styles.fill, { marginTop: -headerOverlap }]}>
       <View aria-busy={isOutdated} style={[styles.fill, isOutdated && styles.dimmed]}>
         <FlashList
           ref={listRef}
@@ -38,7 +45,8 @@ export function RowList<Item>({ scrollResetKey, isOutdated, ...props }: RowListP
           maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
           drawDistance={DRAW_DISTANCE}
           onEndReachedThreshold={1}
-          contentContainerStyle={{ paddingBottom }}
+          progressViewOffset={headerOverlap}
+          contentContainerStyle={{ paddingTop: headerOverlap, paddingBottom }}
           {...props}
         />
       </View>
@@ -47,7 +55,7 @@ export function RowList<Item>({ scrollResetKey, isOutdated, ...props }: RowListP
           accessibilityLabel="Loading"
           size="large"
           color={colors.accent}
-          style={styles.spinner}
+          style={[styles.spinner, { marginTop: headerOverlap }]}
         />
       )}
     </View>
@@ -56,6 +64,6 @@ export function RowList<Item>({ scrollResetKey, isOutdated, ...props }: RowListP
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  dimmed: { opacity: 0.25 },
+  dimmed: { opacity: DIMMED_OPACITY },
   spinner: { position: 'absolute', top: 96, alignSelf: 'center', pointerEvents: 'none' },
 });

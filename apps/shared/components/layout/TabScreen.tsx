@@ -11,22 +11,28 @@ function RefreshButton({ refreshing, onRefresh }: ManualRefresh) {
   return <IconButton icon={ICONS.refresh} label="Refresh" color="accent" onPress={onRefresh} />;
 }
 
-interface TabScreenProps extends PropsWithChildren {
+export interface TabTitleProps {
   title: string;
   /** Rendered as a button in a browser, which has no pull-to-refresh. */
   refresh?: ManualRefresh;
 }
 
-export function TabScreen({ title, refresh, children }: TabScreenProps) {
+export function TabTitle({ title, refresh }: TabTitleProps) {
+  return (
+    <View style={styles.header}>
+      <AppText role="heading" variant="title" maxFontSizeMultiplier={1.3} style={styles.title}>
+        {title}
+      </AppText>
+      {refresh && Platform.OS === 'web' && <RefreshButton {...refresh} />}
+    </View>
+  );
+}
+
+export function TabScreen({ children, ...titleProps }: PropsWithChildren<TabTitleProps>) {
   const insets = useSafeAreaInsets();
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>
-      <View style={styles.header}>
-        <AppText role="heading" variant="title" maxFontSizeMultiplier={1.3} style={styles.title}>
-          {title}
-        </AppText>
-        {refresh && Platform.OS === 'web' && <RefreshButton {...refresh} />}
-      </View>
+      <TabTitle {...titleProps} />
       {children}
     </View>
   );

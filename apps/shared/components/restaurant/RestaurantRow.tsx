@@ -1,9 +1,13 @@
 import { getHighlight, getStanding, isAwarded, isLetter, type Listing } from '@placard/domain';
 import {
   displayName,
+  formatCuisine,
   formatDistance,
+  formatDistanceFromPlace,
   formatHighlight,
+  formatLocality,
   gradeName,
+  type SearchPlace,
   STANDING_LABELS,
   streetAddress,
 } from '@placard/messages';
@@ -20,6 +24,8 @@ export interface RestaurantRowProps extends Pick<
   'accessibilityActions' | 'onAccessibilityAction'
 > {
   restaurant: Listing & { distanceMeters?: number | null };
+  /** Where `distanceMeters` is measured from, if that needs saying. */
+  distanceOrigin?: SearchPlace | null;
   onOpen: (id: string) => void;
   isSelected?: boolean;
   /** An extra line. `accessibilityDetail` is its text for screen readers. */
@@ -27,6 +33,13 @@ export interface RestaurantRowProps extends Pick<
   accessibilityDetail?: string;
   /** A swipeable row passes Gesture Handler's Pressable, which ignores a swipe. */
   PressableComponent?: ComponentType<PressableProps>;
+}
+
+const joinFacts = (facts: (string | null)[]) => facts.filter(Boolean).join(' · ');
+
+function getDistanceLabel(meters?: number | null, origin?: SearchPlace | null): string | null {
+  if (typeof meters !== 'number') return null;
+  return origin ? formatDistanceFromPlace(meters, origin) : formatDistance(meters);
 }
 
 function getLastGradeLabel(restaurant: Listing): string | null {
@@ -43,6 +56,7 @@ function getGradeAccessibilityLabel(restaurant: Listing): string | null {
 
 export const RestaurantRow = memo(function RestaurantRow({
   restaurant,
+  distanceOrigin,
   onOpen,
   isSelected,
   children,
@@ -52,14 +66,19 @@ export const RestaurantRow = memo(function RestaurantRow({
 }: RestaurantRowProps) {
   const { colors } = useTheme();
   const today = useToday();
-  const { cuisine, borough, distanceMeters } = restaurant;
   const name = displayName(restaurant);
   const address = streetAddress(restaurant);
-  const distance = typeof distanceMeters === 'number' && formatDistance(distanceMeters);
+  const locality = formatLocality(restaurant);
+  const distance = getDistanceLabel(restaurant.distanceMeters, distanceOrigin);
   const lastGrade = getLastGradeLabel(restaurant);
   const highlight = getHighlight(restaurant);
   const highlightText = highlight ? formatHighlight(highlight, today) : '';
-  const summary = [distance, cuisine, borough, lastGrade].filter(Boolean).join(' · ');
+  const captionLines = [
+    distanceOrigin ? address : joinFacts([address, distance]),
+    joinFacts([formatCuisine(restaurant.cuisine), locality, lastGrade]),
+    // On its own line, so that wrapping cannot separate the distance from its origin.
+    distanceOrigin && distance,
+  ];
   const labelParts = [
     name,
     getGradeAccessibilityLabel(restaurant),
@@ -67,7 +86,7 @@ export const RestaurantRow = memo(function RestaurantRow({
     lastGrade,
     accessibilityDetail,
     address,
-    borough,
+    locality,
     distance,
   ];
 
@@ -91,7 +110,7 @@ export const RestaurantRow = memo(function RestaurantRow({
           {name}
         </AppText>
         <AppText variant="caption" color="secondary">
-          {summary ? `${address}\n${summary}` : address}
+          {captionLines.filter(Boolean).join('\n')}
         </AppText>
         {children}
         {highlight && <HighlightLine highlight={highlight} text={highlightText} />}

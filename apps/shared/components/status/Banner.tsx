@@ -1,8 +1,9 @@
 import { StyleSheet, View } from 'react-native';
-import { type ColorName, RADIUS, SPACING } from '../../constants';
+import { type ColorName, ICONS, RADIUS, SPACING } from '../../constants';
 import { useTheme } from '../../contexts';
 import { AnnouncedText } from '../base/AnnouncedText';
 import { Icon, type IconDefinition } from '../base/Icon';
+import { IconButton } from '../controls/IconButton';
 import { TextButton } from '../controls/TextButton';
 
 const TONES = {
@@ -17,9 +18,17 @@ interface BannerProps {
   tone?: keyof typeof TONES;
   action?: { label: string; onPress: () => void };
   isRounded?: boolean;
+  onDismiss?: () => void;
 }
 
-export function Banner({ icon, message, tone = 'neutral', action, isRounded }: BannerProps) {
+export function Banner({
+  icon,
+  message,
+  tone = 'neutral',
+  action,
+  isRounded,
+  onDismiss,
+}: BannerProps) {
   const { colors } = useTheme();
   const { text, fill } = TONES[tone];
   return (
@@ -34,6 +43,11 @@ export function Banner({ icon, message, tone = 'neutral', action, isRounded }: B
         {message}
       </AnnouncedText>
       {action && <TextButton {...action} color={tone === 'caution' ? text : 'accent'} />}
+      {onDismiss && (
+        <View style={styles.dismiss}>
+          <IconButton icon={ICONS.close} label="Dismiss" color={text} onPress={onDismiss} />
+        </View>
+      )}
     </View>
   );
 }
@@ -45,6 +59,7 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     paddingHorizontal: SPACING.lg,
   },
+  dismiss: { marginRight: -SPACING.md },
   rounded: { borderRadius: RADIUS.control },
   message: { flex: 1, paddingVertical: SPACING.sm },
 });

@@ -7,11 +7,12 @@ import {
   parseFilters,
 } from '@placard/domain';
 import {
+  BoroughChips,
   Button,
   DataBanners,
   EmptyState,
   ErrorState,
-  FilterChips,
+  GradeChips,
   NextPageStatus,
   RefetchError,
   RowList,
@@ -35,7 +36,9 @@ const KIND_LABELS: Record<EventKind, string> = {
 
 export function GradeUpdatesScreen({ navigation, route }: TabScreenProps<'GradeUpdates'>) {
   const kind = EVENT_KINDS.find(value => value === route.params?.kind) ?? 'graded';
-  const filters = parseFilters(route.params);
+  // A link can carry other filters, which this screen could neither show nor clear.
+  const { borough, grade } = parseFilters(route.params);
+  const filters = { borough, grade };
   const { query, items: events, status, loadMore } = useGradeEvents({ kind, ...filters });
   const refresh = useManualRefresh();
   const { selectedId, openRestaurant } = useSelection();
@@ -61,7 +64,11 @@ export function GradeUpdatesScreen({ navigation, route }: TabScreenProps<'GradeU
           selected={kind}
           onSelect={value => navigation.setParams({ kind: value })}
         />
-        <FilterChips filters={filters} onChange={changes => navigation.setParams(changes)} />
+        <BoroughChips
+          selected={borough}
+          onSelect={value => navigation.setParams({ borough: value })}
+        />
+        <GradeChips selected={grade} onSelect={value => navigation.setParams({ grade: value })} />
         <DataBanners fetchedAt={query.dataUpdatedAt} />
         {query.data && <RefetchError query={query} />}
         <RowList

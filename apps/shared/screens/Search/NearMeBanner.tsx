@@ -1,21 +1,30 @@
+import { useState } from 'react';
 import { Linking, Platform } from 'react-native';
 import { Banner } from '../../components';
 import { ICONS } from '../../constants';
-import type { NearMeStatus } from './useNearMe';
+import type { NearMe, NearMeStatus } from './useNearMe';
 
-const MESSAGES: Partial<Record<NearMeStatus, string>> = {
+const MESSAGES: Record<Exclude<NearMeStatus, 'off'>, string> = {
   locating: 'Finding your location…',
-  denied: 'Location is off for Placard. Allow it in settings, or search by street or ZIP.',
-  unavailable: 'Your location could not be found. Try again, or search by street or ZIP.',
+  on: 'Places with no map location are left out.',
+  denied: 'Location is off for Placard. Allow it in settings, or search by neighborhood.',
+  unavailable: 'Your location could not be found. Try again, or search by neighborhood.',
   outsideCity: 'You seem to be outside New York City. Search by name or pick a borough.',
 };
 
 const SETTINGS_ACTION = { label: 'Settings', onPress: () => void Linking.openSettings() };
 
-export function NearMeBanner({ status }: { status: NearMeStatus }) {
-  const message = MESSAGES[status];
-  if (!message) return null;
+export function NearMeBanner({ nearMe: { status, turnOff } }: { nearMe: NearMe }) {
+  // The note stays dismissed until the next launch. A failure is reported on every attempt.
+  const [isNoteDismissed, setIsNoteDismissed] = useState(false);
+  if (status === 'off' || (status === 'on' && isNoteDismissed)) return null;
   const canOpenSettings = status === 'denied' && Platform.OS !== 'web';
-  const action = canOpenSettings ? SETTINGS_ACTION : undefined;
-  return <Banner icon={ICONS.locationArrow} message={message} action={action} />;
+  return (
+    <Banner
+      icon={ICONS.locationArrow}
+      message={MESSAGES[status]}
+      action={canOpenSettings ? SETTINGS_ACTION : undefined}
+      onDismiss={status === 'on' ? () => setIsNoteDismissed(true) : turnOff}
+    />
+  );
 }

@@ -1,73 +1,70 @@
 import type { Filters, SortOrder } from '@placard/domain';
-import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { Chip, FilterChips } from '../../components';
+import {
+  BoroughChips,
+  Chip,
+  ChipRow,
+  CuisineSelect,
+  GradeSelect,
+  NeighborhoodSelect,
+  type Option,
+  RecordSelect,
+  SelectChip,
+} from '../../components';
 import { ICONS } from '../../constants';
-import type { TabScreenProps } from '../../types';
+import type { SearchCriteria } from '../../services';
+
+const SORT_OPTIONS: Option<SortOrder>[] = [
+  { label: 'Best match', value: 'best', description: 'Most like what you typed' },
+  { label: 'Nearest', value: 'nearest', description: 'Uses your location' },
+  { label: 'Cleanest', value: 'cleanest', description: 'Best inspection records first' },
+];
 
 interface SearchFiltersProps {
-  filters: Filters;
-  sort: SortOrder | undefined;
+  criteria: SearchCriteria;
   isNearMeOn: boolean;
+  onChangeFilters: (changes: Filters) => void;
+  onChangeSort: (order: SortOrder | undefined) => void;
   onToggleNearMe: () => void;
-  /** Called when any chip is pressed. */
-  onChange: () => void;
 }
 
 /** Memoized, so that the chips do not re-render on each keystroke. */
 export const SearchFilters = memo(function SearchFilters(props: SearchFiltersProps) {
-  const { filters, sort, isNearMeOn, onToggleNearMe, onChange } = props;
-  const navigation = useNavigation<TabScreenProps<'Search'>['navigation']>();
-
-  function changeFilters(changes: Filters & { sort?: SortOrder }) {
-    onChange();
-    navigation.setParams(changes);
-  }
-
-  function toggleNearMe() {
-    onChange();
-    onToggleNearMe();
-  }
+  const { criteria, isNearMeOn, onChangeFilters, onChangeSort, onToggleNearMe } = props;
 
   return (
-    <FilterChips
-      filters={filters}
-      onChange={changeFilters}
-      recordChips={
-        <>
-          <Chip
-            role="checkbox"
-            label="Clean record"
-            isSelected={filters.record === 'clean'}
-            onPress={() =>
-              changeFilters({ record: filters.record === 'clean' ? undefined : 'clean' })
-            }
-          />
-          <Chip
-            role="checkbox"
-            label="No pests"
-            isSelected={filters.record === 'noPests'}
-            onPress={() =>
-              changeFilters({ record: filters.record === 'noPests' ? undefined : 'noPests' })
-            }
-          />
-          <Chip
-            role="checkbox"
-            label="Cleanest first"
-            isSelected={sort === 'cleanest'}
-            onPress={() => changeFilters({ sort: sort === 'cleanest' ? undefined : 'cleanest' })}
-          />
-        </>
-      }
-      leadingChip={
+    <>
+      <BoroughChips
+        selected={criteria.borough}
+        onSelect={borough => onChangeFilters({ borough })}
+      />
+      <ChipRow>
         <Chip
           role="checkbox"
           label="Near me"
           icon={ICONS.locationArrow}
           isSelected={isNearMeOn}
-          onPress={toggleNearMe}
+          onPress={onToggleNearMe}
         />
-      }
-    />
+        <GradeSelect selected={criteria.grade} onSelect={grade => onChangeFilters({ grade })} />
+        <CuisineSelect
+          selected={criteria.cuisine}
+          onSelect={cuisine => onChangeFilters({ cuisine })}
+        />
+        <NeighborhoodSelect
+          borough={criteria.borough}
+          selected={criteria.neighborhood}
+          onSelect={neighborhood => onChangeFilters({ neighborhood })}
+        />
+        <RecordSelect selected={criteria.record} onSelect={record => onChangeFilters({ record })} />
+        <SelectChip
+          name="Sort"
+          options={SORT_OPTIONS}
+          selected={criteria.sort}
+          defaultValue={isNearMeOn ? 'nearest' : 'best'}
+          onSelect={onChangeSort}
+        />
+      </ChipRow>
+    </>
   );
 });

@@ -1,12 +1,11 @@
-import { type SearchResult } from '@placard/domain';
-import { countOf } from '@placard/messages';
+import { type Filters, NO_FILTERS, type SearchResult } from '@placard/domain';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
   AnnouncedText,
-  AppText,
   DataBanners,
   ErrorState,
+  HeaderBanners,
   NextPageStatus,
   RefetchError,
   RestaurantRow,
@@ -14,49 +13,50 @@ import {
   Skeleton,
 } from '../../components';
 import { SPACING } from '../../constants';
-import type { ManualRefresh } from '../../hooks';
+import type { HeaderCollapse, ManualRefresh } from '../../hooks';
 import type { SearchCriteria } from '../../services';
 import { NoMatches } from './NoMatches';
 import { RecentSuggestions } from './RecentSuggestions';
+import { ResultDivider } from './ResultDivider';
+import { ResultsHeading } from './ResultsHeading';
 import { SearchIntro } from './SearchIntro';
 import { getResultKey, useSearchResults } from './useSearchResults';
 
 interface SearchResultsProps {
   criteria: SearchCriteria;
-  selectedId: string | undefined;
-  onOpen: (id: string) => void;
-  refresh: ManualRefresh;
+  isQueryTooShort: boolean;
   areRecentsOpen: boolean;
-  onSelectRecent: (query: string) => void;
+  selectedId: string | undefined;
+  refresh: ManualRefresh;
+  collapse: HeaderCollapse;
+  onOpen: (id: string) => void;
+  onSubmitQuery: (query: string) => void;
+  onChangeFilters: (changes: Filters) => void;
 }
 
-function describeResults(
-  total: number,
-  first: SearchResult,
-  { q, lat, sort }: SearchCriteria,
-): string {
-  if (first.similar) return `No exact match · ${countOf(total, 'similar restaurant')}`;
-  if (sort === 'cleanest') return `${countOf(total, 'restaurant')} · cleanest first`;
-  if (q) return countOf(total, 'restaurant');
-  const order = lat !== undefined ? 'nearest first' : 'latest inspections first';
-  return `${countOf(total, 'restaurant')} · ${order}`;
-}
-
-export const SearchResults = memo(function SearchResults(props: SearchResultsProps) {
-  const { criteria, selectedId, onOpen, refresh, areRecentsOpen, onSelectRecent } = props;
-  const { query, status, results, total, loadMore } = useSearchResults(criteria);
+export const SearchResults = memo(function SearchResults({
+  criteria,
+  isQueryTooShort,
+  areRecentsOpen,
+  selectedId,
+  refresh,
+  collapse,
+  onOpen,
+  onSubmitQuery,
+  onChangeFilters,
+}: SearchResultsProps) {
+  const { query, status, results, firstPage, loadMore } = useSearchResults(criteria);
+  const hasResults = results.length > 0;
+  const place = firstPage?.interpretation.place ?? null;
+  const clearFilters = () => onChangeFilters(NO_FILTERS);
 
   function renderResult({ item: result, index }: { item: SearchResult; index: number }) {
-    const startsSimilar = result.similar && results[index - 1]?.similar === false;
     return (
       <>
-        {startsSimilar && (
-          <AppText variant="captionStrong" color="secondary" style={styles.caption}>
-            Similar restaurants
-          </AppText>
-        )}
+        <ResultDivider result={result} previous={results[index - 1]} place={place} />
         <RestaurantRow
           restaurant={result}
+          distanceOrigin={firstPage?.hasPosition ? null : place}
           onOpen={onOpen}
           isSelected={result.id === selectedId}
           accessibilityDetail={result.similar ? 'similar match' : undefined}
@@ -66,30 +66,49 @@ export const SearchResults = memo(function SearchResults(props: SearchResultsPro
   }
 
   const emptyStates = {
-    idle: <SearchIntro />,
+    idle: (
+      <SearchIntro
+        onSelectQuery={onSubmitQuery}
+        onSelectCuisine={cuisine => onChangeFilters({ cuisine })}
+      />
+    ),
     loading: <Skeleton />,
     error: <ErrorState error={query.error} onRetry={query.refetch} />,
-    ready: <NoMatches filters={criteria} />,
+    ready: <NoMatches filters={criteria} hasQuery={!!criteria.q} onClearFilters={clearFilters} />,
   };
 
   return (
     <>
-      <DataBanners fetchedAt={query.dataUpdatedAt} />
-      {status === 'ready' && <RefetchError query={query} />}
+      <HeaderBanners collapse={collapse}>
+        <DataBanners fetchedAt={query.dataUpdatedAt} />
+        {status === 'ready' && <RefetchError query={query} />}
+      </HeaderBanners>
       <RowList
         data={results}
         keyExtractor={getResultKey}
-        isOutdated={status === 'loading' && results.length > 0}
+        isOutdated={status === 'loading' && hasResults}
         renderItem={renderResult}
         onEndReached={loadMore}
+        onScroll={collapse.onScroll}
+        headerOverlap={collapse.collapsibleHeight}
         scrollResetKey={JSON.stringify([criteria, areRecentsOpen])}
         ListHeaderComponent={
           <View>
-            {areRecentsOpen && <RecentSuggestions onSelect={onSelectRecent} />}
-            {results[0] && (
-              <AnnouncedText variant="captionStrong" color="secondary" style={styles.caption}>
-                {status === 'loading' ? 'Searching…' : describeResults(total, results[0], criteria)}
+            {isQueryTooShort && (
+              <AnnouncedText color="secondary" style={styles.hint}>
+                Type one more character to search.
               </AnnouncedText>
+            )}
+            {areRecentsOpen && (
+              <RecentSuggestions isCompact={hasResults} onSelect={onSubmitQuery} />
+            )}
+            {firstPage && hasResults && (
+              <ResultsHeading
+                firstPage={firstPage}
+                criteria={criteria}
+                isLoading={status === 'loading'}
+                onClearFilters={clearFilters}
+              />
             )}
           </View>
         }
@@ -102,5 +121,5 @@ export const SearchResults = memo(function SearchResults(props: SearchResultsPro
 });
 
 const styles = StyleSheet.create({
-  caption: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.md },
+  hint: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.md },
 });

@@ -1,35 +1,43 @@
-import { parseFilters, QUERY_LENGTH } from '@placard/domain';
+import { QUERY_LENGTH } from '@placard/domain';
 import { useCallback, useMemo } from 'react';
-import { TabScreen } from '../../components';
+import { CollapsingTabScreen, HeaderBanners, SearchField } from '../../components';
 import { useServices } from '../../contexts';
-import { useManualRefresh } from '../../hooks';
+import { type ManualRefresh, useHeaderCollapse, useManualRefresh } from '../../hooks';
 import type { TabScreenProps } from '../../types';
 import { SplitView } from '../SplitView/SplitView';
 import { useSelection } from '../SplitView/useSelection';
 import { NearMeBanner } from './NearMeBanner';
-import { SearchField } from './SearchField';
 import { SearchFilters } from './SearchFilters';
 import { SearchResults } from './SearchResults';
-import { useNearMe } from './useNearMe';
+import { type NearMe, useNearMe } from './useNearMe';
+import { useSearchCriteria } from './useSearchCriteria';
 import { useSearchInput } from './useSearchInput';
 
-export function SearchScreen({ navigation, route }: TabScreenProps<'Search'>) {
-  const { addSearch } = useServices().recentSearches;
-  const input = useSearchInput({ navigation, route });
-  const { closeRecents } = input;
-  const nearMe = useNearMe();
-  const { selectedId, openRestaurant } = useSelection();
-  const refresh = useManualRefresh();
-
-  const filters = useMemo(() => parseFilters(route.params), [route.params]);
-  const sort = route.params?.sort === 'cleanest' ? ('cleanest' as const) : undefined;
-  const { position } = nearMe;
-  const q = input.query.length >= QUERY_LENGTH.min ? input.query : undefined;
-  const criteria = useMemo(
-    () => ({ q, sort, ...filters, ...position }),
-    [q, sort, filters, position],
+function useRefreshWithPosition({ updatePosition }: NearMe): ManualRefresh {
+  const { refreshing, onRefresh } = useManualRefresh();
+  return useMemo(
+    () => ({
+      refreshing,
+      onRefresh: () => {
+        updatePosition();
+        onRefresh();
+      },
+    }),
+    [refreshing, onRefresh, updatePosition],
   );
+}
 
+export function SearchScreen(screenProps: TabScreenProps<'Search'>) {
+  const { addSearch } = useServices().recentSearches;
+  const input = useSearchInput(screenProps);
+  const nearMe = useNearMe();
+  const search = useSearchCriteria(screenProps, input, nearMe);
+  const { selectedId, openRestaurant } = useSelection();
+  const refresh = useRefreshWithPosition(nearMe);
+  const collapse = useHeaderCollapse();
+
+  const { closeRecents } = input;
+  const { q } = search.criteria;
   const openResult = useCallback(
     (id: string) => {
       if (q) addSearch(q);
@@ -41,25 +49,46 @@ export function SearchScreen({ navigation, route }: TabScreenProps<'Search'>) {
 
   return (
     <SplitView>
-      <TabScreen title="Placard" refresh={refresh}>
-        <SearchField input={input} />
-        <SearchFilters
-          filters={filters}
-          sort={sort}
-          isNearMeOn={nearMe.isOn}
-          onToggleNearMe={nearMe.toggleNearMe}
-          onChange={closeRecents}
-        />
-        <NearMeBanner status={nearMe.status} />
+      <CollapsingTabScreen
+        title="Placard"
+        refresh={refresh}
+        collapse={collapse}
+        field={
+          <SearchField
+            label="Search restaurants"
+            placeholder="Name, food, area or address"
+            value={input.text}
+            maxLength={QUERY_LENGTH.max}
+            onChangeText={input.changeText}
+            onFocus={input.openRecents}
+            onSubmitEditing={() => input.submitQuery(input.text)}
+          />
+        }
+        filters={
+          <SearchFilters
+            criteria={search.criteria}
+            isNearMeOn={nearMe.isOn}
+            onChangeFilters={search.changeFilters}
+            onChangeSort={search.changeSort}
+            onToggleNearMe={search.toggleNearMe}
+          />
+        }
+      >
+        <HeaderBanners collapse={collapse}>
+          <NearMeBanner nearMe={nearMe} />
+        </HeaderBanners>
         <SearchResults
-          criteria={criteria}
-          refresh={refresh}
-          selectedId={selectedId}
-          onOpen={openResult}
+          criteria={search.criteria}
+          isQueryTooShort={search.isQueryTooShort}
           areRecentsOpen={input.areRecentsOpen}
-          onSelectRecent={input.submitQuery}
+          selectedId={selectedId}
+          refresh={refresh}
+          collapse={collapse}
+          onOpen={openResult}
+          onSubmitQuery={input.submitQuery}
+          onChangeFilters={search.changeFilters}
         />
-      </TabScreen>
+      </CollapsingTabScreen>
     </SplitView>
   );
 }

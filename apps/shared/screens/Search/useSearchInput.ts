@@ -20,7 +20,10 @@ export function useSearchInput({ navigation, route }: TabScreenProps<'Search'>) 
     setDraftText(null);
   }, DEBOUNCE_MS);
 
-  const closeRecents = useCallback(() => setAreRecentsOpen(false), [setAreRecentsOpen]);
+  const closeRecents = useCallback(() => {
+    setAreRecentsOpen(false);
+    Keyboard.dismiss();
+  }, [setAreRecentsOpen]);
   useEffect(() => navigation.addListener('blur', closeRecents), [navigation, closeRecents]);
 
   function changeText(text: string) {
@@ -35,7 +38,6 @@ export function useSearchInput({ navigation, route }: TabScreenProps<'Search'>) 
       commitText.flush();
       addSearch(text);
       closeRecents();
-      Keyboard.dismiss();
     },
     [commitText, addSearch, closeRecents],
   );

@@ -17,7 +17,7 @@ export function useSearchResults(criteria: SearchCriteria) {
     query,
     status: options.enabled ? status : ('idle' as const),
     results: items,
-    total: query.data?.pages[0]?.total ?? 0,
+    firstPage: query.data?.pages[0],
     loadMore,
   };
 }

@@ -8,8 +8,8 @@ import type {
   Reply,
   Restaurant,
   RestaurantDetail,
+  SearchPage,
   SearchQuery,
-  SearchResult,
 } from '@placard/domain';
 import type { HttpClient, RequestOptions } from './http.client';
 
@@ -24,15 +24,15 @@ export function createCityApi({ sendRequest }: HttpClient) {
     return (await sendRequest<Reply<Data>>(options)).data.data;
   }
 
-  async function fetchPage<Item>(options: RequestOptions) {
-    return (await sendRequest<Page<Item>>(options)).data;
+  async function fetchPage<ListPage extends Page<unknown>>(options: RequestOptions) {
+    return (await sendRequest<ListPage>(options)).data;
   }
 
   return {
     fetchMeta: () => fetchData<Meta>({ url: '/meta' }),
 
     searchRestaurants: (params: SearchQuery, signal: AbortSignal) =>
-      fetchPage<SearchResult>({ url: '/restaurants', params, signal }),
+      fetchPage<SearchPage>({ url: '/restaurants', params, signal }),
 
     fetchRestaurant: (id: string, signal: AbortSignal) =>
       fetchData<RestaurantDetail>({ url: buildRestaurantPath(id), signal }),
@@ -41,7 +41,7 @@ export function createCityApi({ sendRequest }: HttpClient) {
       fetchData<Restaurant[]>({ url: `${buildRestaurantPath(id)}/${relation}`, signal }),
 
     fetchGradeEvents: (params: FeedQuery, signal: AbortSignal) =>
-      fetchPage<GradeEvent>({ url: '/grade-events', params, signal }),
+      fetchPage<Page<GradeEvent>>({ url: '/grade-events', params, signal }),
 
     fetchPlace: (placeId: string) =>
       fetchData<PlaceInfo>({ url: `/place/${placeId}`, isOptional: true }),

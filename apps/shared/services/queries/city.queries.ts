@@ -1,4 +1,10 @@
-import { cityDate, type Clock, type FeedQuery, type SearchQuery } from '@placard/domain';
+import {
+  cityDate,
+  type Clock,
+  type FeedQuery,
+  type SearchPage,
+  type SearchQuery,
+} from '@placard/domain';
 import { queryOptions, skipToken } from '@tanstack/react-query';
 import type { CityApi, Relation } from '../api/city.api';
 import type { CitySource } from './city.source';
@@ -17,20 +23,28 @@ const PLACE_STALE_TIME_MS = 60_000;
 
 export type SearchCriteria = Omit<SearchQuery, 'cursor' | 'limit'>;
 
+/** A page stays on screen while other criteria load, so it records where its distances are from. */
+type LoadedSearchPage = SearchPage & { hasPosition: boolean };
+
 /** The options of every query about restaurants. */
 export function createCityQueries(source: CitySource, cityApi: CityApi, clock: Clock) {
   return {
     getSearchOptions(criteria: SearchCriteria) {
       const getParams = (cursor?: string) => ({ ...criteria, cursor, limit: PAGE_SIZE });
-      const keyPrefix = criteria.lat === undefined ? QUERY_KEYS.storableSearch : QUERY_KEYS.search;
+      const hasPosition = criteria.lat !== undefined;
+      const keyPrefix = hasPosition ? QUERY_KEYS.search : QUERY_KEYS.storableSearch;
       const hasCriteria = Object.values(criteria).some(value => value !== undefined);
-      return source.buildListOptions(
+      return source.buildListOptions<LoadedSearchPage>(
         [...keyPrefix, criteria],
         {
-          fetchApi: (signal, cursor) => cityApi.searchRestaurants(getParams(cursor), signal),
+          async fetchApi(signal, cursor) {
+            const page = await cityApi.searchRestaurants(getParams(cursor), signal);
+            return { ...page, hasPosition };
+          },
           readCatalog(catalog, cursor) {
             const page = catalog.searchRestaurants(getParams(cursor));
-            return { ...page, data: page.data.map(hit => ({ ...hit.restaurant, ...hit.match })) };
+            const data = page.data.map(hit => ({ ...hit.restaurant, ...hit.match }));
+            return { ...page, data, hasPosition };
           },
         },
         hasCriteria,

@@ -16,6 +16,13 @@ export const openTab = (page, name) => page.getByRole('tab', { name }).click();
 export const selectChip = (page, name) => page.getByRole('radio', { name, exact: true }).click();
 export const goBack = page => page.getByRole('link', { name: /back$/ }).click();
 
+/** Opens the sheet of the chip `chipName` and chooses `optionName` in it. */
+export async function selectOption(page, chipName, optionName) {
+  await getButton(page, chipName).click();
+  await page.getByRole('dialog').getByRole('radio', { name: optionName }).click();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+}
+
 export async function submitSearch(page, query) {
   await page.getByRole('searchbox').fill(query);
   await page.keyboard.press('Enter');

@@ -4,7 +4,7 @@ import {
   type RestaurantDetail,
   type Standing,
 } from '@placard/domain';
-import { displayName, STANDING_LABELS } from '@placard/messages';
+import { displayName, formatCuisine, STANDING_LABELS } from '@placard/messages';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Card, GradeBadge, Touchable } from '../../../components';
 import { type FaqId, SPACING } from '../../../constants';
@@ -37,6 +37,9 @@ export function HeaderCard({ restaurant, detail }: HeaderCardProps) {
   const standing = getStanding(restaurant);
   const standingFaqId = FAQ_BY_STANDING[standing];
   const faqId = standingFaqId === 'scores' && restaurant.caution ? 'newerScore' : standingFaqId;
+  const subtitle = [formatCuisine(restaurant.cuisine), restaurant.neighborhood]
+    .filter(Boolean)
+    .join(' · ');
 
   return (
     <Card>
@@ -56,7 +59,7 @@ export function HeaderCard({ restaurant, detail }: HeaderCardProps) {
           <AppText role="heading" variant="name" selectable>
             {displayName(restaurant)}
           </AppText>
-          {restaurant.cuisine !== null && <AppText color="secondary">{restaurant.cuisine}</AppText>}
+          {subtitle !== '' && <AppText color="secondary">{subtitle}</AppText>}
           <RatingsSlot restaurant={restaurant} />
         </View>
       </View>

@@ -1,4 +1,5 @@
 import type { ScoreComparison as Comparison } from '@placard/domain';
+import { formatCuisine } from '@placard/messages';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components';
 import { SPACING } from '../../../constants';
@@ -21,6 +22,7 @@ function Average({ label, score }: { label: string; score: number }) {
 
 export function ScoreComparison({ comparison, cuisine }: ScoreComparisonProps) {
   const { inspectionCount, average, cuisineAverage, cityAverage } = comparison;
+  const cuisineLabel = formatCuisine(cuisine);
   return (
     <View testID="score-comparison" style={styles.container}>
       <AppText variant="captionStrong">
@@ -28,8 +30,8 @@ export function ScoreComparison({ comparison, cuisine }: ScoreComparisonProps) {
       </AppText>
       <View style={styles.averages}>
         <Average label="Here" score={average} />
-        {cuisine !== null && cuisineAverage !== null && (
-          <Average label={cuisine} score={cuisineAverage} />
+        {cuisineLabel !== null && cuisineAverage !== null && (
+          <Average label={cuisineLabel} score={cuisineAverage} />
         )}
         <Average label="Whole city" score={cityAverage} />
       </View>

@@ -1,17 +1,26 @@
-import { QUERY_LENGTH } from '@placard/domain';
 import { useRef } from 'react';
-import { StyleSheet, TextInput, View } from 'react-native';
-import { Icon, IconButton } from '../../components';
-import { ICONS, INPUT_FONT_SIZE, LAYOUT, RADIUS, SPACING } from '../../constants';
+import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
+import { type ColorName, ICONS, INPUT_FONT_SIZE, LAYOUT, RADIUS, SPACING } from '../../constants';
 import { useTheme } from '../../contexts';
-import type { SearchInput } from './useSearchInput';
+import { Icon } from '../base/Icon';
+import { IconButton } from './IconButton';
 
-export function SearchField({ input }: { input: SearchInput }) {
+interface SearchFieldProps extends Pick<
+  TextInputProps,
+  'placeholder' | 'maxLength' | 'onFocus' | 'onSubmitEditing'
+> {
+  label: string;
+  value: string;
+  onChangeText: (text: string) => void;
+  fill?: ColorName;
+}
+
+export function SearchField({ label, fill = 'surface', ...inputProps }: SearchFieldProps) {
   const { colors } = useTheme();
   const inputRef = useRef<TextInput>(null);
 
   function clearText() {
-    input.changeText('');
+    inputProps.onChangeText('');
     inputRef.current?.focus();
   }
 
@@ -20,24 +29,19 @@ export function SearchField({ input }: { input: SearchInput }) {
       <TextInput
         ref={inputRef}
         role="searchbox"
-        aria-label="Search restaurants"
-        placeholder="Name, address or phone"
+        aria-label={label}
         placeholderTextColor={colors.secondary}
-        value={input.text}
-        onChangeText={input.changeText}
-        onFocus={input.openRecents}
-        onSubmitEditing={() => input.submitQuery(input.text)}
-        maxLength={QUERY_LENGTH.max}
         enterKeyHint="search"
         autoCapitalize="none"
         autoComplete="off"
         autoCorrect={false}
-        style={[styles.input, { color: colors.text, backgroundColor: colors.surface }]}
+        style={[styles.input, { color: colors.text, backgroundColor: colors[fill] }]}
+        {...inputProps}
       />
       <View style={styles.searchIcon}>
         <Icon icon={ICONS.search} />
       </View>
-      {input.text !== '' && (
+      {inputProps.value !== '' && (
         <View style={styles.clearButton}>
           <IconButton icon={ICONS.clear} label="Clear search" onPress={clearText} />
         </View>

@@ -1,0 +1,30 @@
+import { BAND_RANGES, type Letter, LETTERS } from '@placard/domain';
+import { StyleSheet, View } from 'react-native';
+import { AppText, GradeBadge } from '../../components';
+import { SPACING } from '../../constants';
+
+const RANKS: Record<Letter, string> = { A: 'Best', B: 'Middle', C: 'Worst' };
+
+export function GradeLegend() {
+  return (
+    <View style={styles.legend}>
+      {LETTERS.map(letter => (
+        <View key={letter} accessible style={styles.grade}>
+          <View style={styles.rank}>
+            <GradeBadge standing={letter} size="small" />
+            <AppText variant="bodyStrong">{RANKS[letter]}</AppText>
+          </View>
+          <AppText variant="caption" color="secondary">
+            {BAND_RANGES[letter]} points
+          </AppText>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  legend: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm, marginTop: SPACING.sm },
+  grade: { flexGrow: 1, gap: SPACING.xs },
+  rank: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+});
