@@ -17,6 +17,12 @@ city:
   pageRows: 50000
   stallMs: 120000
   retryMs: 2000
+  # For the whole download.
+  timeoutMs: 900000
+
+jobs:
+  # A job that is locked for longer than this belongs to a killed process, and is run again.
+  lockTimeoutMs: 120000
 
 mail:
   timeoutMs: 15000

@@ -11,6 +11,9 @@ city:
   stallMs: 1500
   retryMs: 10
 
+jobs:
+  lockTimeoutMs: 3000
+
 mail:
   timeoutMs: 1500
 

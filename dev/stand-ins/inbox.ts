@@ -9,7 +9,9 @@ import { listenOnLoopback, sendHtml } from '../support/loopback';
 export async function startInbox() {
   const state = {
     messages: [] as (Email & { recipients: string[] })[],
-    fault: null as 'refuse' | 'hang' | null,
+    /** `refuse` is a 550, and `defer` a 451. */
+    fault: null as 'refuse' | 'defer' | 'hang' | null,
+    attemptCount: 0,
   };
 
   const smtp = new SMTPServer({
@@ -17,8 +19,11 @@ export async function startInbox() {
     disableReverseLookup: true,
     closeTimeout: 100,
     onRcptTo({ address }, _session, done) {
-      if (state.fault === 'refuse') done(new Error(`No mail for ${address} today`));
-      else if (!state.fault) done();
+      state.attemptCount++;
+      if (!state.fault) return done();
+      if (state.fault === 'hang') return;
+      const responseCode = state.fault === 'refuse' ? 550 : 451;
+      done(Object.assign(new Error(`No mail for ${address}`), { responseCode }));
     },
     onData(stream, { envelope }, done) {
       text(stream)

@@ -80,12 +80,13 @@ export async function startTestEnvironment(overrides: Environment = {}, webRoot?
     apple,
     ratings,
     api,
+    importCity: importer,
     /** Imports the current value of `city`, and waits until the server has loaded it. */
     async runImport() {
       const { catalog } = server.context;
       const { runId } = catalog.snapshot;
       const result = await importer();
-      await catalog.after(runId + 1);
+      await catalog.waitForRun(runId + 1);
       return result;
     },
     async stop() {

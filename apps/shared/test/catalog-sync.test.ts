@@ -142,7 +142,7 @@ describe('exactly one full download follows', () => {
     await testEnv.db.query(`
       INSERT INTO import_runs (source, status, started_at, finished_at, record_date)
       SELECT source, status, now(), now(), record_date FROM import_runs, generate_series(1, 60)`);
-    await testEnv.server.context.catalog.after(61);
+    await testEnv.server.context.catalog.waitForRun(61);
     expect(await countBlocksInTwoLaunches(testEnv, database)).toBe(BLOCK_COUNT);
   });
 

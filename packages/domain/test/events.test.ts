@@ -7,7 +7,7 @@ const GRADE_A = ['2025-01-10', { grade: 'A' }];
 const PENDING = ['2026-05-01', { grade: 'Pending' }];
 
 function listEvents(storedVisits, publishedVisits, lastLetter = null) {
-  const stored = { history: buildHistory(...storedVisits), lastLetter };
+  const stored = { history: buildHistory(...storedVisits), hidden: [], lastLetter };
   return deriveEvents(buildHistory(...publishedVisits), stored, TODAY).events;
 }
 

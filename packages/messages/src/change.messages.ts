@@ -7,6 +7,7 @@ const LINES = {
   closed: 'Closed',
   reopened: 'Reopened',
   closedAndReopened: 'Closed, then reopened',
+  closureRetracted: 'No longer recorded as closed',
 };
 
 /** "A → B" */

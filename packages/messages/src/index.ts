@@ -1,3 +1,4 @@
+export * from './alert.messages';
 export * from './capitals.messages';
 export * from './change.messages';
 export * from './count.messages';

@@ -6,6 +6,7 @@ import {
   type Inspection,
   type InspectionAction,
   type InspectionType,
+  isGradeChange,
   isLetter,
   isPartialVisit,
   type NoGradeReason,
@@ -74,7 +75,8 @@ function describeRevision({ revision, score, grade }: Inspection): string | null
   const { previousScore, previousGrade } = revision;
   const changes = [
     previousScore !== score && `${formatScore(previousScore)}, now ${score ?? 'no score'}`,
-    previousGrade !== grade && `${formatGrade(previousGrade)}, now ${formatGrade(grade)}`,
+    isGradeChange(previousGrade, grade) &&
+      `${formatGrade(previousGrade)}, now ${formatGrade(grade)}`,
   ];
   return `Revised by the city: ${changes.filter(Boolean).join('; ')}.`;
 }

@@ -28,17 +28,25 @@ export function closureLine({ closedDate }: Pick<Listing, 'closedDate'>): string
   return STANDING_LABELS.Closed + (closedDate ? ` on ${formatDate(closedDate)}` : '');
 }
 
-/** The standing in full sentences, for text that travels without the app: shares, previews, mail. */
-export function describeStanding(restaurant: Listing): string {
-  const { listed, status, currentGrade, gradeDate, cleanRecord } = restaurant;
+/** The grade with its date, after any closure. */
+export function describeDatedGrade(restaurant: Listing): string {
+  const { listed, status, currentGrade, gradeDate } = restaurant;
   if (!listed) return `${UNLISTED_LABEL}.`;
   const label = STANDING_LABELS[currentGrade];
   const grade = gradeDate ? `${label} (${formatDate(gradeDate)})` : label;
+  return status === 'closed'
+    ? `${closureLine(restaurant)}. Last on record: ${grade}.`
+    : `${grade}.`;
+}
+
+/** The standing in full sentences, for text that travels without the app: shares and previews. */
+export function describeStanding(restaurant: Listing): string {
+  if (!restaurant.listed) return describeDatedGrade(restaurant);
   const highlight = getInspectionHighlight(restaurant);
   const sentences = [
-    status === 'closed' ? `${closureLine(restaurant)}. Last on record: ${grade}.` : `${grade}.`,
+    describeDatedGrade(restaurant),
     highlight && describeInspectionHighlight(highlight),
-    cleanRecord && 'Clean record.',
+    restaurant.cleanRecord && 'Clean record.',
   ];
   return sentences.filter(Boolean).join(' ');
 }

@@ -21,11 +21,11 @@ runCommand(async () => {
 
   const db = openDatabase(settings.database.url);
   await migrate(db);
-  const tally = await importCity({ db, clock: () => new Date(), log: console, source, force });
+  const counts = await importCity({ db, clock: () => new Date(), log: console, source, force });
   await db.end();
 
   const megabytes = Math.round(process.resourceUsage().maxRSS / 1024);
   console.info(
-    `${summarizeImport(tally)} It took ${process.uptime().toFixed(1)} s and ${megabytes} MB.`,
+    `${summarizeImport(counts)} It took ${process.uptime().toFixed(1)} s and ${megabytes} MB.`,
   );
 });

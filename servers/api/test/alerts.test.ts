@@ -90,7 +90,7 @@ describe('with a confirmed address', () => {
     expect(await listDeliveredMessages(testEnv)).toHaveLength(1);
   });
 
-  test.for(['refuse', 'hang'])(
+  test.for(['defer', 'hang'])(
     'the message is delivered after SMTP fault "%s" ends',
     async (fault, { testEnv }) => {
       testEnv.inbox.fault = fault;

@@ -69,7 +69,9 @@ describe('favorites', () => {
     for (let id = 1; id <= 999; id++) testEnv.city[id] = invent(String(id), 'FILLER', []);
     await testEnv.runImport();
     await testEnv.db.query(
-      `INSERT INTO favorites SELECT u.id, r.id, 'A', 'A', 'open', true FROM users u, restaurants r WHERE name = 'FILLER'`,
+      `INSERT INTO favorites
+       SELECT u.id, r.id, 'A', 'A', 'open', true, NULL, now(), NULL, '{}', 0
+       FROM users u, restaurants r WHERE name = 'FILLER'`,
     );
     expect((await callApi('PUT /favorites/90000002', { token })).error.code).toBe(
       'TOO_MANY_FAVORITES',

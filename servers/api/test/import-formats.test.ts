@@ -85,8 +85,8 @@ describe('row merging', () => {
     const fields = { boro: '0', phone: '_____', latitude: '0', longitude: '0' };
     await importCsv(buildCsv([invent('1', '', [{ date: TODAY, score: -2 }], fields)]));
     expect(
-      await selectRows(db, 'SELECT name, borough, phone, lat, latest_score FROM restaurants'),
-    ).toEqual([{ name: null, borough: null, phone: null, lat: null, latest_score: null }]);
+      await selectRows(db, 'SELECT name, borough, phone, lat, score FROM restaurants, inspections'),
+    ).toEqual([{ name: null, borough: null, phone: null, lat: null, score: null }]);
   });
 
   test('a row dated 1900 creates a restaurant and no inspection', async () => {

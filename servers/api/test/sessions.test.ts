@@ -155,7 +155,7 @@ test('debug logs contain no password, token, email, search text or position', as
   callApi,
   token,
 }) => {
-  testEnv.inbox.fault = 'refuse';
+  testEnv.inbox.fault = 'defer';
   await callApi('POST /auth/reset', { body: { email: EMAIL } });
   await callApi('GET /restaurants?q=secretquery&lat=40.7123&lng=-73.9', { token });
   await waitForFailedJob(testEnv);

@@ -1,4 +1,4 @@
-import { type Change, trendOf } from '@placard/domain';
+import { type Change, getTrend } from '@placard/domain';
 import { describeChange, speakChange } from '@placard/messages';
 import { StyleSheet, View } from 'react-native';
 import { ICONS, SPACING } from '../../constants';
@@ -13,13 +13,13 @@ const TRENDS = {
 } as const;
 
 export function getChangeAccessibilityLabel(change: Change): string {
-  const trend = trendOf(change);
+  const trend = getTrend(change);
   const hasDirection = change.kind === 'graded' && trend !== 'neutral';
   return hasDirection ? `${speakChange(change)}, ${trend}` : speakChange(change);
 }
 
 export function ChangeLabel({ change }: { change: Change }) {
-  const trend = TRENDS[trendOf(change)];
+  const trend = TRENDS[getTrend(change)];
   if (change.kind !== 'graded') {
     return (
       <AppText variant="captionStrong" color={trend?.color} style={styles.text}>

@@ -1,4 +1,4 @@
-import { changesOf, type Favorite } from '@placard/domain';
+import { type Favorite, getLastSeenState, listChanges } from '@placard/domain';
 import { displayName } from '@placard/messages';
 import { memo, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -29,7 +29,7 @@ export const FavoriteRow = memo(function FavoriteRow({ favorite, ...props }: Fav
   const runAction = useMemberAction();
   const swipeableRef = useRef<SwipeableMethods>(null);
   const { restaurant } = favorite;
-  const changes = changesOf(favorite);
+  const changes = listChanges(getLastSeenState(favorite), favorite.restaurant);
   // The row's status line already states a closure or a removal from the records.
   const labeledChanges = changes.filter(({ kind }) => kind !== 'closed' && kind !== 'unlisted');
   const hasChanged = changes.length > 0;

@@ -1,4 +1,4 @@
-import { changeOfEvent, type GradeEvent } from '@placard/domain';
+import { type Change, type GradeEvent } from '@placard/domain';
 import { formatDate } from '@placard/messages';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -24,15 +24,19 @@ function describeDates({ kind, date, stillClosed, restaurant }: GradeEvent): str
 }
 
 export const GradeEventRow = memo(function GradeEventRow({ event, ...props }: GradeEventRowProps) {
-  const { restaurant, stillClosed } = event;
+  const { kind, restaurant, stillClosed } = event;
   const isInStatusLine =
     event.kind === 'closed' &&
     !stillClosed &&
     restaurant.status === 'closed' &&
     restaurant.closedDate === event.date;
-  if (isInStatusLine) return <RestaurantRow restaurant={restaurant} {...props} />;
+  if (isInStatusLine || kind === 'poorScore')
+    return <RestaurantRow restaurant={restaurant} {...props} />;
 
-  const change = changeOfEvent(event);
+  const change: Change =
+    kind === 'graded'
+      ? { kind, from: event.fromGrade ?? 'None', to: event.toGrade ?? 'None' }
+      : { kind };
   const dates = describeDates(event);
   const accessibilityDetail = `${stillClosed ? 'Still closed' : getChangeAccessibilityLabel(change)}, ${dates}`;
   return (

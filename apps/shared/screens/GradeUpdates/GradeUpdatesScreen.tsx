@@ -32,6 +32,7 @@ const KIND_LABELS: Record<EventKind, string> = {
   graded: 'Recently Graded',
   closed: 'Recently Closed',
   reopened: 'Recently Reopened',
+  poorScore: 'Poor Scores',
 };
 
 export function GradeUpdatesScreen({ navigation, route }: TabScreenProps<'GradeUpdates'>) {

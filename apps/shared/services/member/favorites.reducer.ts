@@ -1,15 +1,6 @@
-import { type Favorite, rankFavorites, type Restaurant, type Seen } from '@placard/domain';
+import { type Favorite, rankFavorites, type Restaurant } from '@placard/domain';
 import type { Catalog } from '@placard/domain/catalog';
 import type { MemberAction } from './member-action.types';
-
-export function getLastSeen(favorite: Favorite): Required<Seen> {
-  return {
-    grade: favorite.lastSeenGrade,
-    status: favorite.lastSeenStatus,
-    listed: favorite.lastSeenListed,
-    closedDate: favorite.lastSeenClosedDate,
-  };
-}
 
 /** The server-assigned fields stay empty until the list is refetched. */
 function buildOptimisticFavorite(restaurant: Restaurant): Favorite {
@@ -23,15 +14,15 @@ function buildOptimisticFavorite(restaurant: Restaurant): Favorite {
     lastSeenStatus: restaurant.status,
     lastSeenListed: restaurant.listed,
     lastSeenClosedDate: restaurant.closedDate,
+    lastSeenInspectionDate: restaurant.lastFullInspection?.date ?? null,
     changed: false,
+    newInspection: false,
   };
 }
 
 function addFavorite(favorites: Favorite[], added: Favorite): Favorite[] {
   if (favorites.some(favorite => favorite.restaurantId === added.restaurantId)) return favorites;
-  const changed = favorites.filter(favorite => favorite.changed);
-  const unchanged = favorites.filter(favorite => !favorite.changed);
-  return [...changed, added, ...unchanged];
+  return rankFavorites([added, ...favorites]);
 }
 
 /** Returns `favorites` as they are after `action` succeeds. Idempotent. */

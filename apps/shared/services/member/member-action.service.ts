@@ -1,5 +1,6 @@
+import { getLastSeenState } from '@placard/domain';
 import type { Services } from '../services.factory';
-import { applyFavoriteAction, getLastSeen } from './favorites.reducer';
+import { applyFavoriteAction } from './favorites.reducer';
 import type { MemberAction } from './member-action.types';
 
 async function removeMemberFromDevice({ session, feedbackDraft, queryPersistence }: Services) {
@@ -36,7 +37,7 @@ export async function executeMemberAction(services: Services, action: MemberActi
       return commitFavoriteAction(services, action);
     case 'restoreFavorite':
       await memberApi.saveFavorite(action.favorite.restaurantId);
-      await memberApi.markSeen(action.favorite.restaurantId, getLastSeen(action.favorite));
+      await memberApi.markSeen(action.favorite.restaurantId, getLastSeenState(action.favorite));
       return commitFavoriteAction(services, action);
     case 'setAlerts':
       await memberApi.setAlerts(action.enabled);

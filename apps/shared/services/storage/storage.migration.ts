@@ -23,7 +23,14 @@ interface MigrationContext {
 function upgradeFavorite({ restaurant, ...favorite }: Favorite): Favorite {
   return {
     ...favorite,
-    restaurant: { ...restaurant, ...deriveTrackRecord([], restaurant, null), placeId: null },
+    lastSeenInspectionDate: restaurant.lastInspectionDate,
+    newInspection: false,
+    restaurant: {
+      ...restaurant,
+      ...deriveTrackRecord([], restaurant, null),
+      placeId: null,
+      neighborhood: null,
+    },
   };
 }
 

@@ -1,6 +1,6 @@
 import { TermColumnWriter } from '../columns';
 import { mapValues, runInSlices, toDayNumber } from '../core';
-import { listWindowScores } from '../records';
+import { listPoorScoreEvents, listWindowScores } from '../records';
 import type { CatalogHeader, CatalogPart } from '../schemas';
 import { type CatalogData, EMPTY_CATALOG_DATA } from './catalog.data';
 import { createDictionaryWriter } from './dictionary.writer';
@@ -37,7 +37,7 @@ export function createCatalogBuilder(previous: CatalogData, header: CatalogHeade
     const entry = ENTRY_CODEC.decode(encodedEntry, dictionaries);
     const history = toInspections(entry, NO_DESCRIPTIONS);
     const source = Object.assign(toRestaurant(entry, history, header), {
-      events: entry.events,
+      events: entry.events.concat(listPoorScoreEvents(history)),
       windowScores: listWindowScores(history),
     });
     sourceRowsById.set(entry.id, sourceEntries.push(encodedEntry) - 1);

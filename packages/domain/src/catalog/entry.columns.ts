@@ -1,3 +1,4 @@
+import type { EventFields } from '../records';
 import {
   BOOLEAN,
   type ColumnCodecs,
@@ -11,7 +12,7 @@ import {
   TEXT,
 } from './cell.codecs';
 import type { Dictionaries } from './dictionary.writer';
-import type { CatalogEntry, EventEntry, InspectionEntry } from './entry.types';
+import type { CatalogEntry, InspectionEntry } from './entry.types';
 
 /** Increment after any change to the tables below. Devices then download the catalog again. */
 export const CATALOG_FORMAT = 2;
@@ -32,7 +33,7 @@ const INSPECTION_COLUMNS: ColumnCodecs<InspectionEntry> = {
   citations: createListCodec(createDictionaryCodec('citation'), ' '),
 };
 
-const EVENT_COLUMNS: ColumnCodecs<EventEntry> = {
+const EVENT_COLUMNS: ColumnCodecs<EventFields> = {
   id: TEXT,
   kind: createDictionaryCodec('eventKind'),
   fromGrade: createDictionaryCodec('grade'),

@@ -1,4 +1,5 @@
 import { findLowerBound, memoize } from '../core';
+import { getEventDetails, listPoorScoreEvents } from '../records';
 import type { GradeEvent, Inspection } from '../schemas';
 import type { CatalogData } from './catalog.data';
 import { decodeField, ENTRY_CODEC, getEncodedId } from './entry.columns';
@@ -49,8 +50,10 @@ export function createEntryReader({
 
   const readEvents = memoize((row: number): GradeEvent[] => {
     const restaurant = readRestaurant(row);
-    return readEntry(row).events.map(event => ({
+    const history = readInspections(row);
+    return [...readEntry(row).events, ...listPoorScoreEvents(history)].map(event => ({
       ...event,
+      ...getEventDetails(event, history),
       stillClosed: event.stillClosed && restaurant.status === 'closed',
       restaurantId: restaurant.id,
       restaurant,

@@ -1,6 +1,6 @@
 import type { CriticalFlag } from '../core';
-import type { StandingRecord, TrackRecord } from '../records';
-import type { GradeEvent, Inspection, Restaurant } from '../schemas';
+import type { EventFields, StandingRecord, TrackRecord } from '../records';
+import type { Inspection, Restaurant } from '../schemas';
 
 export type Citation = [code: string, descriptionId: number | null, critical: CriticalFlag];
 
@@ -17,8 +17,6 @@ export interface InspectionEntry extends Pick<Inspection, 'date' | 'score' | 're
   citations: Citation[];
 }
 
-export type EventEntry = Omit<GradeEvent, 'restaurant' | 'restaurantId'>;
-
 /** What the catalog stores for one restaurant. Its other fields are derived from these. */
 export interface CatalogEntry extends Omit<
   Restaurant,
@@ -28,6 +26,6 @@ export interface CatalogEntry extends Omit<
   nta: string | null;
   /** Newest first. */
   inspections: InspectionEntry[];
-  /** At most one of each kind. */
-  events: EventEntry[];
+  /** At most one of each kind. `poorScore` is derived, not stored. */
+  events: EventFields[];
 }

@@ -1,5 +1,5 @@
 import { type ColumnDefinitions, type Columns, toTerms } from '../columns';
-import { EVENT_KINDS, type EventKind, toDayNumber } from '../core';
+import { EVENT_KINDS, type EventKind, gradeTrend, toDayNumber } from '../core';
 import { getExpiryDay } from '../records';
 import type { Restaurant } from '../schemas';
 import { SEARCH_COLUMNS } from '../search';
@@ -34,11 +34,14 @@ const EVENT_DAY_COLUMNS = Object.fromEntries(
 export const INDEX_COLUMNS = {
   terms: {
     ...SEARCH_COLUMNS.terms,
+    currentGrade: ({ currentGrade }) => [currentGrade],
     address: restaurant => toTerms(addressKey(restaurant)),
   },
   numbers: {
     ...EVENT_DAY_COLUMNS,
     ...SEARCH_COLUMNS.numbers,
+    isDowngraded: ({ events }) =>
+      Number(events.some(({ fromGrade, toGrade }) => gradeTrend(fromGrade, toGrade) === 'worse')),
     /** When the data's date passes this day, the row's other columns can change. */
     expiryDay: ({ lastFullInspection }) =>
       lastFullInspection ? getExpiryDay(lastFullInspection.date) : 0,

@@ -10,7 +10,7 @@ export type Grade = (typeof GRADES)[number];
 export const STATUSES = ['open', 'closed', 'reopened'] as const;
 export type Status = (typeof STATUSES)[number];
 
-export const EVENT_KINDS = ['graded', 'closed', 'reopened'] as const;
+export const EVENT_KINDS = ['graded', 'closed', 'reopened', 'poorScore'] as const;
 export type EventKind = (typeof EVENT_KINDS)[number];
 
 export const PESTS = ['rats', 'mice', 'roaches'] as const;

@@ -27,3 +27,8 @@ export function closureSteps(history: readonly Visit[]): ClosureStep[] {
   }
   return steps;
 }
+
+/** A "re-closed" continues a closure even if its first day is no longer on file. */
+export function continuesClosure({ kind, visit, continues }: ClosureStep): boolean {
+  return kind === 'closed' && (continues || /re-?closed/i.test(visit.action ?? ''));
+}

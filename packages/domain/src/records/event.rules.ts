@@ -1,6 +1,6 @@
 import { type CalendarDate, type Grade, isLetter, type Letter } from '../core';
 import type { GradeEvent } from '../schemas';
-import { closureSteps } from './closure.rules';
+import { closureSteps, continuesClosure } from './closure.rules';
 import { gradingVisit } from './standing.rules';
 import { daysOf, isAwarded, type Visit } from './visit.rules';
 
@@ -11,32 +11,37 @@ export type NewEvent = Pick<
   inspectionId: string;
 };
 
-/** What we held of a restaurant before this import. */
-export interface Held {
+/** What was stored for a restaurant before this import. */
+export interface StoredHistory {
+  /** Newest first. */
   history: readonly Visit[];
-  /** Outlives the inspection that gave it, so that A → Pending → B can be told as A → B. */
+  /** Inspections that left the city's data earlier. One that returns is not new. */
+  hidden: readonly Visit[];
+  /** Outlives the inspection that gave it, so that A → Pending → B can be reported as A → B. */
   lastLetter: Letter | null;
 }
 
-const heldCopy = (held: Held, visit: Visit) => held.history.find(({ id }) => id === visit.id);
+function findStoredVisit({ history, hidden }: StoredHistory, visit: Visit) {
+  return history.find(({ id }) => id === visit.id) ?? hidden.find(({ id }) => id === visit.id);
+}
 
-function gradeEvents(history: readonly Visit[], held: Held, today: CalendarDate) {
-  const start = gradingVisit(held.history);
+function deriveGradeEvents(history: readonly Visit[], stored: StoredHistory, today: CalendarDate) {
+  const start = gradingVisit(stored.history);
   const events: NewEvent[] = [];
   let current: Grade = start?.grade ?? 'NotYetGraded';
-  let { lastLetter } = held;
+  let { lastLetter } = stored;
 
   for (const [visit] of daysOf(history)) {
     const { grade } = visit;
     if (!isAwarded(grade) || (start && visit.date < start.date)) continue;
-    const before = heldCopy(held, visit);
-    if (grade !== current && before?.grade !== grade) {
+    const previous = findStoredVisit(stored, visit);
+    if (grade !== current && previous?.grade !== grade) {
       const fromLetter = current === 'Pending' && lastLetter !== grade ? lastLetter : null;
       events.push({
         kind: 'graded',
         fromGrade: fromLetter ?? current,
         toGrade: grade,
-        date: before ? today : visit.date,
+        date: previous ? today : visit.date,
         stillClosed: false,
         inspectionId: visit.id,
       });
@@ -50,16 +55,21 @@ function gradeEvents(history: readonly Visit[], held: Held, today: CalendarDate)
   return { events, lastLetter: isLetter(shown) ? shown : lastLetter };
 }
 
-function closureEvents(history: readonly Visit[], held: Held, today: CalendarDate) {
-  const known = new Set(closureSteps(held.history).map(({ kind, visit }) => kind + visit.date));
+function deriveClosureEvents(
+  history: readonly Visit[],
+  stored: StoredHistory,
+  today: CalendarDate,
+) {
+  const known = new Set(closureSteps(stored.history).map(({ kind, visit }) => kind + visit.date));
   const events: NewEvent[] = [];
   let followsNewClosure = false;
 
-  for (const { kind, visit, continues } of closureSteps(history)) {
-    const before = heldCopy(held, visit);
-    const isRewrite = !!before && before.action !== visit.action;
+  for (const step of closureSteps(history)) {
+    const { kind, visit } = step;
+    const previous = findStoredVisit(stored, visit);
+    const isRewrite = !!previous && previous.action !== visit.action;
     const isNews: boolean =
-      !known.has(kind + visit.date) && (!before || isRewrite || followsNewClosure);
+      !known.has(kind + visit.date) && (!previous || isRewrite || followsNewClosure);
     followsNewClosure = isNews && kind === 'closed';
     if (!isNews) continue;
     events.push({
@@ -67,7 +77,7 @@ function closureEvents(history: readonly Visit[], held: Held, today: CalendarDat
       fromGrade: null,
       toGrade: null,
       date: isRewrite ? today : visit.date,
-      stillClosed: kind === 'closed' && (continues || /re-?closed/i.test(visit.action ?? '')),
+      stillClosed: continuesClosure(step),
       inspectionId: visit.id,
     });
   }
@@ -75,10 +85,14 @@ function closureEvents(history: readonly Visit[], held: Held, today: CalendarDat
 }
 
 /**
- * The events that today's history adds to what we held, in the order that they happened.
- * A new inspection dates its event; a rewrite of an old one is news today.
+ * Returns the events that today's `history` adds to `stored`, oldest first. A new inspection dates
+ * its event; a rewrite of a stored one is dated `today`.
  */
-export function deriveEvents(history: readonly Visit[], held: Held, today: CalendarDate) {
-  const { events, lastLetter } = gradeEvents(history, held, today);
-  return { events: [...events, ...closureEvents(history, held, today)], lastLetter };
+export function deriveEvents(
+  history: readonly Visit[],
+  stored: StoredHistory,
+  today: CalendarDate,
+) {
+  const { events, lastLetter } = deriveGradeEvents(history, stored, today);
+  return { events: [...events, ...deriveClosureEvents(history, stored, today)], lastLetter };
 }

@@ -1,7 +1,8 @@
 import { BAND_FLOORS, type CalendarDate, type Pest, PESTS, toDayNumber } from '../core';
 import type { Inspection, Listing } from '../schemas';
+import { summarizeDay } from './day.rules';
 import type { StandingRecord } from './standing.rules';
-import { getCurrentCode, getThemeTier, listCitedThemes } from './theme.rules';
+import { getCurrentCode } from './theme.rules';
 import { daysOf, isClosing, isFullInspection } from './visit.rules';
 
 const WINDOW_FULL_INSPECTIONS = 4;
@@ -77,9 +78,7 @@ function findPendingInspection(history: readonly Inspection[], standing: Standin
 }
 
 function listClosureThemes(history: readonly Inspection[], { status, closedDate }: StandingRecord) {
-  if (status !== 'closed') return [];
-  const themes = listCitedThemes(history.filter(({ date }) => date === closedDate));
-  return themes.filter(theme => getThemeTier(theme) === 'serious');
+  return status === 'closed' && closedDate ? summarizeDay(history, closedDate).themes : [];
 }
 
 /** Derives the facts that tell one A from another. `history` is newest first. */

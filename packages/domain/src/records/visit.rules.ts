@@ -12,6 +12,11 @@ export function isAwarded(grade: Grade | null): grade is Letter | 'Pending' {
   return grade === 'Pending' || isLetter(grade);
 }
 
+/** False between Not Yet Graded and a blank, which both mean that there is no grade. */
+export function isGradeChange(from: Grade | null, to: Grade | null): boolean {
+  return from !== to && (isAwarded(from) || isAwarded(to));
+}
+
 /** Of two grades that compete, the one with the higher weight is shown: the worse. */
 export function gradeWeight(grade: Grade | null): number {
   if (isAwarded(grade)) return 2 + severity(grade);

@@ -14,6 +14,23 @@ export interface Mailer {
   send(mail: Mail): Promise<void>;
 }
 
+/** The mail server rejected the recipient or the message for good, so a retry cannot succeed. */
+export class PermanentMailError extends Error {}
+
+interface SmtpError {
+  code?: string;
+  responseCode?: number;
+  command?: string;
+}
+
+/** Omits the server's own text, which quotes the recipient, because this error is logged. */
+function toMailError({ code, responseCode = 0, command }: SmtpError): Error {
+  const message = `The mail server did not take the message (${responseCode || code}).`;
+  // A rejected login or sender is a fault in the settings, which the operator can still correct.
+  const isPermanent = responseCode >= 550 && (command === 'RCPT TO' || command === 'DATA');
+  return isPermanent ? new PermanentMailError(message) : new Error(message);
+}
+
 export function createMailer({ url, from, timeoutMs }: Settings['mail']): Mailer | null {
   if (!url) return null;
   // nodemailer reads its options from the address when it is given one.
@@ -36,9 +53,8 @@ export function createMailer({ url, from, timeoutMs }: Settings['mail']): Mailer
           to: { name: '', address: to },
           headers: headers || undefined,
         })
-        .catch(({ code, responseCode }: { code?: string; responseCode?: number }) => {
-          // The server's own words quote the recipient, and this error goes to the log.
-          throw new Error(`The mail server did not take the message (${responseCode ?? code}).`);
+        .catch((error: SmtpError) => {
+          throw toMailError(error);
         });
     },
   };

@@ -1,10 +1,11 @@
 import { type CronItem, Logger, parseCronItems, type TaskList } from 'graphile-worker';
+import { PermanentMailError } from '../clients/mail.client';
 import { deleteExpired } from '../db/repositories/expiry.repository';
 import { failAbandonedRuns } from '../db/repositories/import-run.repository';
-import { ATTEMPTS, type Jobs } from '../db/repositories/job.repository';
+import { ATTEMPTS, type Jobs, unlockAbandonedJobs } from '../db/repositories/job.repository';
 import type { Context } from '../services/context';
-import { mailAlert } from '../services/mail/alert.mail';
-import { mailConfirmation, mailReset } from '../services/mail/link.mail';
+import { sendConfirmationMail, sendResetMail } from '../services/mail/link.mail';
+import { sendAlerts } from '../services/members/alert.service';
 import { keepAppleGrant, requireApple } from '../services/members/apple.service';
 import { explain, SetupError } from '../support/errors';
 import { type Importer, queueImportIfStale, runScheduledImport } from './import.job';
@@ -12,11 +13,10 @@ import { superviseRunner } from './runner.supervisor';
 
 type Tasks = { [Name in keyof Jobs]?: (payload: Jobs[Name]) => Promise<void> };
 
-const TIDY_SCHEDULE: CronItem = {
-  task: 'tidy',
-  match: '*/10 * * * *',
-  options: { maxAttempts: 1 },
-};
+const MAINTENANCE_SCHEDULES: CronItem[] = [
+  { task: 'tidy', match: '*/10 * * * *', options: { maxAttempts: 1 } },
+  { task: 'unlock', match: '* * * * *', options: { maxAttempts: 1 } },
+];
 
 function parseSchedule(match: string) {
   const daily = {
@@ -25,7 +25,9 @@ function parseSchedule(match: string) {
     options: { jobKey: 'import', maxAttempts: ATTEMPTS.hours },
   };
   try {
-    return parseCronItems(match === 'off' ? [TIDY_SCHEDULE] : [TIDY_SCHEDULE, daily]);
+    return parseCronItems(
+      match === 'off' ? MAINTENANCE_SCHEDULES : [...MAINTENANCE_SCHEDULES, daily],
+    );
   } catch (error) {
     throw new SetupError(`IMPORT_SCHEDULE must be a cron line, or off (${explain(error)}).`);
   }
@@ -52,8 +54,15 @@ export async function startJobs(context: Context, importer: Importer) {
     supervisors.push(superviseRunner(context, options, controller.signal));
   }
 
+  function logPermanentFailure(error: unknown) {
+    if (!(error instanceof PermanentMailError)) throw error;
+    log.warn(error.message);
+  }
+
+  const unlockJobs = () => unlockAbandonedJobs(context.db, settings.jobs.lockTimeoutMs);
   await tidy(context);
-  const scheduledTasks: Tasks = { tidy: () => tidy(context) };
+  await unlockJobs();
+  const scheduledTasks: Tasks = { tidy: () => tidy(context), unlock: unlockJobs };
   if (settings.city.schedule !== 'off') {
     scheduledTasks.import = payload =>
       runScheduledImport(context, payload, () => importer(controller.signal));
@@ -62,9 +71,10 @@ export async function startJobs(context: Context, importer: Importer) {
   startPool(2, scheduledTasks, cronItems);
   if (context.mailer) {
     startPool(4, {
-      mailAlert: payload => mailAlert(context, payload),
-      mailReset: payload => mailReset(context, payload),
-      mailConfirmation: payload => mailConfirmation(context, payload),
+      mailAlert: payload => sendAlerts(context, payload),
+      mailReset: payload => sendResetMail(context, payload).catch(logPermanentFailure),
+      mailConfirmation: payload =>
+        sendConfirmationMail(context, payload).catch(logPermanentFailure),
     });
   }
   if (context.apple) {

@@ -136,9 +136,10 @@ export function cityRoutes(api: Api, context: Context) {
       preValidation: dropEmptyParameters,
       schema: {
         tags,
-        summary: 'Recently graded (the default), closed or reopened restaurants, newest first',
+        summary:
+          'Recently graded (the default), closed, reopened or poorly scored restaurants, newest first',
         querystring: schemas.FeedQuerySchema,
-        response: answers(Page(schemas.GradeEventSchema)),
+        response: answers(schemas.FeedPageSchema),
       },
     },
     ({ query }, reply) => {

@@ -54,7 +54,9 @@ export const SettingsSchema = Type.Object({
     pageRows: count(),
     stallMs: count(),
     retryMs: count(),
+    timeoutMs: count(),
   }),
+  jobs: Type.Object({ lockTimeoutMs: count() }),
   mail: Type.Object({
     url: Type.Optional(text('SMTP_URL', 'an smtp:// or smtps:// address', '^smtps?://\\S+$')),
     from: Type.Optional(

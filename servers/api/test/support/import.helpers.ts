@@ -33,7 +33,7 @@ export async function createImportHarness() {
   async function clearTables() {
     warnings.length = 0;
     await db.query(
-      'DELETE FROM restaurants; DELETE FROM inspections; DELETE FROM grade_events; DELETE FROM import_runs',
+      'DELETE FROM restaurants; DELETE FROM inspections; DELETE FROM hidden_inspections; DELETE FROM grade_events; DELETE FROM import_runs',
     );
   }
   beforeEach(clearTables);

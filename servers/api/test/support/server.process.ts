@@ -6,7 +6,8 @@ import { loadSettings } from '../../src/settings/settings.loader';
 import { stopOnSignal } from '../../src/support/command';
 import { createLog } from '../../src/support/log';
 
-const settings = loadSettings({ DATABASE_URL: process.env.DATABASE_URL }, 'test');
+const { DATABASE_URL, PUBLIC_URL, SMTP_URL, MAIL_FROM } = process.env;
+const settings = loadSettings({ DATABASE_URL, PUBLIC_URL, SMTP_URL, MAIL_FROM }, 'test');
 const clock = () => new Date();
 const server = await startServer({
   settings,

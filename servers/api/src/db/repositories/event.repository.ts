@@ -1,13 +1,8 @@
-import { appendToGroup, type GradeEvent, type NewEvent } from '@placard/domain';
+import { appendToGroup, type NewEvent, type StoredEvent } from '@placard/domain';
 import { type Columns, copyInto } from '../copy';
 import type { Connection, Queryable } from '../database';
 
-export type EventRecord = NewEvent & { restaurantId: string };
-
-export type StoredEvent = Omit<GradeEvent, 'restaurant'>;
-
-const FIELDS = `e.id::text, e.restaurant_id AS "restaurantId", e.kind, e.from_grade AS "fromGrade",
-  e.to_grade AS "toGrade", e.date, e.still_closed AS "stillClosed"`;
+type EventRecord = NewEvent & { restaurantId: string };
 
 export function insertEvents(tx: Connection, runId: number, events: EventRecord[]) {
   const columns: Columns<EventRecord> = {
@@ -23,36 +18,34 @@ export function insertEvents(tx: Connection, runId: number, events: EventRecord[
   return copyInto(tx, 'grade_events', columns, events);
 }
 
+/** Keeps events attached to inspections whose type or date the city corrected. */
+export async function updateInspectionIds(
+  db: Queryable,
+  changes: { oldId: string; newId: string }[],
+) {
+  if (changes.length === 0) return;
+  await db.query(
+    `UPDATE grade_events SET inspection_id = "newId"
+     FROM json_to_recordset($1) AS change ("oldId" text, "newId" text) WHERE inspection_id = "oldId"`,
+    [JSON.stringify(changes)],
+  );
+}
+
 /**
- * Returns, by restaurant id, the last-written event of each kind that still holds. Covers listed
- * restaurants written after import `afterRunId`, and events on or after `firstDate`.
+ * Returns, by restaurant id and in the order written, the events on or after `firstDate` of the
+ * listed restaurants written after import `afterRunId`.
  */
-export async function loadFeedEvents(db: Queryable, firstDate: string, afterRunId: number) {
-  const { rows } = await db.query<StoredEvent>(
-    `SELECT ${FIELDS} FROM grade_events e
-     WHERE e.date >= $1 AND e.id IN (
-       SELECT max(e.id) FROM grade_events e
-       JOIN restaurants r ON r.id = e.restaurant_id AND r.listed AND r.import_run_id > $2
-       JOIN inspections i ON i.id = e.inspection_id
-       WHERE e.kind <> 'graded' OR e.to_grade = r.current_grade
-       GROUP BY e.restaurant_id, e.kind
-     )
-     ORDER BY e.id`,
+export async function loadEvents(db: Queryable, firstDate: string, afterRunId: number) {
+  const { rows } = await db.query<StoredEvent & { restaurantId: string }>(
+    `SELECT e.id::text, e.restaurant_id AS "restaurantId", e.kind, e.from_grade AS "fromGrade",
+            e.to_grade AS "toGrade", e.date, e.still_closed AS "stillClosed",
+            split_part(e.inspection_id, '-', 2)::date AS "inspectionDate"
+     FROM grade_events e
+     JOIN restaurants r ON r.id = e.restaurant_id AND r.listed AND r.import_run_id > $2
+     WHERE e.date >= $1 ORDER BY e.id`,
     [firstDate, afterRunId],
   );
   const eventsById = new Map<string, StoredEvent[]>();
-  for (const event of rows) appendToGroup(eventsById, event.restaurantId, event);
+  for (const { restaurantId, ...event } of rows) appendToGroup(eventsById, restaurantId, event);
   return eventsById;
-}
-
-/** The events of import $1 that concern a member who has alerts on. A closure is told once. */
-export const ALERT_WORTHY = `grade_events e
-  JOIN favorites f ON f.restaurant_id = e.restaurant_id
-  JOIN users u ON u.id = f.user_id AND u.alerts AND u.email_confirmed
-  JOIN restaurants r ON r.id = e.restaurant_id
-  WHERE e.import_run_id = $1 AND (NOT e.still_closed OR e.date = r.closed_date)`;
-
-export async function loadAlertEvents(db: Queryable, runId: number, userId: string) {
-  const sql = `SELECT ${FIELDS} FROM ${ALERT_WORTHY} AND u.id = $2 ORDER BY e.id`;
-  return (await db.query<StoredEvent>(sql, [runId, userId])).rows;
 }

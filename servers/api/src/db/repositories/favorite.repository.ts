@@ -1,13 +1,14 @@
-import type { Favorite, Seen } from '@placard/domain';
+import type { AlertState, Favorite, SeenState } from '@placard/domain';
 import { firstRow, isoInstant, type Queryable } from '../database';
 
-type StoredFavorite = Omit<Favorite, 'restaurant' | 'changed'>;
+type StoredFavorite = Omit<Favorite, 'restaurant' | 'changed' | 'newInspection'>;
 
-const seenValues = (seen: Required<Seen>) => [
+const listSeenValues = (seen: SeenState) => [
   seen.grade,
   seen.status,
   seen.listed,
   seen.closedDate,
+  seen.inspectionDate,
 ];
 
 /** Newest first. */
@@ -16,6 +17,7 @@ export async function selectFavorites(db: Queryable, userId: string): Promise<St
     `SELECT user_id AS "userId", restaurant_id AS "restaurantId", grade_at_save AS "gradeAtSave",
             last_seen_grade AS "lastSeenGrade", last_seen_status AS "lastSeenStatus",
             last_seen_listed AS "lastSeenListed", last_seen_closed_date AS "lastSeenClosedDate",
+            last_seen_inspection_date AS "lastSeenInspectionDate",
             ${isoInstant('created_at')} AS "createdAt"
      FROM favorites WHERE user_id = $1 ORDER BY created_at DESC, restaurant_id`,
     [userId],
@@ -28,31 +30,36 @@ export async function countFavorites(db: Queryable, userId: string): Promise<num
   return (await firstRow<{ count: number }>(db, sql, [userId]))?.count ?? 0;
 }
 
+/** `state` is the restaurant's as of import `runId`. */
 export async function insertFavorite(
   db: Queryable,
   userId: string,
   restaurantId: string,
-  seen: Required<Seen>,
+  state: AlertState,
+  runId: number,
 ) {
   await db.query(
-    `INSERT INTO favorites (user_id, restaurant_id, grade_at_save, last_seen_grade,
-                            last_seen_status, last_seen_listed, last_seen_closed_date)
-     VALUES ($1, $2, $3, $3, $4, $5, $6) ON CONFLICT DO NOTHING`,
-    [userId, restaurantId, ...seenValues(seen)],
+    `INSERT INTO favorites (user_id, restaurant_id, grade_at_save, last_seen_grade, last_seen_status,
+                            last_seen_listed, last_seen_closed_date, last_seen_inspection_date,
+                            alert_state, alert_run_id)
+     VALUES ($1, $2, $3, $3, $4, $5, $6, $7, $8, $9) ON CONFLICT DO NOTHING`,
+    [userId, restaurantId, ...listSeenValues(state), state, runId],
   );
 }
 
+/** The inspection date never goes back, so an inspection that leaves and returns is not new. */
 export async function updateSeen(
   db: Queryable,
   userId: string,
   restaurantId: string,
-  seen: Required<Seen>,
+  seen: SeenState,
 ) {
   await db.query(
     `UPDATE favorites
-     SET last_seen_grade = $3, last_seen_status = $4, last_seen_listed = $5, last_seen_closed_date = $6
+     SET last_seen_grade = $3, last_seen_status = $4, last_seen_listed = $5, last_seen_closed_date = $6,
+         last_seen_inspection_date = greatest(last_seen_inspection_date, $7)
      WHERE user_id = $1 AND restaurant_id = $2`,
-    [userId, restaurantId, ...seenValues(seen)],
+    [userId, restaurantId, ...listSeenValues(seen)],
   );
 }
 

@@ -3,7 +3,7 @@ import { firstRow, type Queryable } from '../database';
 /** Held for the whole of an import, by the connection that writes it. */
 export const IMPORT_LOCK = 'placard.import';
 
-export const emptyTally = () => ({
+export const createImportCounts = () => ({
   recordDate: null as string | null,
   rowsRead: 0,
   rowsSkipped: 0,
@@ -16,10 +16,10 @@ export const emptyTally = () => ({
   events: 0,
 });
 
-export type Tally = ReturnType<typeof emptyTally>;
+export type ImportCounts = ReturnType<typeof createImportCounts>;
 
 export interface GoodRun extends Pick<
-  Tally,
+  ImportCounts,
   'recordDate' | 'restaurants' | 'inspections' | 'violations'
 > {
   id: number;
@@ -56,7 +56,7 @@ export async function finishRun(
   db: Queryable,
   id: number,
   now: Date,
-  tally: Tally,
+  counts: ImportCounts,
   failure?: string,
 ) {
   await db.query(
@@ -70,18 +70,23 @@ export async function finishRun(
       failure ? 'failed' : 'ok',
       now,
       failure,
-      tally.recordDate,
-      tally.rowsRead,
-      tally.rowsSkipped,
-      tally.restaurants,
-      tally.inspections,
-      tally.violations,
-      tally.added,
-      tally.changed,
-      tally.unlisted,
-      tally.events,
+      counts.recordDate,
+      counts.rowsRead,
+      counts.rowsSkipped,
+      counts.restaurants,
+      counts.inspections,
+      counts.violations,
+      counts.added,
+      counts.changed,
+      counts.unlisted,
+      counts.events,
     ],
   );
+}
+
+export async function isImportRunning(db: Queryable): Promise<boolean> {
+  const sql = 'SELECT pg_try_advisory_xact_lock(hashtext($1)) AS "isFree"';
+  return !(await firstRow<{ isFree: boolean }>(db, sql, [IMPORT_LOCK]))!.isFree;
 }
 
 /** A run that says "running" while no other process holds the lock was killed. */

@@ -1,7 +1,7 @@
 import { type Inspection, newestFirst, type Visit } from '@placard/domain';
 import type { Citation } from '@placard/domain/catalog';
-import { type Columns, copyInto } from '../copy';
-import type { Connection, Queryable } from '../database';
+import { columnList, type Columns, copyInto } from '../copy';
+import { type Connection, firstRow, type Queryable } from '../database';
 
 export interface InspectionRecord extends Visit, Pick<Inspection, 'restaurantId' | 'revision'> {
   citations: Citation[];
@@ -22,8 +22,11 @@ const COLUMNS: Columns<InspectionRecord> = {
   citations: record => JSON.stringify(record.citations),
 };
 
-/** The inspections of restaurant `r` as one compact text, for `unpackHistory`. */
-export const PACKED_HISTORY = `(
+/** Selects the inspections that match `condition` as one compact text, for `unpackHistory`. */
+export const buildHistorySql = (
+  table: 'inspections' | 'hidden_inspections',
+  condition = 'i.restaurant_id = r.id',
+) => `(
   SELECT coalesce(json_agg(json_build_array(
     i.id, i.date, i.type, i.action, i.score, i.grade, i.grade_date,
     CASE WHEN i.revised_on IS NOT NULL THEN json_build_object(
@@ -31,7 +34,7 @@ export const PACKED_HISTORY = `(
     ) END,
     i.citations
   )), '[]')::text
-  FROM inspections i WHERE i.restaurant_id = r.id
+  FROM ${table} i WHERE ${condition}
 )`;
 
 type Fields<Keys extends (keyof InspectionRecord)[]> = {
@@ -49,13 +52,46 @@ export function unpackHistory(restaurantId: string, packed: string): InspectionR
     .sort(newestFirst);
 }
 
-export async function replaceInspections(
-  tx: Connection,
-  staleIds: string[],
-  fresh: InspectionRecord[],
+export async function loadHiddenInspections(
+  db: Queryable,
+  restaurantId: string,
+  hiddenAfter: string,
 ) {
-  if (staleIds.length > 0) await tx.query('DELETE FROM inspections WHERE id = ANY($1)', [staleIds]);
-  await copyInto(tx, 'inspections', COLUMNS, fresh);
+  const sql = `SELECT ${buildHistorySql('hidden_inspections', 'restaurant_id = $1 AND hidden_on > $2')} AS history`;
+  const row = await firstRow<{ history: string }>(db, sql, [restaurantId, hiddenAfter]);
+  return unpackHistory(restaurantId, row!.history);
+}
+
+export async function countListedInspections(
+  db: Queryable,
+  firstDate: string,
+  excludedIds: string[],
+) {
+  const sql = `SELECT count(*) FROM inspections WHERE date >= $1 AND restaurant_id NOT IN (
+    SELECT id FROM restaurants WHERE NOT listed OR id = ANY($2)
+  )`;
+  return (await firstRow<{ count: number }>(db, sql, [firstDate, excludedIds]))!.count;
+}
+
+export function insertInspections(tx: Connection, records: InspectionRecord[]) {
+  return copyInto(tx, 'inspections', COLUMNS, records);
+}
+
+export async function hideInspections(db: Queryable, ids: string[], today: string) {
+  await db.query(
+    `WITH removed AS (DELETE FROM inspections WHERE id = ANY($1) RETURNING ${columnList(COLUMNS)})
+     INSERT INTO hidden_inspections (${columnList(COLUMNS)}, hidden_on) SELECT *, $2::date FROM removed`,
+    [ids, today],
+  );
+}
+
+/** Deletes both published and hidden inspections. */
+export async function deleteInspections(db: Queryable, ids: string[]) {
+  await db.query(
+    `WITH hidden AS (DELETE FROM hidden_inspections WHERE id = ANY($1))
+     DELETE FROM inspections WHERE id = ANY($1)`,
+    [ids],
+  );
 }
 
 export async function addDescriptions(

@@ -1,12 +1,12 @@
 import type { Queryable } from '../database';
-import { ALERT_WORTHY } from './event.repository';
 
 /** Each job's name and payload. */
 export interface Jobs {
   /** Skipped if a good import later than `unlessAfter` has run by the time that it is picked up. */
   import: { unlessAfter?: number };
   tidy: Record<string, never>;
-  mailAlert: { userId: string; runId: number };
+  unlock: Record<string, never>;
+  mailAlert: { userId: string };
   mailReset: { email: string };
   mailConfirmation: { userId: string };
   appleExchange: { userId: string; clientId: string; code: string };
@@ -31,22 +31,18 @@ export async function queueJob<Name extends keyof Jobs>(
   ]);
 }
 
-/** One job for each member concerned, behind the mail that someone is waiting for. */
-export async function queueAlerts(tx: Queryable, runId: number) {
-  await tx.query(
-    `SELECT count(*) FROM graphile_worker.add_jobs(ARRAY(
-       SELECT json_populate_record(NULL::graphile_worker.job_spec, json_build_object(
-         'identifier', 'mailAlert',
-         'payload', json_build_object('userId', id, 'runId', $1::integer),
-         'priority', 1
-       ))
-       FROM (SELECT DISTINCT u.id FROM ${ALERT_WORTHY}) concerned
-     ))`,
-    [runId],
-  );
-}
-
 /** Releases the jobs of a stopped worker pool. Their locks would otherwise last four hours. */
 export async function unlockJobs(db: Queryable, poolId: string) {
   await db.query('SELECT graphile_worker.force_unlock_workers(ARRAY[$1])', [poolId]);
+}
+
+/** Releases the jobs of killed processes. Only an import can run for longer than `timeoutMs`. */
+export async function unlockAbandonedJobs(db: Queryable, timeoutMs: number) {
+  await db.query(
+    `SELECT graphile_worker.force_unlock_workers(ARRAY(
+       SELECT DISTINCT locked_by FROM graphile_worker.jobs
+       WHERE task_identifier <> 'import' AND locked_at < now() - $1 * interval '1 millisecond'
+     ))`,
+    [timeoutMs],
+  );
 }

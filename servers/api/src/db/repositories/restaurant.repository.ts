@@ -1,11 +1,27 @@
-import type { Letter, Listing, TrackRecord } from '@placard/domain';
+import type { Letter } from '@placard/domain';
 import type { CatalogEntry } from '@placard/domain/catalog';
 import { columnList, type Columns, copyInto } from '../copy';
 import { type Connection, isoInstant, type Queryable } from '../database';
-import { PACKED_HISTORY, unpackHistory } from './inspection.repository';
+import { buildHistorySql, type InspectionRecord, unpackHistory } from './inspection.repository';
 
-export interface RestaurantRecord {
-  listing: Omit<Listing, keyof TrackRecord | 'neighborhood'> & Pick<CatalogEntry, 'nta'>;
+const IDENTITY_FIELDS = [
+  'id',
+  'name',
+  'building',
+  'street',
+  'borough',
+  'zip',
+  'phone',
+  'cuisine',
+  'lat',
+  'lng',
+  'nta',
+] as const;
+
+export type Identity = Pick<CatalogEntry, (typeof IDENTITY_FIELDS)[number]>;
+
+interface RestaurantRecord {
+  identity: Identity;
   lastLetter: Letter | null;
   fingerprint: string;
   updatedAt: string;
@@ -13,27 +29,10 @@ export interface RestaurantRecord {
 }
 
 const COLUMNS: Columns<RestaurantRecord> = {
-  id: ({ listing }) => listing.id,
-  name: ({ listing }) => listing.name,
-  building: ({ listing }) => listing.building,
-  street: ({ listing }) => listing.street,
-  borough: ({ listing }) => listing.borough,
-  zip: ({ listing }) => listing.zip,
-  phone: ({ listing }) => listing.phone,
-  cuisine: ({ listing }) => listing.cuisine,
-  lat: ({ listing }) => listing.lat,
-  lng: ({ listing }) => listing.lng,
-  nta: ({ listing }) => listing.nta,
-  current_grade: ({ listing }) => listing.currentGrade,
-  grade_date: ({ listing }) => listing.gradeDate,
-  latest_score: ({ listing }) => listing.latestScore,
-  last_inspection_date: ({ listing }) => listing.lastInspectionDate,
-  caution_score: ({ listing }) => listing.caution?.score ?? null,
-  caution_date: ({ listing }) => listing.caution?.date ?? null,
-  status: ({ listing }) => listing.status,
-  closed_date: ({ listing }) => listing.closedDate,
-  reopened_date: ({ listing }) => listing.reopenedDate,
-  listed: ({ listing }) => listing.listed,
+  ...Object.fromEntries(
+    IDENTITY_FIELDS.map(field => [field, (record: RestaurantRecord) => record.identity[field]]),
+  ),
+  listed: () => true,
   last_letter: record => record.lastLetter,
   fingerprint: record => record.fingerprint,
   updated_at: record => record.updatedAt,
@@ -68,27 +67,48 @@ export async function loadChangedIds(db: Queryable, afterRunId: number) {
   return (await db.query<{ id: string; runId: number }>(sql, [afterRunId])).rows;
 }
 
-/** Every restaurant that we hold. An unlisted one has no fingerprint, so its return is a change. */
-export async function loadFingerprints(db: Queryable): Promise<Map<string, string | null>> {
-  const text = 'SELECT id, CASE WHEN listed THEN fingerprint END FROM restaurants';
-  return new Map((await db.query<[string, string | null]>({ text, rowMode: 'array' })).rows);
+type RestaurantSummary = Pick<CatalogEntry, 'id' | 'name' | 'listed'> & { fingerprint: string };
+
+/** Returns, by id, as much of every restaurant as shows whether an import must write it. */
+export async function loadSummaries(db: Queryable): Promise<Map<string, RestaurantSummary>> {
+  const { rows } = await db.query<RestaurantSummary>(
+    'SELECT id, name, listed, fingerprint FROM restaurants',
+  );
+  return new Map(rows.map(row => [row.id, row]));
 }
 
-export async function loadHeld(db: Queryable, ids: string[]) {
-  const { rows } = await db.query<{ id: string; lastLetter: Letter | null; history: string }>(
-    `SELECT id, last_letter AS "lastLetter", ${PACKED_HISTORY} AS history
-     FROM restaurants r WHERE id = ANY($1)`,
+export interface StoredRestaurant<History = InspectionRecord[]> {
+  identity: Identity;
+  listed: boolean;
+  lastLetter: Letter | null;
+  history: History;
+  hidden: History;
+}
+
+export async function loadRestaurants(
+  db: Queryable,
+  ids: string[],
+): Promise<Map<string, StoredRestaurant>> {
+  const { rows } = await db.query<StoredRestaurant<string>>(
+    `SELECT row_to_json(fields) AS identity, listed, last_letter AS "lastLetter",
+            ${buildHistorySql('inspections')} AS history,
+            ${buildHistorySql('hidden_inspections')} AS hidden
+     FROM restaurants r, LATERAL (SELECT ${IDENTITY_FIELDS.join(', ')}) fields
+     WHERE r.id = ANY($1)`,
     [ids],
   );
   return new Map(
-    rows.map(({ id, lastLetter, history }) => [
-      id,
-      { lastLetter, history: unpackHistory(id, history) },
-    ]),
+    rows.map(row => {
+      const { id } = row.identity;
+      return [
+        id,
+        { ...row, history: unpackHistory(id, row.history), hidden: unpackHistory(id, row.hidden) },
+      ];
+    }),
   );
 }
 
-interface StoredRestaurant {
+interface CatalogRow {
   restaurant: Omit<CatalogEntry, 'inspections' | 'events'>;
   history: string;
 }
@@ -97,18 +117,17 @@ interface StoredRestaurant {
 export async function* streamRestaurants(
   tx: Connection,
   afterRunId: number,
-): AsyncGenerator<StoredRestaurant[]> {
+): AsyncGenerator<CatalogRow[]> {
   await tx.query(
     `DECLARE city NO SCROLL CURSOR FOR
-     SELECT row_to_json(fields) AS restaurant, ${PACKED_HISTORY} AS history
+     SELECT row_to_json(fields) AS restaurant, ${buildHistorySql('inspections')} AS history
      FROM restaurants r, LATERAL (
-       SELECT id, name, building, street, borough, zip, phone, cuisine, lat, lng, nta, listed,
-              ${isoInstant('updated_at')} AS "updatedAt"
+       SELECT ${IDENTITY_FIELDS.join(', ')}, listed, ${isoInstant('updated_at')} AS "updatedAt"
      ) fields
      WHERE r.import_run_id > $1`,
     [afterRunId],
   );
-  const fetchBatch = () => tx.query<StoredRestaurant>('FETCH 500 FROM city');
+  const fetchBatch = () => tx.query<CatalogRow>('FETCH 500 FROM city');
   let { rows } = await fetchBatch();
   while (rows.length > 0) {
     // PostgreSQL builds the next batch while the caller processes this one.

@@ -13,7 +13,7 @@ export interface CatalogService {
   /** False while the database is out of reach, when a newer import could go unnoticed. */
   isConnected: boolean;
   /** Waits until the snapshot includes that import. */
-  after(runId: number): Promise<Snapshot>;
+  waitForRun(runId: number): Promise<Snapshot>;
   close(): Promise<void>;
 }
 
@@ -26,7 +26,7 @@ export async function startCatalogService(
   const catalog: CatalogService = {
     snapshot: await loadSnapshot(db, hasRatings),
     isConnected: true,
-    async after(runId) {
+    async waitForRun(runId) {
       const deadline = Date.now() + MAX_WAIT_MS;
       while (catalog.snapshot.runId < runId) {
         if (Date.now() > deadline) throw new Error(`Import ${runId} is not being served yet.`);

@@ -1,5 +1,5 @@
 import { hash } from 'node:crypto';
-import { addDays, MAX_FEED_DAYS } from '@placard/domain';
+import { addDays, MAX_FEED_DAYS, selectSupportedEvents } from '@placard/domain';
 import {
   type Catalog,
   type CatalogData,
@@ -9,7 +9,7 @@ import {
   toInspectionEntry,
 } from '@placard/domain/catalog';
 import { type Connection, type Database, runRepeatableRead } from '../../db/database';
-import { loadFeedEvents } from '../../db/repositories/event.repository';
+import { loadEvents } from '../../db/repositories/event.repository';
 import { type GoodRun, listGoodRuns } from '../../db/repositories/import-run.repository';
 import {
   type DescriptionRecord,
@@ -56,14 +56,18 @@ async function loadChanges(
 ) {
   const builder = createCatalogBuilder(base.data, header);
   const firstFeedDate = addDays(header.recordDate ?? '1970-01-01', -MAX_FEED_DAYS);
-  const eventsById = await loadFeedEvents(tx, firstFeedDate, base.runId);
+  const eventsById = await loadEvents(tx, firstFeedDate, base.runId);
   for await (const batch of streamRestaurants(tx, base.runId)) {
     await builder.addEntries(
-      batch.map(({ restaurant, history }) => ({
-        inspections: unpackHistory(restaurant.id, history).map(toInspectionEntry),
-        events: eventsById.get(restaurant.id) ?? [],
-        ...restaurant,
-      })),
+      batch.map(({ restaurant, history: packedHistory }) => {
+        const history = unpackHistory(restaurant.id, packedHistory);
+        const events = eventsById.get(restaurant.id);
+        return {
+          inspections: history.map(toInspectionEntry),
+          events: events ? selectSupportedEvents(events, history) : [],
+          ...restaurant,
+        };
+      }),
     );
   }
   return builder;

@@ -1,81 +1,142 @@
-import { cityDate, deriveEvents } from '@placard/domain';
+import { addDays, type CalendarDate, cityDate, MAX_INSPECTION_AGE_DAYS } from '@placard/domain';
 import type { Connection } from '../../db/database';
-import { insertEvents } from '../../db/repositories/event.repository';
-import { addDescriptions, replaceInspections } from '../../db/repositories/inspection.repository';
+import { insertEvents, updateInspectionIds } from '../../db/repositories/event.repository';
+import * as inspections from '../../db/repositories/inspection.repository';
 import * as restaurants from '../../db/repositories/restaurant.repository';
+import { createLossGuard, type LossGuard } from './check.step';
 import type { CollectedCity } from './collect.step';
-import { type DerivedRestaurant, deriveRestaurant } from './derive.step';
-import { diffInspections } from './diff.step';
+import { type DerivedRestaurant, deriveRestaurant, restoreMissingRows } from './derive.step';
+import { diffFirstHistory, diffHistory } from './diff.step';
 
 const BATCH_SIZE = 1000;
 
+interface Run {
+  runId: number;
+  now: Date;
+  /** Without these, no loss is refused. */
+  guardedDates?: { storedDate: CalendarDate | null; publishedDate: CalendarDate | null };
+}
+
+async function prepareGuard(
+  tx: Connection,
+  { now, guardedDates }: Run,
+  restaurantCount: number,
+  goneIds: string[],
+) {
+  if (!guardedDates) return undefined;
+  const firstRecentDate = addDays(
+    guardedDates.publishedDate ?? cityDate(now),
+    -MAX_INSPECTION_AGE_DAYS,
+  );
+  const recentInspectionCount = await inspections.countListedInspections(
+    tx,
+    firstRecentDate,
+    goneIds,
+  );
+  const guard = createLossGuard({
+    ...guardedDates,
+    restaurantCount,
+    firstRecentDate,
+    recentInspectionCount,
+  });
+  guard.checkGoneCount(goneIds.length);
+  return guard;
+}
+
+function createPlanner(city: CollectedCity, today: CalendarDate, guard: LossGuard | undefined) {
+  return function planWrites(
+    published: DerivedRestaurant,
+    stored: restaurants.StoredRestaurant | undefined,
+  ) {
+    if (!stored) return { restaurant: published, diff: diffFirstHistory(published.history, today) };
+    const isIncomplete = city.hasUnreadableRow(stored.identity.id, stored.identity.name);
+    const restaurant = isIncomplete ? restoreMissingRows(published, stored.history) : published;
+    if (stored.listed) guard?.checkRestaurant(restaurant, stored);
+    return { restaurant, diff: diffHistory(restaurant.history, stored, today) };
+  };
+}
+
+type Planner = ReturnType<typeof createPlanner>;
+
+/** Returns the number of events written. */
 async function writeBatch(
   tx: Connection,
+  { runId, now }: Run,
   batch: DerivedRestaurant[],
-  existingIds: string[],
-  runId: number,
-  now: Date,
+  planWrites: Planner,
 ) {
-  const [today, updatedAt] = [cityDate(now), now.toISOString()];
-  const allHeld = await restaurants.loadHeld(tx, existingIds);
+  const storedById = await restaurants.loadRestaurants(
+    tx,
+    batch.map(({ identity }) => identity.id),
+  );
+  const plans = batch.map(published =>
+    planWrites(published, storedById.get(published.identity.id)),
+  );
+  const diffs = plans.map(({ diff }) => diff);
+  const updatedAt = now.toISOString();
+  const records = plans.map(({ restaurant: { identity, fingerprint }, diff: { lastLetter } }) => ({
+    identity,
+    fingerprint,
+    lastLetter,
+    updatedAt,
+    runId,
+  }));
+  const events = plans.flatMap(({ restaurant, diff }) =>
+    diff.events.map(event => ({ restaurantId: restaurant.identity.id, ...event })),
+  );
 
-  const plans = batch.map(({ listing, history, fingerprint }) => {
-    const held = allHeld.get(listing.id) ?? { history: [], lastLetter: null };
-    const { events, lastLetter } = deriveEvents(history, held, today);
-    return {
-      record: { listing, lastLetter, fingerprint, updatedAt, runId },
-      events: events.map(event => ({ restaurantId: listing.id, ...event })),
-      inspections: diffInspections(history, held.history, today),
-    };
-  });
-
-  const records = plans.map(plan => plan.record);
-  const events = plans.flatMap(plan => plan.events);
   await restaurants.insertRestaurants(
     tx,
-    records.filter(({ listing }) => !allHeld.has(listing.id)),
+    records.filter(({ identity }) => !storedById.has(identity.id)),
   );
   await restaurants.updateRestaurants(
     tx,
-    records.filter(({ listing }) => allHeld.has(listing.id)),
+    records.filter(({ identity }) => storedById.has(identity.id)),
   );
-  await replaceInspections(
+  await inspections.hideInspections(
     tx,
-    plans.flatMap(plan => plan.inspections.staleIds),
-    plans.flatMap(plan => plan.inspections.fresh),
+    diffs.flatMap(diff => diff.hiddenIds),
+    cityDate(now),
+  );
+  await inspections.deleteInspections(
+    tx,
+    diffs.flatMap(diff => diff.deletedIds),
+  );
+  await inspections.insertInspections(
+    tx,
+    diffs.flatMap(diff => diff.inserted),
+  );
+  await updateInspectionIds(
+    tx,
+    diffs.flatMap(diff => diff.idChanges),
   );
   await insertEvents(tx, runId, events);
   return events.length;
 }
 
-/** Writes what differs from the database, and nothing else. Call it inside a transaction. */
-export async function applyCity(
-  tx: Connection,
-  { groups, incomplete }: CollectedCity,
-  runId: number,
-  now: Date,
-) {
-  const fingerprints = await restaurants.loadFingerprints(tx);
-  const counts = { added: 0, changed: 0, unlisted: 0, events: 0 };
-  await addDescriptions(tx, groups.descriptions, runId);
+/** Writes what differs from the database, and nothing else. Requires a transaction. */
+export async function applyCity(tx: Connection, city: CollectedCity, run: Run) {
+  const summaries = await restaurants.loadSummaries(tx);
+  const listed = [...summaries.values()].filter(summary => summary.listed);
+  const publishedIds = new Set(city.restaurants.map(({ identity }) => identity.id));
+  const goneIds = listed
+    .filter(({ id, name }) => !publishedIds.has(id) && !city.hasUnreadableRow(id, name))
+    .map(({ id }) => id);
+  const guard = await prepareGuard(tx, run, listed.length, goneIds);
+  const planWrites = createPlanner(city, cityDate(run.now), guard);
 
+  const counts = { added: 0, changed: 0, unlisted: goneIds.length, events: 0 };
   const batch: DerivedRestaurant[] = [];
-  async function flushBatch() {
-    const existingIds = batch.map(({ listing }) => listing.id).filter(id => fingerprints.has(id));
-    counts.events += await writeBatch(tx, batch.splice(0), existingIds, runId, now);
+  for (const published of city.restaurants) {
+    const restaurant = deriveRestaurant(published);
+    const summary = summaries.get(restaurant.identity.id);
+    if (summary?.listed && summary.fingerprint === restaurant.fingerprint) continue;
+    counts[summary ? 'changed' : 'added']++;
+    if (batch.push(restaurant) === BATCH_SIZE)
+      counts.events += await writeBatch(tx, run, batch.splice(0), planWrites);
   }
-  for (const group of groups.restaurants.values()) {
-    if (incomplete.has(group.id)) continue;
-    const derived = deriveRestaurant(group);
-    if (derived.fingerprint === fingerprints.get(group.id)) continue;
-    counts[fingerprints.has(group.id) ? 'changed' : 'added']++;
-    if (batch.push(derived) === BATCH_SIZE) await flushBatch();
-  }
-  await flushBatch();
-
-  const vanished = [...fingerprints.keys()].filter(
-    id => !groups.restaurants.has(id) && !incomplete.has(id) && fingerprints.get(id),
-  );
-  await restaurants.unlistRestaurants(tx, vanished, now, runId);
-  return { ...counts, unlisted: vanished.length };
+  counts.events += await writeBatch(tx, run, batch, planWrites);
+  await inspections.addDescriptions(tx, city.descriptions, run.runId);
+  await restaurants.unlistRestaurants(tx, goneIds, run.now, run.runId);
+  return counts;
 }

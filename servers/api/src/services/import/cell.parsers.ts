@@ -4,22 +4,23 @@ import { BOROUGHS, type CriticalFlag, type Grade } from '@placard/domain';
 // undefined, that the cell cannot be read.
 
 /** A spreadsheet that has seen a blank in a column of numbers writes 10462 as "10462.0". */
-const whole = (text: string) => text.replace(/[.,]0+$/, '');
+const stripZeroFraction = (text: string) => text.replace(/[.,]0+$/, '');
 
 export const parseText = (text: string) => text;
 
-export const parseId = (text: string) => /^\d{1,20}$/.exec(whole(text))?.[0];
+export const parseId = (text: string) => /^\d{1,20}$/.exec(stripZeroFraction(text))?.[0];
 
-export const parseZip = (text: string) => /^\d{5}\b/.exec(text)?.[0] ?? null;
+export const parseZip = (text: string) => /^\d{5}\b/.exec(text)?.[0];
 
 export const parseNta = (text: string) => /^[A-Z]{2}\d{2,4}$/.exec(text.toUpperCase())?.[0] ?? null;
 
 export function parsePhone(text: string) {
-  return /^1?(\d{10})$/.exec(whole(text).replace(/[\s().+-]/g, ''))?.[1] ?? null;
+  return /^1?(\d{10})$/.exec(stripZeroFraction(text).replace(/[\s().+-]/g, ''))?.[1];
 }
 
 export function parseBorough(text: string) {
-  return BOROUGHS.find(borough => borough.toLowerCase() === text.toLowerCase()) ?? null;
+  if (/^(0|missing)$/i.test(stripZeroFraction(text))) return null;
+  return BOROUGHS.find(borough => borough.toLowerCase() === text.toLowerCase());
 }
 
 export function parseCoordinate(text: string) {
@@ -29,8 +30,8 @@ export function parseCoordinate(text: string) {
 }
 
 export function parseScore(text: string) {
-  if (!/^-?\d{1,4}$/.test(whole(text))) return undefined;
-  return text.startsWith('-') ? null : Number(whole(text));
+  if (!/^-?\d{1,4}$/.test(stripZeroFraction(text))) return undefined;
+  return text.startsWith('-') ? null : Number(stripZeroFraction(text));
 }
 
 export const parseCode = (text: string) => text.toUpperCase();
@@ -71,9 +72,16 @@ const DATE_FORMS = [
   /^(?<year>\d{4}) (?<month>[a-z]{3}) (?<day>\d\d?)(?:$| )/i,
 ];
 
-/** "25/12/2026" can only be day-first, and those who write "05.12.2026" mean it so. */
-export const isDayFirst = (text: string) =>
-  /^((1[3-9]|2\d|3[01])[-/](0?[1-9]|1[0-2])[-/]|\d\d?\.\d\d?\.)\d\d/.test(text);
+/** Returns undefined if `text` says nothing about the order of day and month. */
+export function getDateOrder(text: string): 'dayFirst' | 'monthFirst' | 'ambiguous' | undefined {
+  const match = /^(\d\d?)([-/.])(\d\d?)\2\d\d/.exec(text);
+  if (!match) return undefined;
+  const [first, second] = [Number(match[1]), Number(match[3])];
+  // The locales that write "05.12.2026" all put the day first.
+  if (match[2] === '.' || (first > 12 && first <= 31 && second <= 12)) return 'dayFirst';
+  if (first > 12 || first === second) return undefined;
+  return second > 12 ? 'monthFirst' : 'ambiguous';
+}
 
 export function parseDate(text: string) {
   const parts = DATE_FORMS.map(form => form.exec(text)?.groups).find(Boolean);

@@ -1,72 +1,94 @@
-import { type CalendarDate } from '@placard/domain';
-import { countOf } from '@placard/messages';
+import type { CalendarDate } from '@placard/domain';
 import type { CitySource } from '../../clients/city.source';
-import type { Tally } from '../../db/repositories/import-run.repository';
+import type { ImportCounts } from '../../db/repositories/import-run.repository';
 import type { ProgressLog } from '../../support/log';
 import { NEVER } from './cell.parsers';
 import { CityGroups } from './group.step';
 import type { Header } from './header.step';
-import { createRowParser, UnreadableRow } from './parse.step';
+import { type CityRow, createRowParser, UnreadableRowError } from './parse.step';
+import { createProblemLog } from './problem.log';
 import { readRows, type RowHandler } from './read.step';
 
 const MAX_ROWS = 5_000_000;
-const MAX_UNREADABLE_SHARE = 0.01;
-const PROGRESS_EVERY = 50_000;
+const PROGRESS_INTERVAL_ROWS = 50_000;
 
-/** Reads the whole source into groups, counting into `tally` as it goes. */
+interface CollectOptions {
+  source: CitySource;
+  today: CalendarDate;
+  log: ProgressLog;
+  force?: boolean;
+}
+
+/** Reads the whole source into groups, and updates `counts` as it reads. */
 export async function collectCity(
-  source: CitySource,
-  today: CalendarDate,
-  tally: Tally,
-  log: ProgressLog,
+  { source, today, log, force }: CollectOptions,
+  counts: ImportCounts,
 ) {
   const groups = new CityGroups();
-  /** Restaurants with an unreadable row. The rest of their rows could tell a better story than the truth. */
-  const incomplete = new Set<string>();
-  const problems: string[] = [];
+  /** The ids or names of restaurants with an unreadable row. */
+  const incompleteKeys = new Set<string>();
+  const futureDateWarnings = new Set<string>();
+  let currentLine = 0;
+  const problems = createProblemLog(() => currentLine);
 
-  const tooManyUnreadable = () =>
-    new Error(
-      `${problems.length} of ${tally.rowsRead} rows are unreadable, which is over 1%. ${problems[0]}`,
-    );
-
-  function noteDate(date: CalendarDate | null) {
-    if (date && date > (tally.recordDate ?? NEVER) && date <= today) tally.recordDate = date;
+  function updateRecordDate(date: CalendarDate | null) {
+    if (date && date > (counts.recordDate ?? NEVER) && date <= today) counts.recordDate = date;
   }
 
-  function open(header: Header): RowHandler {
-    const { parse, idOf } = createRowParser(header, groups.describe);
+  function addRow(row: CityRow) {
+    if (row.date > today) {
+      futureDateWarnings.add(
+        `Restaurant ${row.id} has an inspection dated ${row.date}, after today. It is left out.`,
+      );
+      row.date = NEVER;
+    }
+    if (row.gradeDate && row.gradeDate > today) row.gradeDate = null;
+    groups.add(row);
+    updateRecordDate(row.date);
+    updateRecordDate(row.recordDate);
+  }
+
+  function createRowHandler(header: Header): RowHandler {
+    const { parseRow, listRowKeys } = createRowParser(header, groups.getDescriptionId, problems);
     return (cells, line) => {
-      if (++tally.rowsRead > MAX_ROWS)
-        throw new Error(`The data is over the limit of ${countOf(MAX_ROWS, 'row')}.`);
-      if (tally.rowsRead % PROGRESS_EVERY === 0) log.info(`Read ${countOf(tally.rowsRead, 'row')}`);
+      currentLine = line;
+      if (++counts.rowsRead > MAX_ROWS)
+        throw new Error(`The data is over the limit of ${MAX_ROWS} rows.`);
+      if (counts.rowsRead % PROGRESS_INTERVAL_ROWS === 0) {
+        log.info(`Read ${counts.rowsRead.toLocaleString('en-US')} rows`);
+        problems.checkUnreadableShare(MAX_ROWS);
+      }
       try {
-        const row = parse(cells);
-        groups.add(row);
-        noteDate(row.date);
-        noteDate(row.recordDate);
+        addRow(parseRow(cells));
       } catch (error) {
-        if (!(error instanceof UnreadableRow)) throw error;
-        tally.rowsSkipped = problems.push(`Line ${line}: ${error.message}.`);
-        if (problems.length > MAX_ROWS * MAX_UNREADABLE_SHARE) throw tooManyUnreadable();
-        const id = idOf(cells);
-        if (id) incomplete.add(id);
+        if (!(error instanceof UnreadableRowError)) throw error;
+        counts.rowsSkipped++;
+        problems.addUnreadableRow(error.message);
+        for (const key of listRowKeys(cells)) incompleteKeys.add(key);
       }
     };
   }
 
-  for await (const document of source.documents()) await readRows(document, open);
-  await source.confirm?.(tally.rowsRead);
-  if (tally.rowsRead === 0) throw new Error('The data has no rows.');
-  if (problems.length > tally.rowsRead * MAX_UNREADABLE_SHARE) throw tooManyUnreadable();
-  for (const problem of problems) log.warn(`${problem} Its restaurant keeps what it had.`);
+  for await (const document of source.documents()) await readRows(document, createRowHandler);
+  await source.confirm?.(counts.rowsRead);
+  if (counts.rowsRead === 0) throw new Error('The data has no rows.');
+  problems.checkUnreadableShare(counts.rowsRead);
+  if (!force) problems.checkDateOrder();
 
-  tally.restaurants = groups.restaurants.size;
-  for (const { inspections } of groups.restaurants.values()) {
-    tally.inspections += inspections.length;
-    for (const { citations } of inspections) tally.violations += citations.length;
+  const restaurants = groups.listRestaurants(log);
+  for (const warning of [...problems.listWarnings(), ...futureDateWarnings]) log.warn(warning);
+  counts.restaurants = restaurants.length;
+  for (const { inspections } of restaurants) {
+    counts.inspections += inspections.length;
+    for (const { citations } of inspections) counts.violations += citations.length;
   }
-  return { groups, incomplete };
+
+  return {
+    restaurants,
+    descriptions: groups.descriptions,
+    hasUnreadableRow: (id: string, name: string | null) =>
+      incompleteKeys.has(id) || incompleteKeys.has(name ?? ''),
+  };
 }
 
 export type CollectedCity = Awaited<ReturnType<typeof collectCity>>;

@@ -1,39 +1,49 @@
 import { hash } from 'node:crypto';
-import { compareText, deriveStanding, isAwarded, newestFirst } from '@placard/domain';
+import { compareText, isAwarded, newestFirst } from '@placard/domain';
 import type { Citation } from '@placard/domain/catalog';
-import type { RestaurantGroup } from './group.step';
+import type { InspectionRecord } from '../../db/repositories/inspection.repository';
+import type { PublishedRestaurant } from './group.step';
 
-const criticalFirst = (a: Citation, b: Citation) =>
+const compareCitations = (a: Citation, b: Citation) =>
   Number(b[2] === 'Critical') - Number(a[2] === 'Critical') || compareText(a[0], b[0]);
 
-/** Puts a restaurant's history in order and works out its standing. */
-export function deriveRestaurant(group: RestaurantGroup) {
-  const { id, name, building, street, borough, zip, phone, cuisine, lat, lng, nta } = group;
-  const history = group.inspections.sort(newestFirst);
+/** Sorts a restaurant's history, and computes the digest that detects any change to it. */
+export function deriveRestaurant({ identity, inspections }: PublishedRestaurant) {
+  const history = inspections.sort(newestFirst);
   for (const inspection of history) {
     inspection.gradeDate = isAwarded(inspection.grade)
       ? (inspection.gradeDate ?? inspection.date)
       : null;
-    inspection.citations.sort(criticalFirst);
+    inspection.citations.sort(compareCitations);
   }
-  const listing = {
-    id,
-    name,
-    building,
-    street,
-    borough,
-    zip,
-    phone,
-    cuisine,
-    lat,
-    lng,
-    nta,
-    listed: true,
-    ...deriveStanding(history),
+  return {
+    identity,
+    history,
+    fingerprint: hash('sha1', JSON.stringify([identity, history]), 'base64'),
   };
-  // The standing is part of it, so that a release with new rules applies them at its next import.
-  const fingerprint = hash('sha1', JSON.stringify([listing, history]), 'base64');
-  return { listing, history, fingerprint };
 }
 
 export type DerivedRestaurant = ReturnType<typeof deriveRestaurant>;
+
+/** Adds what `storedHistory` has and `restaurant` lacks, since an unreadable row may have held it. */
+export function restoreMissingRows(
+  { identity, history }: DerivedRestaurant,
+  storedHistory: InspectionRecord[],
+) {
+  const inspectionsById = new Map(storedHistory.map(stored => [stored.id, stored]));
+  for (const published of history) {
+    const stored = inspectionsById.get(published.id) ?? published;
+    const codes = published.citations.map(([code]) => code);
+    inspectionsById.set(published.id, {
+      ...published,
+      action: published.action ?? stored.action,
+      score: published.score ?? stored.score,
+      grade: published.grade ?? stored.grade,
+      citations: [
+        ...published.citations,
+        ...stored.citations.filter(([code]) => !codes.includes(code)),
+      ],
+    });
+  }
+  return deriveRestaurant({ identity, inspections: [...inspectionsById.values()] });
+}

@@ -1,26 +1,22 @@
 import { hash } from 'node:crypto';
 import { CRITICAL_FLAGS, gradeWeight, isClosing, isReopening } from '@placard/domain';
 import type { InspectionRecord } from '../../db/repositories/inspection.repository';
+import type { Identity } from '../../db/repositories/restaurant.repository';
+import type { ProgressLog } from '../../support/log';
 import { NEVER } from './cell.parsers';
+import { createVariant, findVariant, type IdentityVariant, mergeVariants } from './identity.merger';
 import type { CityRow } from './parse.step';
 
 /** Far above anything real; it bounds the time that a hostile file can take. */
 const MAX_PER_PARENT = 1000;
 
-export interface RestaurantGroup extends Pick<
-  CityRow,
-  | 'id'
-  | 'name'
-  | 'building'
-  | 'street'
-  | 'borough'
-  | 'zip'
-  | 'phone'
-  | 'cuisine'
-  | 'lat'
-  | 'lng'
-  | 'nta'
-> {
+interface RestaurantGroup {
+  variants: IdentityVariant[];
+  inspections: InspectionRecord[];
+}
+
+export interface PublishedRestaurant {
+  identity: Identity;
   inspections: InspectionRecord[];
 }
 
@@ -64,18 +60,18 @@ function mergeInspection(inspection: InspectionRecord, row: CityRow) {
 function append<T>(list: T[], item: T, row: CityRow): T[] {
   if (list.length < MAX_PER_PARENT) return list.concat([item]);
   throw new Error(
-    `Restaurant ${row.id} is over the limit of ${MAX_PER_PARENT} inspections, or violations in one.`,
+    `Restaurant ${row.id} is over the limit of ${MAX_PER_PARENT} identities, inspections, or violations in one.`,
   );
 }
 
 /** Gathers rows, in any order, into restaurants, inspections and violations. */
 export class CityGroups {
-  readonly restaurants = new Map<string, RestaurantGroup>();
+  private readonly groupsById = new Map<string, RestaurantGroup>();
   readonly descriptions = new Map<number, string>();
   private readonly typeKeys = new Map<string | null, string>();
 
   /** Gives a description an id that depends on its text alone. */
-  readonly describe = (description: string): number => {
+  readonly getDescriptionId = (description: string): number => {
     const id = parseInt(hash('sha1', description).slice(0, 12), 16);
     this.descriptions.set(id, description);
     return id;
@@ -109,37 +105,26 @@ export class CityGroups {
     mergeInspection(inspection, row);
   }
 
+  listRestaurants(log: ProgressLog): PublishedRestaurant[] {
+    return Array.from(this.groupsById.values(), ({ variants, inspections }) => {
+      const { identity, hasConflict } = mergeVariants(variants);
+      if (hasConflict)
+        log.warn(
+          `Restaurant ${identity.id} has several names or addresses. Its newest row is used.`,
+        );
+      return { identity, inspections };
+    });
+  }
+
   private mergeRestaurant(row: CityRow): RestaurantGroup {
-    const { id, name, building, street, borough, zip, phone, cuisine, nta } = row;
-    const [lat, lng] = row.lat && row.lng ? [row.lat, row.lng] : [null, null];
-    let group = this.restaurants.get(id);
+    let group = this.groupsById.get(row.id);
     if (!group) {
-      group = {
-        id,
-        name,
-        building,
-        street,
-        borough,
-        zip,
-        phone,
-        cuisine,
-        lat,
-        lng,
-        nta,
-        inspections: [],
-      };
-      this.restaurants.set(id, group);
+      group = { variants: [], inspections: [] };
+      this.groupsById.set(row.id, group);
     }
-    group.name = greater(group.name, name);
-    group.building = greater(group.building, building);
-    group.street = greater(group.street, street);
-    group.borough = greater(group.borough, borough);
-    group.zip = greater(group.zip, zip);
-    group.phone = greater(group.phone, phone);
-    group.cuisine = greater(group.cuisine, cuisine);
-    group.lat = greater(group.lat, lat);
-    group.lng = greater(group.lng, lng);
-    group.nta = greater(group.nta, nta);
+    const variant = findVariant(group.variants, row);
+    if (!variant) group.variants = append(group.variants, createVariant(row), row);
+    else if (row.date > variant.newestDate) variant.newestDate = row.date;
     return group;
   }
 

@@ -1,114 +1,129 @@
 import * as parsers from './cell.parsers';
 import { type Column, COLUMN_TITLES, type Header } from './header.step';
+import type { ProblemLog } from './problem.log';
 
-/** Spoils one row, where any other error ends the import. */
-export class UnreadableRow extends Error {}
+/** Skips one row. Any other error ends the import. */
+export class UnreadableRowError extends Error {}
 
 /** How databases and data frames write a blank. */
 const BLANK = /^(|NULL|null|NaN|nan|NA|N\/A|#N\/A|\\N)$/;
 
-const tidy = (cell: string) =>
+const normalizeCell = (cell: string) =>
   cell
     .replace(/[\s\p{Cc}]+/gu, ' ')
     .trim()
     .normalize();
 
-/** A cell is a view into a large piece of the file, and would keep all of that in memory. */
-const detach = (cell: string) => Buffer.from(cell).toString();
+/** A cell is a slice of a large chunk of the file, and would keep that chunk in memory. */
+const copyString = (cell: string) => Buffer.from(cell).toString();
 
-/** Nearly every cell repeats an earlier one, so each distinct text is parsed and stored once. */
-function columnReader<T>(header: Header, column: Column, parse: (text: string) => T | undefined) {
-  const position = header.positions[column];
-  const known = new Map<string, T | null>();
-  let lastCell = '';
-  let lastValue: T | null = null;
+/** A null in one of these would misstate the inspection, so an unreadable cell skips the row. */
+const ROW_CRITICAL_COLUMNS: Column[] = ['date', 'score'];
 
-  function parseNew(cell: string) {
-    const text = tidy(cell);
-    const value = BLANK.test(text) ? null : parse(text);
-    if (value === undefined) {
-      const problem = `${COLUMN_TITLES[column]} is "${text.slice(0, 40)}"`;
-      if (parse !== parsers.parseDate || !parsers.isDayFirst(text))
-        throw new UnreadableRow(problem);
-      throw new Error(
-        `The file has day-first dates (${problem}). Save them as YYYY-MM-DD or MM/DD/YYYY.`,
-      );
-    }
-    known.set(cell, value);
-    return value;
-  }
-
-  return (cells: string[]): T | null => {
-    const cell = (position >= 0 && cells[position]) || '';
-    if (cell === lastCell) return lastValue;
-    const value = known.get(cell);
-    lastValue = value === undefined ? parseNew(detach(cell)) : value;
-    lastCell = cell;
-    return lastValue;
-  };
+function rejectRow(problem: string): never {
+  throw new UnreadableRowError(problem);
 }
 
-/** Makes the functions that turn the cells of one document's rows into values. */
-export function createRowParser(header: Header, describe: (description: string) => number) {
-  const read = <T>(column: Column, parse: (text: string) => T | undefined) =>
-    columnReader(header, column, parse);
-  const id = read('id', text => parsers.parseId(text) ?? null);
-  const name = read('name', parsers.parseText);
-  const building = read('building', parsers.parseText);
-  const street = read('street', parsers.parseText);
-  const borough = read('borough', parsers.parseBorough);
-  const zip = read('zip', parsers.parseZip);
-  const phone = read('phone', parsers.parsePhone);
-  const cuisine = read('cuisine', parsers.parseText);
-  const lat = read('lat', parsers.parseCoordinate);
-  const lng = read('lng', parsers.parseCoordinate);
-  const nta = read('nta', parsers.parseNta);
-  const date = read('date', parsers.parseDate);
-  const type = read('type', parsers.parseText);
-  const action = read('action', parsers.parseText);
-  const score = read('score', parsers.parseScore);
-  const grade = read('grade', parsers.parseGrade);
-  const gradeDate = read('gradeDate', parsers.parseDate);
-  const recordDate = read('recordDate', parsers.parseDate);
-  const code = read('code', parsers.parseCode);
-  const descriptionId = read('description', describe);
-  const critical = read('critical', parsers.parseCriticalFlag);
+/** Creates the functions that turn the cells of one document's rows into values. */
+export function createRowParser(
+  header: Header,
+  getDescriptionId: (description: string) => number,
+  problems: ProblemLog,
+) {
+  /** Nearly every cell repeats an earlier one, so each distinct text is parsed and stored once. */
+  function createColumnReader<T>(column: Column, parse: (text: string) => T | undefined) {
+    const index = header.positions[column];
+    const valuesByCell = new Map<string, T | null>();
+    let lastCell = '';
+    let lastValue: T | null = null;
 
-  function refuse(problem: string): never {
-    throw new UnreadableRow(problem);
-  }
-
-  function parse(cells: string[]) {
-    const hasExtra = cells.length > header.width && cells.slice(header.width).join('').trim();
-    if (cells.length < header.width || hasExtra) {
-      refuse(`it has ${cells.length} cells, and the header has ${header.width}`);
+    function parseCell(cell: string) {
+      const text = normalizeCell(cell);
+      const value = BLANK.test(text) ? null : parse(text);
+      if (value !== undefined) {
+        valuesByCell.set(cell, value);
+        return value;
+      }
+      const problem = `${COLUMN_TITLES[column]} is "${text.slice(0, 40)}"`;
+      if (ROW_CRITICAL_COLUMNS.includes(column)) rejectRow(problem);
+      problems.addUnreadableCell(column, problem);
     }
-    return {
-      id: id(cells) ?? refuse('CAMIS is not a number'),
-      name: name(cells),
-      building: building(cells),
-      street: street(cells),
-      borough: borough(cells),
-      zip: zip(cells),
-      phone: phone(cells),
-      cuisine: cuisine(cells),
-      lat: lat(cells),
-      lng: lng(cells),
-      nta: nta(cells),
-      date: date(cells) ?? refuse('INSPECTION DATE is blank'),
-      type: type(cells),
-      action: action(cells),
-      score: score(cells),
-      grade: grade(cells),
-      gradeDate: gradeDate(cells),
-      recordDate: recordDate(cells),
-      code: code(cells),
-      descriptionId: descriptionId(cells),
-      critical: critical(cells),
+
+    return (cells: string[]): T | null => {
+      const cell = (index >= 0 && cells[index]) || '';
+      if (cell === lastCell) return lastValue;
+      let value = valuesByCell.get(cell);
+      if (value === undefined) value = parseCell(copyString(cell));
+      if (value === undefined) return null;
+      lastCell = cell;
+      return (lastValue = value);
     };
   }
 
-  return { parse, idOf: id };
+  function parseDate(text: string) {
+    problems.addDateText(text);
+    return parsers.parseDate(text);
+  }
+
+  const readId = createColumnReader('id', text => parsers.parseId(text) ?? null);
+  const readName = createColumnReader('name', parsers.parseText);
+  const readBuilding = createColumnReader('building', parsers.parseText);
+  const readStreet = createColumnReader('street', parsers.parseText);
+  const readBorough = createColumnReader('borough', parsers.parseBorough);
+  const readZip = createColumnReader('zip', parsers.parseZip);
+  const readPhone = createColumnReader('phone', parsers.parsePhone);
+  const readCuisine = createColumnReader('cuisine', parsers.parseText);
+  const readLat = createColumnReader('lat', parsers.parseCoordinate);
+  const readLng = createColumnReader('lng', parsers.parseCoordinate);
+  const readNta = createColumnReader('nta', parsers.parseNta);
+  const readDate = createColumnReader('date', parseDate);
+  const readType = createColumnReader('type', parsers.parseText);
+  const readAction = createColumnReader('action', parsers.parseText);
+  const readScore = createColumnReader('score', parsers.parseScore);
+  const readGrade = createColumnReader('grade', parsers.parseGrade);
+  const readGradeDate = createColumnReader('gradeDate', parseDate);
+  const readRecordDate = createColumnReader('recordDate', parseDate);
+  const readCode = createColumnReader('code', parsers.parseCode);
+  const readDescriptionId = createColumnReader('description', getDescriptionId);
+  const readCriticalFlag = createColumnReader('critical', parsers.parseCriticalFlag);
+
+  function parseRow(cells: string[]) {
+    const hasExtra = cells.length > header.width && cells.slice(header.width).join('').trim();
+    if (cells.length < header.width || hasExtra) {
+      rejectRow(`it has ${cells.length} cells, and the header has ${header.width}`);
+    }
+    return {
+      id: readId(cells) ?? rejectRow('CAMIS is not a number'),
+      name: readName(cells),
+      building: readBuilding(cells),
+      street: readStreet(cells),
+      borough: readBorough(cells),
+      zip: readZip(cells),
+      phone: readPhone(cells),
+      cuisine: readCuisine(cells),
+      lat: readLat(cells),
+      lng: readLng(cells),
+      nta: readNta(cells),
+      date: readDate(cells) ?? rejectRow('INSPECTION DATE is blank'),
+      type: readType(cells),
+      action: readAction(cells),
+      score: readScore(cells),
+      grade: readGrade(cells),
+      gradeDate: readGradeDate(cells),
+      recordDate: readRecordDate(cells),
+      code: readCode(cells),
+      descriptionId: readDescriptionId(cells),
+      critical: readCriticalFlag(cells),
+    };
+  }
+
+  /** Returns the id of an unreadable row, or else its cells, of which one may be the id or the name. */
+  function listRowKeys(cells: string[]): string[] {
+    const id = readId(cells);
+    return id ? [id] : cells.map(cell => normalizeCell(copyString(cell))).filter(Boolean);
+  }
+
+  return { parseRow, listRowKeys };
 }
 
-export type CityRow = ReturnType<ReturnType<typeof createRowParser>['parse']>;
+export type CityRow = ReturnType<ReturnType<typeof createRowParser>['parseRow']>;

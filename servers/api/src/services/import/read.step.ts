@@ -6,13 +6,19 @@ import { findHeader, type Header } from './header.step';
 const HEADER_SEARCH_LENGTH = 16 * 1024;
 const MAX_ROW_LENGTH = 1024 * 1024;
 const MAX_FILE_LENGTH = 4 * 1024 ** 3;
+const ZIP_SIGNATURE = Buffer.from('PK\x03\x04');
 
 export type RowHandler = (cells: string[], line: number) => void;
 
 async function* decode(bytes: Bytes): AsyncGenerator<string, void> {
   const decoder = new TextDecoder('utf-8', { fatal: true });
   try {
-    for await (const chunk of bytes) yield decoder.decode(chunk, { stream: true });
+    for await (const chunk of bytes) {
+      if (ZIP_SIGNATURE.equals(chunk.subarray(0, ZIP_SIGNATURE.length))) {
+        throw new Error('The file is a ZIP archive or a workbook. Unzip it, or save it as CSV.');
+      }
+      yield decoder.decode(chunk, { stream: true });
+    }
   } catch (error) {
     const isEncoding =
       (error as NodeJS.ErrnoException).code === 'ERR_ENCODING_INVALID_ENCODED_DATA';

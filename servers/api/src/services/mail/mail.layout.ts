@@ -1,32 +1,76 @@
+import type { Standing } from '@placard/domain';
 import escapeHtml from 'escape-html';
 
-/** One paragraph of a message. Every part is plain text. */
-export interface Paragraph {
+/** Every string is plain text. */
+interface Section {
+  /** Colors the section's edge. */
+  standing?: Standing;
   heading?: string;
+  caption?: string;
   lines: string[];
   link?: { label: string; url: string };
 }
 
-const SIGNATURE: Paragraph = { lines: ['Placard is independent of the City of New York.'] };
+const SIGNATURE = 'Placard is independent of the City of New York.';
 
-function asText({ heading, lines, link }: Paragraph) {
-  return [heading, ...lines, link && `${link.label}: ${link.url}`].filter(Boolean).join('\n');
+const EDGE_COLORS: Partial<Record<Standing, string>> = {
+  A: '#1D4F9F',
+  B: '#1B7A3D',
+  C: '#B45309',
+  Closed: '#C4241B',
+};
+const NEUTRAL_COLOR = '#8E8E93';
+
+// Mail clients drop style sheets. Text and background colors are unset, so dark mode works.
+const STYLES = {
+  body: 'font: 16px/1.5 system-ui, sans-serif; max-width: 34em; margin: 0 auto; padding: 16px',
+  brand: 'font-size: 22px; font-weight: 700; margin: 0 0 24px',
+  heading: 'font-size: 18px; line-height: 1.3; margin: 0',
+  caption: 'font-size: 14px; opacity: 0.7; margin: 2px 0 0',
+  line: 'margin: 8px 0 0',
+  button:
+    'display: inline-block; margin-top: 14px; padding: 10px 18px; border-radius: 10px; background: #0066D6; color: #FFFFFF; font-weight: 600; text-decoration: none',
+  footer: `font-size: 13px; opacity: 0.7; padding-top: 16px; border-top: 1px solid ${NEUTRAL_COLOR}`,
+};
+
+function renderText({ heading, caption, lines, link }: Section) {
+  return [heading, caption, ...lines, link && `${link.label}: ${link.url}`]
+    .filter(Boolean)
+    .join('\n');
 }
 
-function asHtml({ heading, lines, link }: Paragraph) {
-  const parts = [
-    heading && `<strong>${escapeHtml(heading)}</strong>`,
-    ...lines.map(line => escapeHtml(line)),
-    link && `<a href="${escapeHtml(link.url)}">${escapeHtml(link.label)}</a>`,
-  ];
-  return `<p>${parts.filter(Boolean).join('<br>')}</p>`;
+function renderElement(tag: string, style: string, text: string | undefined) {
+  return text ? `<${tag} style="${style}">${escapeHtml(text)}</${tag}>` : '';
 }
 
-export function layOut(paragraphs: Paragraph[]): { text: string; html: string } {
-  const all = [...paragraphs, SIGNATURE];
-  const style = 'font: 16px/1.5 system-ui, sans-serif; max-width: 36em';
+function renderLink(link: Section['link'], style: string) {
+  return link
+    ? `<a href="${escapeHtml(link.url)}" style="${style}">${escapeHtml(link.label)}</a>`
+    : '';
+}
+
+function renderSection({ standing, heading, caption, lines, link }: Section) {
+  const edge = standing
+    ? `padding-left: 14px; border-left: 4px solid ${EDGE_COLORS[standing] ?? NEUTRAL_COLOR}`
+    : '';
+  return `<div style="margin-bottom: 28px; ${edge}">
+    ${renderElement('h2', STYLES.heading, heading)}
+    ${renderElement('p', STYLES.caption, caption)}
+    ${lines.map(line => renderElement('p', STYLES.line, line)).join('')}
+    ${renderLink(link, STYLES.button)}
+  </div>`;
+}
+
+export function renderMail(sections: Section[], footer: Section): { text: string; html: string } {
   return {
-    text: all.map(asText).join('\n\n'),
-    html: `<div style="${style}">${all.map(asHtml).join('\n')}</div>`,
+    text: [...sections.map(renderText), renderText(footer), SIGNATURE].join('\n\n'),
+    html: `<meta name="color-scheme" content="light dark">
+      <div style="${STYLES.body}">
+        ${renderElement('p', STYLES.brand, 'Placard')}
+        ${sections.map(renderSection).join('\n')}
+        <p style="${STYLES.footer}">
+          ${escapeHtml(footer.lines.join(' '))} ${renderLink(footer.link, 'color: inherit')}<br>${escapeHtml(SIGNATURE)}
+        </p>
+      </div>`,
   };
 }

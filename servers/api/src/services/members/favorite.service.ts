@@ -1,9 +1,10 @@
 import {
   type Favorite,
+  getAlertState,
+  getSeenState,
   MAX_FAVORITES,
   rankFavorites,
   type Seen,
-  seenOf,
   type User,
 } from '@placard/domain';
 import { countOf } from '@placard/messages';
@@ -14,7 +15,7 @@ import { Refusal, requireFound } from '../../support/errors';
 import type { Context } from '../context';
 import { signInNeeded } from './session.service';
 
-/** Changed ones first, the worst of those on top; then the most recently saved. */
+/** Those that need attention come first, then the most recently saved. */
 export async function listFavorites({ db, catalog }: Context, member: User): Promise<Favorite[]> {
   const stored = await favorites.selectFavorites(db, member.id);
   return rankFavorites(
@@ -27,10 +28,11 @@ export async function listFavorites({ db, catalog }: Context, member: User): Pro
 }
 
 export function saveFavorite({ db, catalog }: Context, member: User, restaurantId: string) {
-  const restaurant = requireFound(catalog.snapshot.findRestaurant(restaurantId), 'restaurant');
+  const { findDetail, runId } = catalog.snapshot;
+  const restaurant = requireFound(findDetail(restaurantId), 'restaurant');
   return inTransaction(db, async tx => {
     if (!(await lockUser(tx, member.id))) throw signInNeeded();
-    await favorites.insertFavorite(tx, member.id, restaurantId, seenOf(restaurant));
+    await favorites.insertFavorite(tx, member.id, restaurantId, getAlertState(restaurant), runId);
     if ((await favorites.countFavorites(tx, member.id)) > MAX_FAVORITES) {
       const message = `You can save ${countOf(MAX_FAVORITES, 'restaurant')}. Remove one to make room.`;
       throw new Refusal(409, 'TOO_MANY_FAVORITES', message);
@@ -48,10 +50,13 @@ export function markSeen(
   restaurantId: string,
   shown: Seen,
 ) {
-  const current = seenOf(requireFound(catalog.snapshot.findRestaurant(restaurantId), 'restaurant'));
+  const current = getSeenState(
+    requireFound(catalog.snapshot.findRestaurant(restaurantId), 'restaurant'),
+  );
   // A caller that sends only the grade and status saw the rest as it is, if those two are current.
   const isCurrent = shown.grade === current.grade && shown.status === current.status;
   const closedDate = shown.status === current.status ? current.closedDate : null;
-  const seen = { listed: isCurrent ? current.listed : true, closedDate, ...shown };
+  const defaults = isCurrent ? current : { listed: true, closedDate, inspectionDate: null };
+  const seen = { ...defaults, ...shown };
   return favorites.updateSeen(db, member.id, restaurantId, seen);
 }
