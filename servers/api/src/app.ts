@@ -1,6 +1,7 @@
 import compress from '@fastify/compress';
 import etag from '@fastify/etag';
 import Fastify, { type FastifyBaseLogger, LogController } from 'fastify';
+import { addBatching } from './plugins/batching.plugin';
 import { sendFailure } from './plugins/errors.plugin';
 import { addReference } from './plugins/reference.plugin';
 import { addSecurity } from './plugins/security.plugin';
@@ -60,7 +61,10 @@ export async function buildApp(context: Context, webRoot?: string): Promise<Api>
   await addReference(app);
 
   healthRoutes(app, context);
-  cityRoutes(app, context);
+  await app.register(async (scope: Api) => {
+    addBatching(scope);
+    cityRoutes(scope, context);
+  });
   addCatalogRoutes(app, context);
   placeRoutes(app, context);
   authRoutes(app, context);

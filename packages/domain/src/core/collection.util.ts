@@ -65,8 +65,7 @@ export function findTextIndex(sortedTexts: string[], text: string): number {
 
 /** Returns the range of `sortedTexts` that start with `prefix`, which must be ASCII. */
 export function findPrefixRange(sortedTexts: string[], prefix: string) {
-  return {
-    start: findTextIndex(sortedTexts, prefix),
-    end: findTextIndex(sortedTexts, `${prefix}~`),
-  };
+  const start = findTextIndex(sortedTexts, prefix);
+  const isEmpty = !sortedTexts[start]?.startsWith(prefix);
+  return { start, end: isEmpty ? start : findTextIndex(sortedTexts, `${prefix}~`) };
 }

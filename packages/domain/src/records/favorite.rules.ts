@@ -44,11 +44,12 @@ const isClosed = ({ restaurant }: Favorite) => restaurant.listed && restaurant.s
  * closed, then changed, then by the worst grade. The sort is stable.
  */
 export function rankFavorites(stored: StoredFavorite[]): Favorite[] {
-  const favorites = stored.map(favorite => ({
-    ...favorite,
-    changed: listChanges(getLastSeenState(favorite), favorite.restaurant).length > 0,
-    newInspection: hasNewInspection(favorite),
-  }));
+  const favorites = stored.map(favorite =>
+    Object.assign({}, favorite, {
+      changed: listChanges(getLastSeenState(favorite), favorite.restaurant).length > 0,
+      newInspection: hasNewInspection(favorite),
+    }),
+  );
   const flagged = favorites
     .filter(needsAttention)
     .sort(

@@ -1,5 +1,5 @@
 import { BAND_FLOORS, type CalendarDate, type Pest, PESTS, toDayNumber } from '../core';
-import type { Inspection, Listing } from '../schemas';
+import type { Inspection, Listing, Violation } from '../schemas';
 import { summarizeDay } from './day.rules';
 import type { StandingRecord } from './standing.rules';
 import { getCurrentCode } from './theme.rules';
@@ -45,19 +45,21 @@ export function listWindowScores(history: readonly Inspection[]): number[] {
 /** The day number of the last data date on which an inspection on `date` supports a clean record. */
 export const getExpiryDay = (date: CalendarDate) => toDayNumber(date) + MAX_INSPECTION_AGE_DAYS;
 
-const listViolations = (inspections: Inspection[]) =>
-  inspections.flatMap(({ violations }) => violations);
+function listPests(inspections: Inspection[], getCode: (violation: Violation) => string): Pest[] {
+  return PESTS.filter(pest =>
+    inspections.some(({ violations }) =>
+      violations.some(violation => getCode(violation) === PEST_CODES[pest]),
+    ),
+  );
+}
 
-const listPests = (codes: string[]) => PESTS.filter(pest => codes.includes(PEST_CODES[pest]));
-
-const listPestsByCode = (inspections: Inspection[]) =>
-  listPests(listViolations(inspections).map(({ code }) => code));
+const listPestsByCode = (inspections: Inspection[]) => listPests(inspections, ({ code }) => code);
 
 /** Reads each description too, because the pest codes had other meanings before 2011. Newest first. */
 export function listPestSightings(inspections: Inspection[]): TrackRecord['pestSightings'] {
   return daysOf(inspections)
     .reverse()
-    .map(day => ({ date: day[0].date, pests: listPests(listViolations(day).map(getCurrentCode)) }))
+    .map(day => ({ date: day[0].date, pests: listPests(day, getCurrentCode) }))
     .filter(({ pests }) => pests.length > 0);
 }
 

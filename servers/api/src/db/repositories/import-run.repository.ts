@@ -3,7 +3,7 @@ import { firstRow, type Queryable } from '../database';
 /** Held for the whole of an import, by the connection that writes it. */
 export const IMPORT_LOCK = 'placard.import';
 
-export const createImportCounts = () => ({
+export const createImportStats = () => ({
   recordDate: null as string | null,
   rowsRead: 0,
   rowsSkipped: 0,
@@ -16,10 +16,10 @@ export const createImportCounts = () => ({
   events: 0,
 });
 
-export type ImportCounts = ReturnType<typeof createImportCounts>;
+export type ImportStats = ReturnType<typeof createImportStats>;
 
 export interface GoodRun extends Pick<
-  ImportCounts,
+  ImportStats,
   'recordDate' | 'restaurants' | 'inspections' | 'violations'
 > {
   id: number;
@@ -56,7 +56,7 @@ export async function finishRun(
   db: Queryable,
   id: number,
   now: Date,
-  counts: ImportCounts,
+  counts: ImportStats,
   failure?: string,
 ) {
   await db.query(

@@ -2,6 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import type { Database } from '../../db/database';
 import { findLastGoodRun } from '../../db/repositories/import-run.repository';
 import type { Log } from '../../support/log';
+import { warmSearchCache } from './search.service';
 import { getCatalogVersion, loadSnapshot, type Snapshot } from './snapshot.loader';
 
 const POLL_MS = 500;
@@ -42,12 +43,14 @@ export async function startCatalogService(
 
   // Polling, unlike a notification, cannot be missed while the connection is down.
   async function watch() {
+    await warmSearchCache(catalog.snapshot);
     while (await sleep(POLL_MS, true, { signal: closing.signal }).catch(() => false)) {
       try {
         const version = getCatalogVersion(await findLastGoodRun(db), hasRatings);
         if (version && version !== catalog.snapshot.header.version) {
           catalog.snapshot = await loadSnapshot(db, hasRatings, catalog.snapshot);
           log.info({ runId: catalog.snapshot.runId }, 'Serving a new import');
+          await warmSearchCache(catalog.snapshot);
         }
         if (!catalog.isConnected) log.warn('The database is back');
         catalog.isConnected = true;

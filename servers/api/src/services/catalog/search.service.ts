@@ -1,4 +1,10 @@
-import { hasFilters, QUERY_LENGTH, type Restaurant, type SearchQuery } from '@placard/domain';
+import {
+  hasFilters,
+  QUERY_LENGTH,
+  type Restaurant,
+  runInSlices,
+  type SearchQuery,
+} from '@placard/domain';
 import type { Catalog, SearchHit } from '@placard/domain/catalog';
 import { invalid } from '../../support/errors';
 import { memoizeWeakly } from '../../support/memoize';
@@ -18,6 +24,13 @@ const EXACT_MATCH = serializeMatch({ similar: false, outsidePlace: false, distan
 function serializeHit({ restaurant, match }: SearchHit): Buffer[] {
   const isExact = !match.similar && !match.outsidePlace && match.distanceMeters === null;
   return [serializeRestaurant(restaurant), isExact ? EXACT_MATCH : serializeMatch(match)];
+}
+
+/** Decodes and serializes every restaurant in the background, so that no search has to. */
+export function warmSearchCache({ data, reader }: Catalog): Promise<void> {
+  return runInSlices(data.encodedEntries.length, row =>
+    serializeRestaurant(reader.readRestaurant(row)),
+  );
 }
 
 /** Returns a page of search results as JSON. */

@@ -1,6 +1,6 @@
 import type { CalendarDate } from '@placard/domain';
 import type { CitySource } from '../../clients/city.source';
-import type { ImportCounts } from '../../db/repositories/import-run.repository';
+import type { ImportStats } from '../../db/repositories/import-run.repository';
 import type { ProgressLog } from '../../support/log';
 import { NEVER } from './cell.parsers';
 import { CityGroups } from './group.step';
@@ -22,7 +22,7 @@ interface CollectOptions {
 /** Reads the whole source into groups, and updates `counts` as it reads. */
 export async function collectCity(
   { source, today, log, force }: CollectOptions,
-  counts: ImportCounts,
+  counts: ImportStats,
 ) {
   const groups = new CityGroups();
   /** The ids or names of restaurants with an unreadable row. */

@@ -25,12 +25,12 @@ export async function importCity({
   log,
   source,
   force,
-}: ImportRequest): Promise<runs.ImportCounts> {
+}: ImportRequest): Promise<runs.ImportStats> {
   if (await runs.isImportRunning(db)) log.info('Another import is running. Waiting for it to end.');
   return withLock(db, runs.IMPORT_LOCK, async connection => {
     await runs.failAbandonedRuns(connection, clock());
     const runId = await runs.startRun(connection, source.name, clock());
-    const readCounts = runs.createImportCounts();
+    const readCounts = runs.createImportStats();
     try {
       log.info(`Importing from ${source.name}`);
       const city = await collectCity({ source, today: cityDate(clock()), log, force }, readCounts);
@@ -56,7 +56,7 @@ export async function importCity({
   });
 }
 
-export function summarizeImport(counts: runs.ImportCounts): string {
+export function summarizeImport(counts: runs.ImportStats): string {
   return (
     `Imported ${countOf(counts.restaurants, 'restaurant')}, ${countOf(counts.inspections, 'inspection')} ` +
     `and ${countOf(counts.violations, 'violation')} from ${countOf(counts.rowsRead, 'row')} ` +
