@@ -116,6 +116,8 @@ async function writeBatch(
 
 /** Writes what differs from the database, and nothing else. Requires a transaction. */
 export async function applyCity(tx: Connection, city: CollectedCity, run: Run) {
+  // Compiling these queries takes longer than running them.
+  await tx.query('SET LOCAL jit = off');
   const summaries = await restaurants.loadSummaries(tx);
   const listed = [...summaries.values()].filter(summary => summary.listed);
   const publishedIds = new Set(city.restaurants.map(({ identity }) => identity.id));
