@@ -49,6 +49,11 @@ export const FAQ = {
     answer:
       'For a hazard that cannot be fixed during the visit, for having no valid permit, or for scoring 28 or more three times in a row. A C alone does not close a restaurant. To reopen it has to pass another inspection.',
   },
+  alerts: {
+    question: 'When does Placard email me?',
+    answer:
+      'With Email alerts on in Profile, we write when a favorite is closed, reopened or regraded, and when a new inspection scores 14 points or more or finds signs of rats, mice or roaches, even if the letter stays the same. Every alert has a link to stop them.',
+  },
   coverage: {
     question: 'Which places are not covered?',
     answer:

@@ -72,6 +72,7 @@ export const TYPOGRAPHY = {
   bodyStrong: { fontSize: 15, lineHeight: 21, fontWeight: '600' },
   caption: { fontSize: 13, lineHeight: 18, fontWeight: '400' },
   captionStrong: { fontSize: 13, lineHeight: 18, fontWeight: '600' },
+  compactTab: { fontSize: 12, lineHeight: 16, fontWeight: '600' },
 } as const;
 
 /** Mobile Safari zooms the page when a focused input has a smaller font. */

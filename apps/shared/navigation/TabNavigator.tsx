@@ -55,6 +55,7 @@ export function TabNavigator() {
         tabBarActiveTintColor: colors.accent,
         tabBarInactiveTintColor: colors.secondary,
         tabBarAllowFontScaling: false,
+        tabBarLabelPosition: 'below-icon',
         tabBarLabelStyle: styles.label,
         tabBarStyle: [styles.tabBar, { height: TAB_BAR_HEIGHT + insets.bottom }],
         tabBarBackground: () => <TabBarBackground />,
@@ -86,5 +87,12 @@ export function TabNavigator() {
 
 const styles = StyleSheet.create({
   tabBar: { position: 'absolute', borderTopWidth: 0, elevation: 0 },
-  label: { fontSize: 10, lineHeight: 14, fontWeight: '600' },
+  // The label extends over its item's padding, so that "Grade Updates" fits at 320 points wide.
+  label: {
+    fontSize: 10,
+    lineHeight: 14,
+    fontWeight: '600',
+    marginHorizontal: -5,
+    maxWidth: '120%',
+  },
 });

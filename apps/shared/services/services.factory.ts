@@ -14,7 +14,9 @@ import { invalidateOnNewVersion } from './queries/query.invalidation';
 import { createQueryPersistence } from './queries/query.persistence';
 import { createRetryingStorage } from './storage/persisted.store';
 import { migrateStorage } from './storage/storage.migration';
+import { createAlertOffer } from './stores/alert-offer.store';
 import { createAppearanceStore } from './stores/appearance.store';
+import { createFeedFilterStore } from './stores/feed-filter.store';
 import { createFeedbackDraft } from './stores/feedback-draft.store';
 import { createRecentSearches } from './stores/recent-searches.store';
 import { createToasts } from './stores/toast.store';
@@ -62,11 +64,19 @@ export function createServices(device: Device, apiUrl: string) {
   const recentSearches = createRecentSearches(userStorage, device.clock);
   const feedbackDraft = createFeedbackDraft(userStorage);
   const appearanceStore = createAppearanceStore(userStorage);
+  const feedFilterStore = createFeedFilterStore(userStorage);
+  const alertOffer = createAlertOffer(userStorage);
 
   /** Loads what the first screen needs from storage. Never rejects. */
   async function restoreState() {
     await migrateStorage({ ...databases, queryClient, queryPersistence }).catch(() => undefined);
-    const stores = [appearanceStore, recentSearches.store, feedbackDraft.store];
+    const stores = [
+      appearanceStore,
+      recentSearches.store,
+      feedbackDraft.store,
+      feedFilterStore,
+      alertOffer.answerStore,
+    ];
     await Promise.all([
       session.restoreSession(),
       ...stores.map(async store => store.persist.rehydrate()),
@@ -85,6 +95,8 @@ export function createServices(device: Device, apiUrl: string) {
     recentSearches,
     feedbackDraft,
     appearanceStore,
+    feedFilterStore,
+    alertOffer,
     connectionStore: httpClient.connectionStore,
     toasts: createToasts(),
     restoreState,

@@ -33,6 +33,7 @@ const identityFields = fc.record(
     street: fc.constantFrom('WEST 37 STREET', 'BROADWAY'),
     zipcode: fc.constantFrom('10018', '11201', ''),
     latitude: fc.constantFrom('40.750512345678', '0'),
+    nta: fc.constantFrom('QN70', ''),
   },
   { requiredKeys: [] },
 );
@@ -61,7 +62,14 @@ function applyChange(city, { id, kind, visitFields, identityFields }, today) {
   if (kind === 'remove') delete city[key];
 }
 
-const FEEDS = EVENT_KINDS.flatMap(kind => [{ kind }, { kind, days: 366 }, { kind, grade: 'A' }]);
+const FEEDS = EVENT_KINDS.flatMap(kind => [
+  { kind },
+  { kind, days: 366 },
+  { kind, grade: 'A' },
+  { kind, trend: 'worse' },
+  { kind, neighborhood: 'Astoria' },
+  { kind, limit: 1 },
+]);
 
 function queryCatalog(catalog, today) {
   return {

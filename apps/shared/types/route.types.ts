@@ -14,7 +14,7 @@ type ListParams<Name extends string = never> =
 
 export type TabParams = {
   Search: ListParams<'q' | 'sort' | FilterName>;
-  GradeUpdates: ListParams<'kind' | FilterName>;
+  GradeUpdates: ListParams<'kind' | 'trend' | FilterName>;
   Favorites: ListParams;
   Profile: undefined;
 };

@@ -41,7 +41,7 @@ test('an expired session opens Sign In and then completes the save', async ({
 }) => {
   await logIn(page, member);
   await page.goto('/r/90000001');
-  await expect(getText(page, 'From Sample Reviews')).toBeVisible();
+  await expect(page.getByTestId('ratings')).toBeVisible();
   await testEnv.db.query('DELETE FROM sessions');
 
   await getButton(page, 'Save').click();

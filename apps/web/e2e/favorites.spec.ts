@@ -10,6 +10,7 @@ import {
   swipeLeft,
   waitForCatalog,
 } from './support/actions';
+import { importVisit, POOR_SCORE } from './support/cities';
 import { expect, test } from './support/fixtures';
 
 const NAME = "Vesparello's Pizza";
@@ -103,4 +104,31 @@ test('a stored favorite shows the closure that a newer catalog has', async ({ pa
   testEnv.api.fault = { only: 'GET /favorites', answer: 500 };
   await page.goto('/saved');
   await expect(getRow(page, NAME)).toHaveText(/Changed.*Closed by/s);
+});
+
+test("a row's heart removes a favorite, with Undo", async ({ page }) => {
+  await openTab(page, 'Favorites');
+  await getButton(page, `Remove ${NAME} from Favorites`).click();
+  await expect(getRow(page, NAME)).toHaveCount(0);
+  await getButton(page, 'Undo').click();
+  await expect(getRow(page, NAME)).toBeVisible();
+});
+
+test('favorites that need attention have the first section', async ({ page, member }) => {
+  await member.callApi('PUT /favorites/90000013');
+  await openTab(page, 'Favorites');
+  await expect(page.getByRole('heading', { name: /1 restaurant$/ })).toHaveText([
+    /^Needs attention/,
+    /^Other favorites/,
+  ]);
+  await expect(getAllRows(page)).toHaveText([/Vesparello/, /Bashful Badger/]);
+});
+
+test('opening Detail clears New inspection', async ({ page, testEnv }) => {
+  await importVisit(testEnv, testEnv.city.gradeA, POOR_SCORE);
+  await openTab(page, 'Favorites');
+  await expect(getRow(page, NAME)).toContainText('New inspection');
+  await getRow(page, NAME).click();
+  await goBack(page);
+  await expect(getRow(page, NAME)).not.toContainText('New inspection');
 });

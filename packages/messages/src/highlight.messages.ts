@@ -11,7 +11,8 @@ import { formatPests, THEME_LABELS } from './theme.messages';
 export const UNLISTED_LABEL = "No longer in the city's records";
 
 /** The band comes first, because a bare high number reads as a good score. */
-const formatBandScore = (score: number) => `${scoreBand(score)} range, ${countOf(score, 'point')}`;
+export const formatBandScore = (score: number) =>
+  `${scoreBand(score)} range, ${countOf(score, 'point')}`;
 
 function formatInspectionLine({ date, score, pests }: InspectionHighlight, today: CalendarDate) {
   const day = formatShortDate(date, today);

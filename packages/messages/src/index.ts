@@ -4,6 +4,8 @@ export * from './change.messages';
 export * from './count.messages';
 export * from './cuisine.messages';
 export * from './date.messages';
+export * from './favorite.messages';
+export * from './feed.messages';
 export * from './highlight.messages';
 export * from './hours.messages';
 export * from './quantity.messages';

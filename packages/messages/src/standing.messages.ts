@@ -24,6 +24,12 @@ export function gradeName(grade: Grade): string {
   return isLetter(grade) ? grade : STANDING_LABELS[grade];
 }
 
+/** The standing as a screen reader says it after a name: "grade A". */
+export function speakStanding(standing: Standing): string {
+  const hasLetter = standing !== 'Closed' && standing !== 'Unlisted' && isLetter(standing);
+  return hasLetter ? `grade ${standing}` : STANDING_LABELS[standing];
+}
+
 export function closureLine({ closedDate }: Pick<Listing, 'closedDate'>): string {
   return STANDING_LABELS.Closed + (closedDate ? ` on ${formatDate(closedDate)}` : '');
 }

@@ -55,7 +55,9 @@ export const buildFavorite = restaurant => ({
   lastSeenStatus: 'open',
   lastSeenListed: true,
   lastSeenClosedDate: null,
+  lastSeenInspectionDate: '2026-05-01',
   changed: false,
+  newInspection: false,
 });
 
 const buildPage = items => ({ data: items, total: items.length, nextCursor: null });
@@ -96,7 +98,7 @@ async function buildResponses(grade) {
     },
     [`GET /restaurants/${RESTAURANT_ID}`]: { data: catalog.findDetail(RESTAURANT_ID) },
     [`GET /restaurants/${RESTAURANT_ID}/branches`]: { data: [] },
-    'GET /grade-events': buildPage([]),
+    'GET /grade-events': { ...buildPage([]), totalsByDate: {} },
     [`GET /place/${RESTAURANT_ID}`]: {
       data: {
         rating: 4.5,

@@ -17,6 +17,7 @@ export function SegmentedTabs<Value extends string>(props: SegmentedTabsProps<Va
   const { colors } = useTheme();
   const values = Object.keys(labels) as Value[];
   const selectedIndex = values.indexOf(selected);
+  const isCompact = values.length > 2;
   const [tabWidth, setTabWidth] = useState(0);
 
   const animatedIndex = useDerivedValue(() =>
@@ -41,10 +42,10 @@ export function SegmentedTabs<Value extends string>(props: SegmentedTabsProps<Va
             style={styles.tab}
           >
             <AppText
-              variant={values.length > 2 ? 'captionStrong' : 'bodyStrong'}
+              variant={isCompact ? 'compactTab' : 'bodyStrong'}
               color={value === selected ? 'accent' : 'secondary'}
-              maxFontSizeMultiplier={1.5}
-              style={styles.label}
+              maxFontSizeMultiplier={isCompact ? 1.3 : 1.5}
+              style={[styles.label, isCompact && styles.compactLabel]}
             >
               {labels[value]}
             </AppText>
@@ -65,7 +66,9 @@ export function SegmentedTabs<Value extends string>(props: SegmentedTabsProps<Va
 const styles = StyleSheet.create({
   container: { borderBottomWidth: StyleSheet.hairlineWidth },
   tabs: { flexDirection: 'row' },
-  tab: { flex: 1, justifyContent: 'center', padding: SPACING.xs },
+  tab: { flex: 1, justifyContent: 'center', paddingHorizontal: 2, paddingVertical: SPACING.xs },
   label: { textAlign: 'center' },
+  // Long labels then wrap alike at every screen width.
+  compactLabel: { maxWidth: 88, alignSelf: 'center' },
   indicator: { height: 3 },
 });

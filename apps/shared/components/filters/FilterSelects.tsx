@@ -10,11 +10,15 @@ import {
 import type { SelectionProps } from './option.types';
 import { SelectChip } from './SelectChip';
 
-export function GradeSelect(props: SelectionProps<Grade>) {
+interface GradeSelectProps extends SelectionProps<Grade> {
+  /** Narrows the options. */
+  grades?: Grade[];
+}
+
+export function GradeSelect({ grades, ...props }: GradeSelectProps) {
+  const options = GRADE_OPTIONS.filter(({ value }) => !value || !grades || grades.includes(value));
   const selectedLabel = props.selected && STANDING_LABELS[props.selected];
-  return (
-    <SelectChip name="Grade" options={GRADE_OPTIONS} selectedLabel={selectedLabel} {...props} />
-  );
+  return <SelectChip name="Grade" options={options} selectedLabel={selectedLabel} {...props} />;
 }
 
 export function CuisineSelect(props: SelectionProps<string>) {

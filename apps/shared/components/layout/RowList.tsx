@@ -1,11 +1,16 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef } from 'react';
+import { type Ref, useEffect, useImperativeHandle, useRef } from 'react';
 import { ActivityIndicator, Platform, StyleSheet, View } from 'react-native';
 import { DIMMED_OPACITY, SPACING } from '../../constants';
 import { useTheme } from '../../contexts';
 import { useBottomInset } from '../../hooks';
 
+export interface RowListHandle {
+  scrollToTop: () => void;
+}
+
 interface RowListProps<Item> extends FlashListProps<Item> {
+  ref?: Ref<RowListHandle>;
   /** The list scrolls to the top when this changes. */
   scrollResetKey?: string;
   /** The rows belong to a previous query, so they are dimmed under a spinner. */
@@ -22,6 +27,7 @@ const NO_SCROLL_ANCHORING = { disabled: true };
 const KEYBOARD_DISMISS_MODE = Platform.OS === 'web' ? 'none' : 'on-drag';
 
 export function RowList<Item>({
+  ref,
   scrollResetKey,
   isOutdated,
   headerOverlap = 0,
@@ -30,6 +36,10 @@ export function RowList<Item>({
   const { colors } = useTheme();
   const listRef = useRef<FlashListRef<Item>>(null);
   const paddingBottom = useBottomInset() + SPACING.lg;
+
+  useImperativeHandle(ref, () => ({
+    scrollToTop: () => listRef.current?.scrollToOffset({ offset: 0, animated: true }),
+  }));
 
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });

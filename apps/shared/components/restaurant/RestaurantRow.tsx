@@ -1,4 +1,4 @@
-import { getHighlight, getStanding, isAwarded, isLetter, type Listing } from '@placard/domain';
+import { getHighlight, getStanding, isAwarded, type Listing } from '@placard/domain';
 import {
   displayName,
   formatCuisine,
@@ -8,31 +8,24 @@ import {
   formatLocality,
   gradeName,
   type SearchPlace,
-  STANDING_LABELS,
+  speakStanding,
   streetAddress,
 } from '@placard/messages';
-import { type ComponentType, memo, type ReactNode } from 'react';
-import { Pressable, type PressableProps, StyleSheet, View } from 'react-native';
-import { SPACING } from '../../constants';
-import { useTheme, useToday } from '../../contexts';
+import { memo, type ReactNode } from 'react';
+import { useToday } from '../../contexts';
 import { AppText } from '../base/AppText';
-import { GradeBadge } from './GradeBadge';
+import { BadgeRow, type BadgeRowProps } from './BadgeRow';
 import { HighlightLine } from './HighlightLine';
 
-export interface RestaurantRowProps extends Pick<
-  PressableProps,
-  'accessibilityActions' | 'onAccessibilityAction'
-> {
+export interface RestaurantRowProps extends Omit<BadgeRowProps, 'labelParts'> {
   restaurant: Listing & { distanceMeters?: number | null };
   /** Where `distanceMeters` is measured from, if that needs saying. */
   distanceOrigin?: SearchPlace | null;
-  onOpen: (id: string) => void;
-  isSelected?: boolean;
   /** An extra line. `accessibilityDetail` is its text for screen readers. */
   children?: ReactNode;
   accessibilityDetail?: string;
-  /** A swipeable row passes Gesture Handler's Pressable, which ignores a swipe. */
-  PressableComponent?: ComponentType<PressableProps>;
+  /** Keeps the name clear of a button that lies over the row's top right corner. */
+  nameMarginRight?: number;
 }
 
 const joinFacts = (facts: (string | null)[]) => facts.filter(Boolean).join(' · ');
@@ -51,20 +44,17 @@ function getLastGradeLabel(restaurant: Listing): string | null {
 function getGradeAccessibilityLabel(restaurant: Listing): string | null {
   const { currentGrade } = restaurant;
   if (getStanding(restaurant) !== currentGrade) return null;
-  return isLetter(currentGrade) ? `grade ${currentGrade}` : STANDING_LABELS[currentGrade];
+  return speakStanding(currentGrade);
 }
 
 export const RestaurantRow = memo(function RestaurantRow({
   restaurant,
   distanceOrigin,
-  onOpen,
-  isSelected,
   children,
   accessibilityDetail,
-  PressableComponent = Pressable,
-  ...accessibilityProps
+  nameMarginRight,
+  ...props
 }: RestaurantRowProps) {
-  const { colors } = useTheme();
   const today = useToday();
   const name = displayName(restaurant);
   const address = streetAddress(restaurant);
@@ -91,42 +81,15 @@ export const RestaurantRow = memo(function RestaurantRow({
   ];
 
   return (
-    <PressableComponent
-      role="button"
-      aria-label={labelParts.filter(Boolean).join(', ')}
-      onPress={() => onOpen(restaurant.id)}
-      style={({ pressed }) => [
-        styles.row,
-        {
-          borderColor: colors.border,
-          backgroundColor: pressed || isSelected ? colors.surface : colors.background,
-        },
-      ]}
-      {...accessibilityProps}
-    >
-      <GradeBadge standing={getStanding(restaurant)} isDecorative />
-      <View style={styles.lines}>
-        <AppText variant="rowTitle" numberOfLines={3}>
-          {name}
-        </AppText>
-        <AppText variant="caption" color="secondary">
-          {captionLines.filter(Boolean).join('\n')}
-        </AppText>
-        {children}
-        {highlight && <HighlightLine highlight={highlight} text={highlightText} />}
-      </View>
-    </PressableComponent>
+    <BadgeRow restaurant={restaurant} labelParts={labelParts} {...props}>
+      <AppText variant="rowTitle" numberOfLines={3} style={{ marginRight: nameMarginRight }}>
+        {name}
+      </AppText>
+      <AppText variant="caption" color="secondary">
+        {captionLines.filter(Boolean).join('\n')}
+      </AppText>
+      {children}
+      {highlight && <HighlightLine highlight={highlight} text={highlightText} />}
+    </BadgeRow>
   );
-});
-
-const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'flex-start',
-    gap: SPACING.md,
-    paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.md,
-    borderBottomWidth: StyleSheet.hairlineWidth,
-  },
-  lines: { flex: 1, gap: 2 },
 });

@@ -1,3 +1,4 @@
+import { ALERT_SCOPE } from '@placard/messages';
 import { Button, EmptyState, ScrollContainer, SuccessScreen } from '../../components';
 import { ICONS } from '../../constants';
 import { useMemberAction, useRunningActions, useUser } from '../../hooks';
@@ -22,11 +23,7 @@ export function ConfirmEmailScreen({ navigation, route }: StackScreenProps<'Conf
   }
   return (
     <ScrollContainer>
-      <EmptyState
-        icon={ICONS.envelope}
-        title="Get alerts at this address?"
-        message="We write only when a favorite is closed, reopened or regraded."
-      >
+      <EmptyState icon={ICONS.envelope} title="Get alerts at this address?" message={ALERT_SCOPE}>
         <Button
           label={isSignedIn ? 'Confirm my address' : 'Sign in to confirm'}
           isLoading={isConfirming}

@@ -1,5 +1,5 @@
 import { type Favorite, getLastSeenState, listChanges } from '@placard/domain';
-import { displayName } from '@placard/messages';
+import { displayName, NEW_INSPECTION_LABEL } from '@placard/messages';
 import { memo, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Pressable } from 'react-native-gesture-handler';
@@ -17,6 +17,7 @@ import {
 import { ICONS, LAYOUT, SPACING } from '../../constants';
 import { useTheme } from '../../contexts';
 import { useMemberAction } from '../../hooks';
+import { REMOVE_HEART_WIDTH, RemoveHeart } from './RemoveHeart';
 
 const ACCESSIBILITY_ACTIONS = [{ name: 'remove', label: 'Remove from Favorites' }];
 
@@ -28,11 +29,15 @@ export const FavoriteRow = memo(function FavoriteRow({ favorite, ...props }: Fav
   const { colors } = useTheme();
   const runAction = useMemberAction();
   const swipeableRef = useRef<SwipeableMethods>(null);
-  const { restaurant } = favorite;
+  const { restaurant, newInspection } = favorite;
   const changes = listChanges(getLastSeenState(favorite), favorite.restaurant);
   // The row's status line already states a closure or a removal from the records.
   const labeledChanges = changes.filter(({ kind }) => kind !== 'closed' && kind !== 'unlisted');
   const hasChanged = changes.length > 0;
+  const accessibilityParts = [
+    hasChanged && ['changed', ...labeledChanges.map(getChangeAccessibilityLabel)].join(' '),
+    newInspection && NEW_INSPECTION_LABEL,
+  ];
 
   const removeFavorite = () => runAction({ type: 'removeFavorite', favorite, canUndo: true });
 
@@ -62,24 +67,23 @@ export const FavoriteRow = memo(function FavoriteRow({ favorite, ...props }: Fav
       <RestaurantRow
         restaurant={restaurant}
         PressableComponent={Pressable as RestaurantRowProps['PressableComponent']}
-        accessibilityDetail={
-          hasChanged
-            ? ['changed', ...labeledChanges.map(getChangeAccessibilityLabel)].join(' ')
-            : undefined
-        }
+        nameMarginRight={REMOVE_HEART_WIDTH - SPACING.lg}
+        accessibilityDetail={accessibilityParts.filter(Boolean).join(', ')}
         accessibilityActions={ACCESSIBILITY_ACTIONS}
         onAccessibilityAction={removeFavorite}
         {...props}
       >
-        {hasChanged && (
+        {(hasChanged || newInspection) && (
           <View style={styles.changes}>
-            <Tag label="Changed" fill="accentFill" />
+            {hasChanged && <Tag label="Changed" fill="accentFill" />}
+            {newInspection && <Tag label={NEW_INSPECTION_LABEL} fill="accentFill" />}
             {labeledChanges.map(change => (
               <ChangeLabel key={change.kind} change={change} />
             ))}
           </View>
         )}
       </RestaurantRow>
+      <RemoveHeart restaurant={restaurant} onPress={removeFavorite} />
     </Swipeable>
   );
 });

@@ -1,10 +1,17 @@
+import { type Favorite, needsAttention } from '@placard/domain';
+import { formatSectionCount } from '@placard/messages';
+import { useScrollToTop } from '@react-navigation/native';
+import type { ListRenderItemInfo } from '@shopify/flash-list';
+import { useRef } from 'react';
 import {
   Button,
   DataBanners,
   EmptyState,
   ErrorState,
+  ListHeading,
   RefetchError,
   RowList,
+  type RowListHandle,
   Skeleton,
   TabScreen,
 } from '../../components';
@@ -28,7 +35,7 @@ function SignInPrompt() {
     <EmptyState
       icon={ICONS.heart}
       title="Sign in to save favorites."
-      message="See when one is regraded or closed, on any of your devices."
+      message="See when one is inspected, regraded or closed, on any of your devices."
     >
       <Button label="Sign in" onPress={() => navigation.navigate('SignIn')} />
     </EmptyState>
@@ -42,6 +49,32 @@ export function FavoritesScreen({ navigation }: TabScreenProps<'Favorites'>) {
   const refresh = isSignedIn ? manualRefresh : undefined;
   const { selectedId, openRestaurant } = useSelection();
   useRefetchOnFocus(useServices().queries.favorites.queryKey);
+  const listRef = useRef<RowListHandle>(null);
+  useScrollToTop(listRef);
+  // `favorites` is ranked, so these are its first rows.
+  const attentionCount = favorites.filter(needsAttention).length;
+
+  function renderHeading(index: number) {
+    if (attentionCount === 0) return null;
+    if (index === 0)
+      return <ListHeading title="Needs attention" detail={formatSectionCount(attentionCount)} />;
+    if (index !== attentionCount) return null;
+    const otherCount = favorites.length - attentionCount;
+    return <ListHeading title="Other favorites" detail={formatSectionCount(otherCount)} />;
+  }
+
+  function renderFavorite({ item, index }: ListRenderItemInfo<Favorite>) {
+    return (
+      <>
+        {renderHeading(index)}
+        <FavoriteRow
+          favorite={item}
+          onOpen={openRestaurant}
+          isSelected={item.restaurantId === selectedId}
+        />
+      </>
+    );
+  }
 
   function renderEmptyState() {
     if (!isSignedIn) return <SignInPrompt />;
@@ -64,15 +97,10 @@ export function FavoritesScreen({ navigation }: TabScreenProps<'Favorites'>) {
         <DataBanners fetchedAt={query.dataUpdatedAt} />
         {query.data && <RefetchError query={query} />}
         <RowList
+          ref={listRef}
           data={favorites}
           keyExtractor={favorite => favorite.restaurantId}
-          renderItem={({ item }) => (
-            <FavoriteRow
-              favorite={item}
-              onOpen={openRestaurant}
-              isSelected={item.restaurantId === selectedId}
-            />
-          )}
+          renderItem={renderFavorite}
           ListEmptyComponent={renderEmptyState()}
           {...refresh}
         />

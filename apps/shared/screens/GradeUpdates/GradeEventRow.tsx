@@ -1,63 +1,81 @@
-import { type Change, type GradeEvent } from '@placard/domain';
-import { formatDate } from '@placard/messages';
+import { type Change, getStanding, type GradeEvent } from '@placard/domain';
+import { displayName, formatDate, speakStanding, streetAddress } from '@placard/messages';
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import {
   AppText,
+  BadgeRow,
+  type BadgeRowProps,
   ChangeLabel,
   getChangeAccessibilityLabel,
-  RestaurantRow,
-  type RestaurantRowProps,
 } from '../../components';
-import { SPACING } from '../../constants';
+import { useToday } from '../../contexts';
+import { listEventLines } from './event.lines';
 
-interface GradeEventRowProps extends Pick<RestaurantRowProps, 'onOpen' | 'isSelected'> {
+interface GradeEventRowProps extends Pick<BadgeRowProps, 'onOpen' | 'isSelected'> {
   event: GradeEvent;
 }
 
-function describeDates({ kind, date, stillClosed, restaurant }: GradeEvent): string {
-  if (kind !== 'closed') return formatDate(date);
-  const { closedDate, reopenedDate } = restaurant;
-  if (stillClosed) return `after a visit on ${formatDate(date)}`;
-  const firstDay = formatDate(closedDate ?? date);
-  return reopenedDate ? `${firstDay} · Reopened ${formatDate(reopenedDate)}` : firstDay;
+function getGradeChange({ kind, fromGrade, toGrade }: GradeEvent): Change | null {
+  return kind === 'graded' ? { kind, from: fromGrade ?? 'None', to: toGrade ?? 'None' } : null;
 }
 
 export const GradeEventRow = memo(function GradeEventRow({ event, ...props }: GradeEventRowProps) {
-  const { kind, restaurant, stillClosed } = event;
-  const isInStatusLine =
-    event.kind === 'closed' &&
-    !stillClosed &&
-    restaurant.status === 'closed' &&
-    restaurant.closedDate === event.date;
-  if (isInStatusLine || kind === 'poorScore')
-    return <RestaurantRow restaurant={restaurant} {...props} />;
+  const { restaurant } = event;
+  const name = displayName(restaurant);
+  const address = streetAddress(restaurant);
+  const change = getGradeChange(event);
+  const lines = listEventLines(event, useToday());
+  // Enlarged text wraps, since truncating it would leave too little to read.
+  const numberOfLines = useWindowDimensions().fontScale > 1 ? undefined : 1;
+  const labelParts = [
+    name,
+    speakStanding(getStanding(restaurant)),
+    formatDate(event.date),
+    change && getChangeAccessibilityLabel(change),
+    ...lines.map(line => line.text),
+    address,
+    restaurant.borough,
+  ];
 
-  const change: Change =
-    kind === 'graded'
-      ? { kind, from: event.fromGrade ?? 'None', to: event.toGrade ?? 'None' }
-      : { kind };
-  const dates = describeDates(event);
-  const accessibilityDetail = `${stillClosed ? 'Still closed' : getChangeAccessibilityLabel(change)}, ${dates}`;
   return (
-    <RestaurantRow restaurant={restaurant} accessibilityDetail={accessibilityDetail} {...props}>
-      <View style={styles.line}>
-        {stillClosed ? (
-          <AppText variant="captionStrong" color="danger">
-            Still closed
-          </AppText>
-        ) : (
-          <ChangeLabel change={change} />
-        )}
-        <AppText variant="caption" color="secondary" style={styles.dates}>
-          {dates}
+    <BadgeRow restaurant={restaurant} labelParts={labelParts} {...props}>
+      <AppText variant="rowTitle" numberOfLines={numberOfLines}>
+        {name}
+      </AppText>
+      <View style={styles.location}>
+        <AppText
+          variant="caption"
+          color="secondary"
+          numberOfLines={numberOfLines}
+          style={styles.address}
+        >
+          {address}
         </AppText>
+        {restaurant.borough && (
+          <AppText variant="caption" color="secondary">{` · ${restaurant.borough}`}</AppText>
+        )}
       </View>
-    </RestaurantRow>
+      {change && <ChangeLabel change={change} />}
+      {lines.map(({ text, color }, index) => {
+        // The event's own line is never truncated, because it can end in a date.
+        const isEventLine = index === 0 && !change;
+        return (
+          <AppText
+            key={index}
+            variant={isEventLine ? 'captionStrong' : 'caption'}
+            color={color}
+            numberOfLines={isEventLine ? undefined : numberOfLines}
+          >
+            {text}
+          </AppText>
+        );
+      })}
+    </BadgeRow>
   );
 });
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
-  dates: { flexShrink: 1 },
+  location: { flexDirection: 'row' },
+  address: { flexShrink: 1 },
 });

@@ -1,95 +1,129 @@
+import type { EventKind, GradeEvent } from '@placard/domain';
 import {
-  EVENT_KINDS,
-  type EventKind,
-  FEED_DAYS,
-  hasFilters,
-  NO_FILTERS,
-  parseFilters,
-} from '@placard/domain';
+  EMPTY_FEED_TITLES,
+  EMPTY_FILTERED_FEED_TITLE,
+  FEED_LABELS,
+  formatDate,
+  formatSectionCount,
+  POOR_SCORES_NOTE,
+} from '@placard/messages';
+import { useScrollToTop } from '@react-navigation/native';
+import type { ListRenderItemInfo } from '@shopify/flash-list';
+import { useRef } from 'react';
+import { StyleSheet } from 'react-native';
 import {
-  BoroughChips,
+  AppText,
   Button,
+  CollapsingTabScreen,
   DataBanners,
   EmptyState,
   ErrorState,
-  GradeChips,
+  HeaderBanners,
+  ListHeading,
   NextPageStatus,
   RefetchError,
   RowList,
+  type RowListHandle,
   SegmentedTabs,
   Skeleton,
-  TabScreen,
 } from '../../components';
-import { ICONS } from '../../constants';
-import { useManualRefresh } from '../../hooks';
+import { ICONS, SPACING } from '../../constants';
+import { useHeaderCollapse, useManualRefresh } from '../../hooks';
 import type { TabScreenProps } from '../../types';
 import { SplitView } from '../SplitView/SplitView';
 import { useSelection } from '../SplitView/useSelection';
+import { hasFeedFilters, NO_FEED_FILTERS } from './feed.criteria';
+import { FeedFilters } from './FeedFilters';
 import { GradeEventRow } from './GradeEventRow';
+import { useFeedCriteria } from './useFeedCriteria';
 import { getEventKey, useGradeEvents } from './useGradeEvents';
 
-const KIND_LABELS: Record<EventKind, string> = {
-  graded: 'Recently Graded',
-  closed: 'Recently Closed',
-  reopened: 'Recently Reopened',
-  poorScore: 'Poor Scores',
-};
-
-export function GradeUpdatesScreen({ navigation, route }: TabScreenProps<'GradeUpdates'>) {
-  const kind = EVENT_KINDS.find(value => value === route.params?.kind) ?? 'graded';
-  // A link can carry other filters, which this screen could neither show nor clear.
-  const { borough, grade } = parseFilters(route.params);
-  const filters = { borough, grade };
-  const { query, items: events, status, loadMore } = useGradeEvents({ kind, ...filters });
+export function GradeUpdatesScreen(props: TabScreenProps<'GradeUpdates'>) {
+  const { criteria, changeCriteria } = useFeedCriteria(props);
+  const { query, items: events, status, loadMore, getDayTotal } = useGradeEvents(criteria);
   const refresh = useManualRefresh();
+  const collapse = useHeaderCollapse();
   const { selectedId, openRestaurant } = useSelection();
+  const listRef = useRef<RowListHandle>(null);
+  useScrollToTop(listRef);
+
+  function selectKind(kind: EventKind) {
+    if (kind === criteria.kind) listRef.current?.scrollToTop();
+    else changeCriteria({ kind });
+  }
+
+  function renderEvent({ item: event, index }: ListRenderItemInfo<GradeEvent>) {
+    const { date, restaurantId } = event;
+    return (
+      <>
+        {date !== events[index - 1]?.date && (
+          <ListHeading title={formatDate(date)} detail={formatSectionCount(getDayTotal(date))} />
+        )}
+        <GradeEventRow
+          event={event}
+          onOpen={openRestaurant}
+          isSelected={restaurantId === selectedId}
+        />
+      </>
+    );
+  }
 
   function renderEmptyState() {
     if (status === 'error') return <ErrorState error={query.error} onRetry={query.refetch} />;
     if (status === 'loading') return <Skeleton />;
-    const clearFilters = () => navigation.setParams(NO_FILTERS);
+    if (!hasFeedFilters(criteria))
+      return <EmptyState icon={ICONS.clipboard} title={EMPTY_FEED_TITLES[criteria.kind]} />;
+    const clearFilters = () => changeCriteria(NO_FEED_FILTERS);
     return (
-      <EmptyState icon={ICONS.clipboard} title={`None ${kind} in the last ${FEED_DAYS} days.`}>
-        {hasFilters(filters) && (
-          <Button label="Clear filters" variant="outlined" onPress={clearFilters} />
-        )}
+      <EmptyState icon={ICONS.clipboard} title={EMPTY_FILTERED_FEED_TITLE}>
+        <Button label="Clear filters" variant="outlined" onPress={clearFilters} />
       </EmptyState>
     );
   }
 
   return (
     <SplitView>
-      <TabScreen title="Grade Updates" refresh={refresh}>
-        <SegmentedTabs
-          labels={KIND_LABELS}
-          selected={kind}
-          onSelect={value => navigation.setParams({ kind: value })}
-        />
-        <BoroughChips
-          selected={borough}
-          onSelect={value => navigation.setParams({ borough: value })}
-        />
-        <GradeChips selected={grade} onSelect={value => navigation.setParams({ grade: value })} />
-        <DataBanners fetchedAt={query.dataUpdatedAt} />
-        {query.data && <RefetchError query={query} />}
+      <CollapsingTabScreen
+        title="Grade Updates"
+        refresh={refresh}
+        collapse={collapse}
+        field={
+          <SegmentedTabs labels={FEED_LABELS} selected={criteria.kind} onSelect={selectKind} />
+        }
+        filters={<FeedFilters criteria={criteria} onChange={changeCriteria} />}
+      >
+        <HeaderBanners collapse={collapse}>
+          <DataBanners fetchedAt={query.dataUpdatedAt} />
+          {query.data && <RefetchError query={query} />}
+        </HeaderBanners>
         <RowList
+          ref={listRef}
           data={events}
           keyExtractor={getEventKey}
           isOutdated={status === 'loading' && events.length > 0}
-          renderItem={({ item }) => (
-            <GradeEventRow
-              event={item}
-              onOpen={openRestaurant}
-              isSelected={item.restaurantId === selectedId}
-            />
-          )}
+          renderItem={renderEvent}
           onEndReached={loadMore}
-          scrollResetKey={JSON.stringify([kind, filters])}
+          onScroll={collapse.onScroll}
+          headerOverlap={collapse.collapsibleHeight}
+          scrollResetKey={JSON.stringify(criteria)}
+          ListHeaderComponent={criteria.kind === 'poorScore' ? PoorScoresNote : null}
           ListEmptyComponent={renderEmptyState()}
           ListFooterComponent={<NextPageStatus query={query} />}
           {...refresh}
         />
-      </TabScreen>
+      </CollapsingTabScreen>
     </SplitView>
   );
 }
+
+function PoorScoresNote() {
+  return (
+    <AppText variant="caption" color="secondary" style={styles.note}>
+      {POOR_SCORES_NOTE}
+    </AppText>
+  );
+}
+
+const styles = StyleSheet.create({
+  note: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs, paddingBottom: SPACING.sm },
+});

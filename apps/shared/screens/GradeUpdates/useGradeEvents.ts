@@ -1,4 +1,4 @@
-import type { FeedQuery, GradeEvent } from '@placard/domain';
+import type { CalendarDate, FeedQuery, GradeEvent } from '@placard/domain';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { useServices } from '../../contexts';
 import { usePagedList, useRefetchOnFocus } from '../../hooks';
@@ -16,5 +16,11 @@ export function useGradeEvents(filters: FeedQuery) {
     refetchOnWindowFocus: 'always',
   });
   useRefetchOnFocus(QUERY_KEYS.gradeEvents);
-  return { query, ...usePagedList(query, getEventKey) };
+
+  /** Counts the rows of `date` on all pages, including those that are not loaded. */
+  function getDayTotal(date: CalendarDate): number {
+    return query.data?.pages.find(page => date in page.totalsByDate)?.totalsByDate[date] ?? 0;
+  }
+
+  return { query, getDayTotal, ...usePagedList(query, getEventKey) };
 }

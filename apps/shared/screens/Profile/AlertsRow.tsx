@@ -1,4 +1,5 @@
 import type { User } from '@placard/domain';
+import { ALERT_SCOPE } from '@placard/messages';
 import { Platform, StyleSheet, Switch, View } from 'react-native';
 import { AppText, Banner, Icon } from '../../components';
 import { ICONS, SPACING } from '../../constants';
@@ -19,12 +20,7 @@ export function AlertsRow({ user }: { user: User }) {
     <View style={styles.container}>
       <View style={styles.row}>
         <Icon icon={ICONS.bell} size={18} color="accent" />
-        <View style={styles.lines}>
-          <AppText>Email alerts</AppText>
-          <AppText variant="caption" color="secondary">
-            When a favorite is closed, reopened or regraded
-          </AppText>
-        </View>
+        <AppText style={styles.label}>Email alerts</AppText>
         <Switch
           aria-label="Email alerts"
           value={runningChange?.enabled ?? user.alerts}
@@ -34,6 +30,9 @@ export function AlertsRow({ user }: { user: User }) {
           {...thumbColors}
         />
       </View>
+      <AppText variant="caption" color="secondary">
+        {ALERT_SCOPE}
+      </AppText>
       {user.alerts && !user.emailConfirmed && (
         <Banner
           tone="caution"
@@ -50,7 +49,7 @@ export function AlertsRow({ user }: { user: User }) {
 const styles = StyleSheet.create({
   container: { gap: SPACING.md, paddingVertical: SPACING.lg },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  lines: { flex: 1 },
+  label: { flex: 1 },
   // A native switch has an intrinsic size. The web's default is below the minimum target size.
   switch: { height: Platform.select({ web: 28 }) },
 });

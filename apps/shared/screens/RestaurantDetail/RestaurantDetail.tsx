@@ -12,6 +12,7 @@ import {
 import { type RestaurantQuery, useManualRefresh, useRestaurant } from '../../hooks';
 import { isNotFoundError } from '../../services';
 import { ActionBar } from './actions/ActionBar';
+import { AlertOffer } from './actions/AlertOffer';
 import { useMarkSeen } from './actions/useMarkSeen';
 import { DetailFooter } from './footer/DetailFooter';
 import { HeaderCard } from './header/HeaderCard';
@@ -86,6 +87,7 @@ export function RestaurantDetail({ id, onScroll }: RestaurantDetailProps) {
           {query.error ? <DetailError query={query} /> : <Skeleton rowCount={3} />}
         </ScrollContainer>
       )}
+      <AlertOffer restaurantId={id} />
     </>
   );
 }

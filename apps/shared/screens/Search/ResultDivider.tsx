@@ -1,9 +1,6 @@
 import type { SearchResult } from '@placard/domain';
 import { formatOutsideHeading, type SearchPlace } from '@placard/messages';
-import { StyleSheet } from 'react-native';
-import { AppText } from '../../components';
-import { SPACING } from '../../constants';
-import { useTheme } from '../../contexts';
+import { ListHeading } from '../../components';
 
 interface ResultDividerProps {
   result: SearchResult;
@@ -20,21 +17,6 @@ function getTitle({ result, previous, place }: ResultDividerProps): string | nul
 
 /** Renders a title above the first result outside the place, and above the first similar one. */
 export function ResultDivider(props: ResultDividerProps) {
-  const { colors } = useTheme();
   const title = getTitle(props);
-  if (!title) return null;
-  return (
-    <AppText
-      role="heading"
-      aria-level={2}
-      variant="captionStrong"
-      style={[styles.divider, { backgroundColor: colors.surface }]}
-    >
-      {title}
-    </AppText>
-  );
+  return title ? <ListHeading title={title} /> : null;
 }
-
-const styles = StyleSheet.create({
-  divider: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
-});

@@ -1,7 +1,7 @@
 import type {
   CatalogPart,
+  FeedPage,
   FeedQuery,
-  GradeEvent,
   Meta,
   Page,
   PlaceInfo,
@@ -41,7 +41,7 @@ export function createCityApi({ sendRequest }: HttpClient) {
       fetchData<Restaurant[]>({ url: `${buildRestaurantPath(id)}/${relation}`, signal }),
 
     fetchGradeEvents: (params: FeedQuery, signal: AbortSignal) =>
-      fetchPage<Page<GradeEvent>>({ url: '/grade-events', params, signal }),
+      fetchPage<FeedPage>({ url: '/grade-events', params, signal }),
 
     fetchPlace: (placeId: string) =>
       fetchData<PlaceInfo>({ url: `/place/${placeId}`, isOptional: true }),

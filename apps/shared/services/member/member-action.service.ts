@@ -27,10 +27,12 @@ function commitFavoriteAction(services: Services, action: MemberAction) {
 
 /** Sends `action` to the API and updates the query cache with the result. */
 export async function executeMemberAction(services: Services, action: MemberAction): Promise<void> {
-  const { memberApi, queryClient, queries, toasts } = services;
+  const { memberApi, queryClient, queries, toasts, alertOffer } = services;
+  const userId = queryClient.getQueryData(queries.user.queryKey)?.id;
   switch (action.type) {
     case 'saveFavorite':
       await memberApi.saveFavorite(action.restaurant.id);
+      alertOffer.recordSave(action.restaurant.id);
       return commitFavoriteAction(services, action);
     case 'removeFavorite':
       await memberApi.removeFavorite(action.favorite.restaurantId);
@@ -41,12 +43,14 @@ export async function executeMemberAction(services: Services, action: MemberActi
       return commitFavoriteAction(services, action);
     case 'setAlerts':
       await memberApi.setAlerts(action.enabled);
+      if (userId) alertOffer.recordAnswer(userId);
       return queryClient.invalidateQueries({ queryKey: queries.user.queryKey });
     case 'confirmEmail':
       await memberApi.confirmEmail(action.token);
       return queryClient.invalidateQueries({ queryKey: queries.user.queryKey });
     case 'deleteAccount':
       await memberApi.deleteAccount();
+      if (userId) alertOffer.removeAnswer(userId);
       await removeMemberFromDevice(services);
       return toasts.showToast('Your account was deleted.');
   }

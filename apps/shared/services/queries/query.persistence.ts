@@ -8,7 +8,7 @@ import { waitAtMost } from '../timeout.util';
 import { QUERY_KEYS } from './query.keys';
 
 /** Increment when a response changes shape. Stored responses of another version are discarded. */
-const CACHE_VERSION = '3';
+const CACHE_VERSION = '4';
 const RESPONSE_MAX_AGE_MS = 30 * DAY_MS;
 const READ_TIMEOUT_MS = 1000;
 

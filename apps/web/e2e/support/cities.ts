@@ -1,4 +1,13 @@
 import { invent } from '@placard/dev/fixtures/restaurants';
+import { cityDate } from '@placard/domain';
+
+export const POOR_SCORE = { score: 56, codes: ['04K', '02G'] };
+
+/** Imports `visit` as an inspection of `restaurant` dated today. */
+export async function importVisit(testEnv, restaurant, visit) {
+  restaurant.visits.push({ date: cityDate(testEnv.clock()), ...visit });
+  await testEnv.runImport();
+}
 
 /** Adds a Thai restaurant in Astoria (90000021) and one in Sunnyside. */
 export async function importThaiRestaurants(testEnv) {

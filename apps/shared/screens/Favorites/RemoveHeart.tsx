@@ -1,0 +1,40 @@
+import type { Listing } from '@placard/domain';
+import { formatRemoveFavoriteLabel } from '@placard/messages';
+import { StyleSheet, View } from 'react-native';
+import { Pressable } from 'react-native-gesture-handler';
+import { Icon } from '../../components';
+import { ICONS, LAYOUT, PRESSED_OPACITY, SPACING } from '../../constants';
+
+export const REMOVE_HEART_WIDTH = LAYOUT.touchTarget + SPACING.sm;
+
+interface RemoveHeartProps {
+  restaurant: Listing;
+  onPress: () => void;
+}
+
+/** Lies over a row's top right corner. Gesture Handler's Pressable ignores a swipe that starts on it. */
+export function RemoveHeart({ restaurant, onPress }: RemoveHeartProps) {
+  return (
+    <View style={styles.corner}>
+      <Pressable
+        role="button"
+        aria-label={formatRemoveFavoriteLabel(restaurant)}
+        onPress={onPress}
+        style={({ pressed }) => [styles.button, pressed && styles.pressed]}
+      >
+        <Icon icon={ICONS.heart} size={20} color="danger" />
+      </Pressable>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  corner: { position: 'absolute', top: 0, right: 0 },
+  button: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    width: REMOVE_HEART_WIDTH,
+    height: LAYOUT.buttonHeight,
+  },
+  pressed: { opacity: PRESSED_OPACITY },
+});

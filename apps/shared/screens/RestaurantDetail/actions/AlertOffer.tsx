@@ -1,0 +1,97 @@
+import { ALERT_SCOPE, formatAlertsEnabled } from '@placard/messages';
+import { type PropsWithChildren, useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import { AnnouncedText, AppText, Banner, Button, Icon, TextButton } from '../../../components';
+import { CARD_SHADOW, ICONS, SPACING } from '../../../constants';
+import { useServices, useTheme } from '../../../contexts';
+import {
+  useBottomInset,
+  useFavorites,
+  useMemberAction,
+  useMeta,
+  useRunningActions,
+  useUser,
+} from '../../../hooks';
+
+/** Stays below Detail's scrolling content, where the Save button can be the last thing on screen. */
+function BottomPanel({ children }: PropsWithChildren) {
+  const { colors } = useTheme();
+  const paddingBottom = useBottomInset() + SPACING.lg;
+  return (
+    <ScrollView
+      alwaysBounceVertical={false}
+      style={[styles.panel, { borderColor: colors.border, backgroundColor: colors.card }]}
+      contentContainerStyle={[styles.panelContent, { paddingBottom }]}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+/** Inline, because iOS cannot present a modal while Sign In's is closing, when a first save resumes. */
+export function AlertOffer({ restaurantId }: { restaurantId: string }) {
+  const { alertOffer } = useServices();
+  const { user } = useUser();
+  const runAction = useMemberAction();
+  const canSendMail = useMeta()?.features.mail;
+  const isSaved = useFavorites().favorites.some(saved => saved.restaurantId === restaurantId);
+  const lastSavedId = useStore(alertOffer.lastSaveStore, state => state.restaurantId);
+  const answeredUserIds = useStore(alertOffer.answerStore, state => state.userIds);
+  const isEnabling = useRunningActions().some(action => action.type === 'setAlerts');
+  const [isAccepted, setIsAccepted] = useState(false);
+
+  if (!canSendMail || !user?.email || !isSaved || lastSavedId !== restaurantId) return null;
+  if (user.alerts) {
+    if (!isAccepted) return null;
+    const message = formatAlertsEnabled(user.email, user.emailConfirmed);
+    return (
+      <BottomPanel>
+        <Banner
+          icon={ICONS.envelope}
+          message={message}
+          onDismiss={() => setIsAccepted(false)}
+          isRounded
+        />
+      </BottomPanel>
+    );
+  }
+  if (answeredUserIds.includes(user.id) && !isEnabling) return null;
+
+  function acceptOffer() {
+    setIsAccepted(true);
+    runAction({ type: 'setAlerts', enabled: true });
+  }
+
+  return (
+    <BottomPanel>
+      <View style={styles.heading}>
+        <Icon icon={ICONS.bell} size={18} color="accent" />
+        <AnnouncedText variant="rowTitle" style={styles.title}>
+          Get alerts about your favorites?
+        </AnnouncedText>
+      </View>
+      <AppText variant="caption" color="secondary">
+        {ALERT_SCOPE}
+      </AppText>
+      <View style={styles.buttons}>
+        <Button label="Turn on alerts" isLoading={isEnabling} onPress={acceptOffer} />
+        <TextButton label="No thanks" onPress={() => alertOffer.recordAnswer(user.id)} />
+      </View>
+    </BottomPanel>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: {
+    flexGrow: 0,
+    flexShrink: 0,
+    maxHeight: '50%',
+    borderTopWidth: StyleSheet.hairlineWidth,
+    boxShadow: CARD_SHADOW,
+  },
+  panelContent: { gap: SPACING.md, padding: SPACING.lg },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  title: { flex: 1 },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.lg },
+});
