@@ -16,6 +16,7 @@ import pretty from 'pino-pretty';
 import { ensureTestLogin, TEST_LOGIN } from './logins';
 import { PORTS, readOptions, WEB_URL } from './options';
 import { publishDaily, SAMPLE_ORIGIN } from './sample-city/city';
+import { saveNextDayFavorites } from './sample-city/watchlist';
 import { startApple } from './stand-ins/apple';
 import { startInbox } from './stand-ins/inbox';
 import { startPortal } from './stand-ins/portal';
@@ -68,12 +69,21 @@ runCommand(async () => {
   });
   await ensureTestLogin(server.context);
 
+  async function importNextDay() {
+    const newsReport = await saveNextDayFavorites(server.context);
+    const { catalog } = server.context;
+    const { runId } = catalog.snapshot;
+    daysAhead++;
+    const summary = await importer();
+    await catalog.waitForRun(runId + 1);
+    return `${summary}\n\n${newsReport}`;
+  }
+
   const web = await startWebServer(server, {
     'GET /dev/inbox': inbox.sendPage,
     'POST /dev/next-day': async response => {
       if (!isSample) return response.end('Only the sample city can be moved to another day.');
-      daysAhead++;
-      response.end(await importer().catch(explain));
+      response.end(await importNextDay().catch(explain));
     },
   });
   stopOnSignal(() => Promise.all([web.close(), server.stop()]));

@@ -12,6 +12,8 @@ export const SAMPLE_ORIGIN = {
 
 const FIRST_DAY = '2020-01-01';
 const STOREFRONTS = 27_500;
+/** This storefront has a poor score on day 0, the next one on day 1, and so on. */
+const FIRST_POOR_SCORE_STOREFRONT = 15_000;
 const FOOD_HALL_STALLS = 12;
 /** The city publishes three years back from a restaurant's latest inspection. */
 const PUBLISHED_DAYS = 3 * 365;
@@ -37,8 +39,9 @@ export function inventCity(date: CalendarDate, storefronts = STOREFRONTS): Inven
     const dice = createDice(camis);
     const name = inventName(dice);
     const stall = storefront % 1000 < FOOD_HALL_STALLS ? storefront % 1000 : 0;
+    const poorScoreDay = storefront - FIRST_POOR_SCORE_STOREFRONT;
     // Storefront n is closed on day n, so that every day has a closure and a reopening to watch.
-    const history = simulateHistory(dice, { opened, today, doomed: storefront });
+    const history = simulateHistory(dice, { opened, today, doomed: storefront, poorScoreDay });
     const oldest = Math.max(...history.map(({ day }) => day)) - PUBLISHED_DAYS;
     return {
       camis,

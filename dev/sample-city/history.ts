@@ -11,13 +11,26 @@ interface Span {
   today: number;
   /** A day on which it is closed whatever the dice say. */
   doomed: number;
+  /** A day on which it scores in the C range, a month after an A. */
+  poorScoreDay: number;
 }
+
+/** Follows each scheduled closure, so that every day also has a re-closure. */
+const SCHEDULED_RECLOSURE = {
+  type: TYPES.reopening,
+  action: ACTIONS.reclosed,
+  score: 24,
+  codes: ['04L', '02G', '08A', '10F'],
+};
 
 /**
  * Plays the department's grading cycle for one restaurant. The dice never see `today`, so a later
  * day gives the same past, apart from what hearings have since rewritten.
  */
-export function simulateHistory(dice: Dice, { opened, today, doomed }: Span): SimulatedVisit[] {
+export function simulateHistory(
+  dice: Dice,
+  { opened, today, doomed, poorScoreDay }: Span,
+): SimulatedVisit[] {
   const visits: SimulatedVisit[] = [];
   const sloppiness = 0.1 + dice.fraction() * 0.6;
   const failingScore = () =>
@@ -38,6 +51,7 @@ export function simulateHistory(dice: Dice, { opened, today, doomed }: Span): Si
   /** Gives the day that it reopens. */
   function close(day: number, type: string) {
     visit(day, type, dice.between(40, 120), { action: ACTIONS.closed });
+    if (day === doomed) visits.push({ ...SCHEDULED_RECLOSURE, day: day + 2 });
     if (day !== doomed && dice.chance(0.14)) return Infinity;
     let next = day + 4;
     for (; day !== doomed && dice.chance(0.25); next += dice.between(2, 9)) {
@@ -87,6 +101,12 @@ export function simulateHistory(dice: Dice, { opened, today, doomed }: Span): Si
   }
 
   if (doomed >= opened) close(doomed, TYPES.initial);
+  if (poorScoreDay - 30 >= opened) {
+    visits.push(
+      { day: poorScoreDay - 30, type: TYPES.again, score: 9, grade: 'A', codes: ['06D', '10F'] },
+      { day: poorScoreDay, type: TYPES.initial, score: 36, codes: ['04K', '02B', '02G', '08A'] },
+    );
+  }
   if (dice.chance(0.02)) visit(opened + 1, TYPES.taskForce, 0);
   const first = opened + dice.between(10, 150);
   for (let day = first; day <= today;) day = cycle(day, day === first);

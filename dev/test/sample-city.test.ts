@@ -3,6 +3,7 @@ import { getHighlight, summarizeRecord } from '@placard/domain';
 import { expect, test } from 'vitest';
 import { buildDetail } from '../../packages/domain/test/support/builders';
 import { inventCity } from '../sample-city/city';
+import { findNewsExamples, NEWS_KINDS } from '../sample-city/news';
 import { ACTIONS } from '../support/city.rows';
 
 const NEXT_DATE = '2027-01-09';
@@ -36,6 +37,10 @@ test('the next day rewrites a pending grade to B', () => {
       (visit, index) => visit.grade === 'Z' && nextCity.get(camis)?.visits[index]?.grade === 'B',
     );
   expect(city.some(hasHearing)).toBe(true);
+});
+
+test.each([NEXT_DATE, '2027-01-19', '2027-06-15'])('%s has every kind of news', date => {
+  expect(new Set(findNewsExamples(date).keys())).toEqual(new Set(NEWS_KINDS));
 });
 
 test('the next day removes a restaurant', () => {
