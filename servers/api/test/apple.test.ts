@@ -72,6 +72,18 @@ describe('with an existing account for the verified address', () => {
     expect((await callApi('POST /auth/login', { body: CREDENTIALS })).status).toBe(401);
   });
 
+  test('the loss of the password is reported in the response and by mail', async ({
+    testEnv,
+    callApi,
+  }) => {
+    await callApi('POST /auth/signup', { body: CREDENTIALS });
+    expect((await signInWithApple(testEnv, callApi)).data.passwordRemoved).toBe(true);
+    await waitForEmptyQueue(testEnv);
+    expect(testEnv.inbox.messages).toMatchObject([
+      { text: expect.stringContaining('/forgot-password') },
+    ]);
+  });
+
   test('a confirmed account keeps its password and sessions', async ({
     testEnv,
     callApi,
@@ -82,6 +94,62 @@ describe('with an existing account for the verified address', () => {
     expect((await callApi('GET /me', { token })).status).toBe(200);
     expect((await callApi('POST /auth/login', { body: CREDENTIALS })).status).toBe(200);
   });
+});
+
+test("Apple's verified address needs no confirmation for alerts", async ({ testEnv, callApi }) => {
+  const { token } = (await signInWithApple(testEnv, callApi)).data;
+  const { data } = await callApi('PUT /me/alerts', { token, body: { enabled: true } });
+  expect(data).toMatchObject({ alerts: true, emailConfirmed: true });
+});
+
+describe('a server-to-server notification', () => {
+  function signNotification({ apple, clock }, type, claims = {}) {
+    const events = JSON.stringify({ type, sub: 'apple-user' });
+    return apple.sign({
+      iat: Math.floor(clock().getTime() / 1000),
+      jti: randomUUID(),
+      events,
+      ...claims,
+    });
+  }
+
+  /** Signs in, delivers `payload`, and returns the status of a request with that session. */
+  async function getStatusAfter(testEnv, callApi, payload) {
+    const { token } = (await signInWithApple(testEnv, callApi)).data;
+    await callApi('POST /auth/apple/notifications', { body: { payload } });
+    return (await callApi('GET /me', { token })).status;
+  }
+
+  test.for([
+    ['consent-revoked', 401],
+    ['account-deleted', 401],
+    ['email-disabled', 200],
+  ])(
+    'of type %s leaves the session with status %i',
+    async ([type, expectedStatus], { testEnv, callApi }) => {
+      expect(await getStatusAfter(testEnv, callApi, await signNotification(testEnv, type))).toBe(
+        expectedStatus,
+      );
+    },
+  );
+
+  test("for another app's audience ends no session", async ({ testEnv, callApi }) => {
+    const payload = await signNotification(testEnv, 'consent-revoked', { aud: 'com.other.app' });
+    expect(await getStatusAfter(testEnv, callApi, payload)).toBe(200);
+  });
+
+  test('that is repeated does not end a later session', async ({ testEnv, callApi }) => {
+    const payload = await signNotification(testEnv, 'consent-revoked');
+    await getStatusAfter(testEnv, callApi, payload);
+    expect(await getStatusAfter(testEnv, callApi, payload)).toBe(200);
+  });
+});
+
+test('a refused authorization code leaves the session valid', async ({ testEnv, callApi }) => {
+  const body = { ...(await buildCredential(testEnv)), authorizationCode: 'unknown' };
+  const { token } = (await callApi('POST /auth/apple', { body })).data;
+  await waitForFailedJob(testEnv);
+  expect((await callApi('GET /me', { token })).status).toBe(200);
 });
 
 test('deletion succeeds while Apple is down, and the revocation is retried', async ({

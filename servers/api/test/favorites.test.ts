@@ -101,6 +101,26 @@ describe('feedback', () => {
     ]);
   });
 
+  test('that is edited before a retry replaces the first text', async ({ testEnv, callApi }) => {
+    const id = randomUUID();
+    await callApi('POST /feedback', { body: { id, message: 'The first wording.' } });
+    await callApi('POST /feedback', { body: { id, message: MESSAGE, replyEmail: EMAIL } });
+    expect(await selectRows(testEnv.db, 'SELECT message, reply_email FROM feedback')).toEqual([
+      { message: MESSAGE, reply_email: EMAIL },
+    ]);
+  });
+
+  test("with a member's id does not replace that member's text", async ({
+    testEnv,
+    callApi,
+    token,
+  }) => {
+    const id = randomUUID();
+    await callApi('POST /feedback', { token, body: { id, message: MESSAGE } });
+    await callApi('POST /feedback', { body: { id, message: 'From another sender.' } });
+    expect(await selectRows(testEnv.db, 'SELECT message FROM feedback')).toHaveLength(2);
+  });
+
   test('loses its user and reply address when the account is deleted', async ({
     testEnv,
     callApi,

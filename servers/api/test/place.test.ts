@@ -1,7 +1,7 @@
 import { createApiCaller } from '@placard/dev/support/api.client';
 import { DAY_MS } from '@placard/domain';
 import { expect } from 'vitest';
-import { tidy } from '../src/jobs/runner';
+import { runCleanup } from '../src/jobs/runner';
 import { selectRows, test } from './support/fixtures';
 
 async function fetchPlace(callApi, restaurantId = '90000001') {
@@ -50,7 +50,7 @@ test('expired content is not a fallback for a failure', async ({ testEnv, callAp
 test('expired content is deleted', async ({ testEnv, callApi }) => {
   await fetchPlace(callApi);
   testEnv.time.shiftMs = DAY_MS;
-  await tidy(testEnv.server.context);
+  await runCleanup(testEnv.server.context);
   expect(await selectRows(testEnv.db, 'SELECT * FROM place_infos')).toEqual([]);
 });
 

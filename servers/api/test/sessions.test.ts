@@ -1,7 +1,14 @@
 import { createApiCaller, takeMailedLink } from '@placard/dev/support/api.client';
 import { DAY_MS } from '@placard/domain';
 import { describe, expect } from 'vitest';
-import { CREDENTIALS, EMAIL, selectRows, test, waitForFailedJob } from './support/fixtures';
+import {
+  CREDENTIALS,
+  EMAIL,
+  selectRows,
+  test,
+  waitForEmptyQueue,
+  waitForFailedJob,
+} from './support/fixtures';
 
 const NEW_PASSWORD = 'another-password';
 
@@ -73,6 +80,11 @@ describe('a session token', () => {
   });
 });
 
+test('a repeated deletion reports that the account is deleted', async ({ callApi, token }) => {
+  await callApi('DELETE /me', { token });
+  expect((await callApi('DELETE /me', { token })).error.code).toBe('ACCOUNT_DELETED');
+});
+
 describe('login limits', () => {
   test('hold across replicas', async ({ testEnv, callApi }) => {
     const callReplica = createApiCaller((await testEnv.startReplica()).address);
@@ -119,6 +131,40 @@ describe('password reset', () => {
     const resetToken = await requestResetToken(testEnv, callApi);
     expect(await confirmReset(callApi, resetToken)).toBe(204);
     expect(await confirmReset(callApi, resetToken)).toBe(400);
+  });
+
+  test('checking a token reports whether it works, and does not use it', async ({
+    testEnv,
+    callApi,
+  }) => {
+    const body = { token: await requestResetToken(testEnv, callApi) };
+    expect((await callApi('POST /auth/reset/check', { body })).status).toBe(204);
+    expect(await confirmReset(callApi, body.token)).toBe(204);
+    expect((await callApi('POST /auth/reset/check', { body })).status).toBe(400);
+  });
+
+  test("lets a member in from an address that others' failures have blocked", async ({
+    testEnv,
+    callApi,
+  }) => {
+    const address = '198.51.100.7';
+    for (let index = 0; index < 100; index++)
+      await logIn(callApi, { email: `other${index}@placard.example` }, address);
+    expect((await logIn(callApi, {}, address)).status).toBe(429);
+    const body = { token: await requestResetToken(testEnv, callApi), password: NEW_PASSWORD };
+    await callApi('POST /auth/reset/confirm', { body, headers: { 'x-forwarded-for': address } });
+    expect((await logIn(callApi, { password: NEW_PASSWORD }, address)).status).toBe(200);
+  });
+
+  test('a mail that gets a 550 is not retried and stores no token', async ({
+    testEnv,
+    callApi,
+  }) => {
+    testEnv.inbox.fault = 'refuse';
+    await callApi('POST /auth/reset', { body: { email: EMAIL } });
+    await waitForEmptyQueue(testEnv);
+    expect(testEnv.inbox.attemptCount).toBe(1);
+    expect((await testEnv.db.query('SELECT FROM mailed_tokens')).rowCount).toBe(0);
   });
 
   test('a token expires after 30 minutes', async ({ testEnv, callApi }) => {

@@ -16,7 +16,15 @@ export const UserSchema = Type.Object({
 });
 export type User = Static<typeof UserSchema>;
 
-export const SessionSchema = Type.Object({ token: Type.String(), user: UserSchema });
+export const SessionSchema = Type.Object({
+  token: Type.String(),
+  user: UserSchema,
+  passwordRemoved: Type.Optional(
+    Type.Boolean({
+      description: 'This Apple sign-in removed a password whose address was never proved',
+    }),
+  ),
+});
 export type Session = Static<typeof SessionSchema>;
 
 export const CredentialsSchema = Type.Object({ email: Email, password: Password });
@@ -28,6 +36,8 @@ export const AppleCredentialSchema = Type.Object({
   authorizationCode: Type.Optional(Nullable(Type.String({ pattern: '^[ -~]{0,1000}$' }))),
 });
 export type AppleCredential = Static<typeof AppleCredentialSchema>;
+
+export const AppleNotificationSchema = Type.Object({ payload: Type.String({ maxLength: 8000 }) });
 
 export const ResetRequestSchema = Type.Object({ email: Email });
 
@@ -42,7 +52,7 @@ export const FeedbackSchema = Type.Object({
   id: Type.Optional(
     Type.String({
       pattern: '^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$',
-      description: 'A UUID made by the sender, so that a retry is stored once',
+      description: 'A UUID made by the sender, so that a retry replaces the earlier text',
     }),
   ),
   message: Type.String({ description: '10 to 2,000 characters, without the space around them' }),

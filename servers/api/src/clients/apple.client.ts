@@ -1,14 +1,18 @@
 import { createPrivateKey } from 'node:crypto';
-import type { AppleSetup, Clock } from '@placard/domain';
+import { type AppleSetup, type Clock, DAY_MS } from '@placard/domain';
 import { createRemoteJWKSet, errors, jwtVerify, type JWTVerifyGetKey, SignJWT } from 'jose';
 import type { Settings } from '../settings/settings.schema';
-import { Refusal, SetupError } from '../support/errors';
+import { HttpError, SetupError } from '../support/errors';
 import { sha256 } from '../support/secrets';
 
 export const APPLE_RETURN_PATH = '/auth/apple/return';
 
+const MAX_NOTIFICATION_AGE_MS = 7 * DAY_MS;
+/** Apple has documented both spellings of the deletion. */
+const REVOCATION_TYPES = ['consent-revoked', 'account-delete', 'account-deleted'];
+
 export const appleRefused = () =>
-  new Refusal(401, 'INVALID_APPLE_TOKEN', 'Apple did not confirm that sign-in. Try again.');
+  new HttpError(401, 'INVALID_APPLE_TOKEN', 'Apple did not confirm that sign-in. Try again.');
 
 function readKey(pem: string) {
   try {
@@ -35,8 +39,21 @@ export function createAppleClient(settings: Settings['apple'], publicUrl: string
         error instanceof errors.JWKSMultipleMatchingKeys;
       throw isTokensFault
         ? error
-        : new Refusal(502, 'APPLE_UNAVAILABLE', 'Apple is not answering. Try again in a moment.');
+        : new HttpError(502, 'APPLE_UNAVAILABLE', 'Apple is not answering. Try again in a moment.');
     });
+
+  const verifyToken = async (token: string, maxTokenAge?: number) => {
+    const { payload } = await jwtVerify(token, findKey, {
+      algorithms: ['RS256'],
+      issuer,
+      audience: servicesId ? [bundleId, servicesId] : bundleId,
+      currentDate: clock(),
+      maxTokenAge,
+    }).catch((error: unknown) => {
+      throw error instanceof HttpError ? error : appleRefused();
+    });
+    return payload;
+  };
 
   const post = async (path: string, clientId: string, fields: Record<string, string>) => {
     const now = Math.floor(clock().getTime() / 1000);
@@ -70,14 +87,7 @@ export function createAppleClient(settings: Settings['apple'], publicUrl: string
     setup,
 
     async verify(identityToken: string, rawNonce: string) {
-      const { payload } = await jwtVerify(identityToken, findKey, {
-        algorithms: ['RS256'],
-        issuer,
-        audience: servicesId ? [bundleId, servicesId] : bundleId,
-        currentDate: clock(),
-      }).catch((error: unknown) => {
-        throw error instanceof Refusal ? error : appleRefused();
-      });
+      const payload = await verifyToken(identityToken);
       const nonce = sha256(rawNonce);
       if (payload.nonce !== nonce || !payload.sub || !payload.exp) throw appleRefused();
 
@@ -89,6 +99,19 @@ export function createAppleClient(settings: Settings['apple'], publicUrl: string
         clientId: String(payload.aud),
         nonce,
         expiresAt: new Date(payload.exp * 1000),
+      };
+    },
+
+    async verifyNotification(token: string) {
+      const { events } = await verifyToken(token, MAX_NOTIFICATION_AGE_MS / 1000);
+      // Apple's documentation shows an object, and its servers send that object as a JSON string.
+      const event = (typeof events === 'string' ? JSON.parse(events) : events) as
+        { type: string; sub: string } | undefined;
+      if (!event) throw appleRefused();
+      return {
+        id: sha256(token.split('.')[1]!),
+        expiresAt: new Date(clock().getTime() + MAX_NOTIFICATION_AGE_MS),
+        revokedSubject: REVOCATION_TYPES.includes(event.type) ? event.sub : null,
       };
     },
 

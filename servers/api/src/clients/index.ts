@@ -1,5 +1,5 @@
 import type { Clock } from '@placard/domain';
-import { publicUrlOf } from '../settings/settings.loader';
+import { getPublicUrl } from '../settings/settings.loader';
 import type { Settings } from '../settings/settings.schema';
 import { createAppleClient } from './apple.client';
 import { createMailer } from './mail.client';
@@ -9,7 +9,7 @@ import { createRatingsClient } from './ratings.client';
 export function createClients(settings: Settings, clock: Clock) {
   return {
     mailer: createMailer(settings.mail),
-    apple: createAppleClient(settings.apple, publicUrlOf(settings), clock),
+    apple: createAppleClient(settings.apple, getPublicUrl(settings), clock),
     ratings: createRatingsClient(settings.places),
   };
 }

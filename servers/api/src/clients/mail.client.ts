@@ -42,7 +42,8 @@ export function createMailer({ url, from, timeoutMs }: Settings['mail']): Mailer
 
   return {
     async send({ to, unsubscribeUrl, ...content }) {
-      const headers = unsubscribeUrl && {
+      // RFC 8058 allows only an https address.
+      const headers = unsubscribeUrl?.startsWith('https:') && {
         'List-Unsubscribe': { prepared: true, value: `<${unsubscribeUrl}>` },
         'List-Unsubscribe-Post': 'List-Unsubscribe=One-Click',
       };

@@ -45,7 +45,8 @@ export async function superviseRunner(
   }
 
   while (!signal.aborted) {
-    await runUntilFailure().catch((err: unknown) => log.debug({ err }, 'Job runner exited'));
+    const err = await runUntilFailure().catch((error: unknown) => error);
+    if (!signal.aborted) log.warn(err ? { err } : {}, 'A job runner exited, and is restarted');
     await sleep(RESTART_DELAY_MS, undefined, { signal }).catch(() => undefined);
   }
 }

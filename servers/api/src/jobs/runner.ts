@@ -4,7 +4,11 @@ import { deleteExpired } from '../db/repositories/expiry.repository';
 import { failAbandonedRuns } from '../db/repositories/import-run.repository';
 import { ATTEMPTS, type Jobs, unlockAbandonedJobs } from '../db/repositories/job.repository';
 import type { Context } from '../services/context';
-import { sendConfirmationMail, sendResetMail } from '../services/mail/link.mail';
+import {
+  sendConfirmationMail,
+  sendPasswordRemovedMail,
+  sendResetMail,
+} from '../services/mail/link.mail';
 import { sendAlerts } from '../services/members/alert.service';
 import { keepAppleGrant, requireApple } from '../services/members/apple.service';
 import { explain, SetupError } from '../support/errors';
@@ -33,7 +37,7 @@ function parseSchedule(match: string) {
   }
 }
 
-export async function tidy({ db, clock }: Context) {
+export async function runCleanup({ db, clock }: Context) {
   await deleteExpired(db, clock());
   await failAbandonedRuns(db, clock());
 }
@@ -60,9 +64,9 @@ export async function startJobs(context: Context, importer: Importer) {
   }
 
   const unlockJobs = () => unlockAbandonedJobs(context.db, settings.jobs.lockTimeoutMs);
-  await tidy(context);
+  await runCleanup(context);
   await unlockJobs();
-  const scheduledTasks: Tasks = { tidy: () => tidy(context), unlock: unlockJobs };
+  const scheduledTasks: Tasks = { tidy: () => runCleanup(context), unlock: unlockJobs };
   if (settings.city.schedule !== 'off') {
     scheduledTasks.import = payload =>
       runScheduledImport(context, payload, () => importer(controller.signal));
@@ -72,6 +76,8 @@ export async function startJobs(context: Context, importer: Importer) {
   if (context.mailer) {
     startPool(4, {
       mailAlert: payload => sendAlerts(context, payload),
+      mailPasswordRemoved: payload =>
+        sendPasswordRemovedMail(context, payload).catch(logPermanentFailure),
       mailReset: payload => sendResetMail(context, payload).catch(logPermanentFailure),
       mailConfirmation: payload =>
         sendConfirmationMail(context, payload).catch(logPermanentFailure),

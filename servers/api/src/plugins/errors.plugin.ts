@@ -1,6 +1,6 @@
 import type { Failure } from '@placard/domain';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
-import { databaseDown, invalid, isDatabaseOutage, Refusal } from '../support/errors';
+import { databaseDown, invalid, isDatabaseOutage, HttpError } from '../support/errors';
 
 function describeInvalid({ validation, validationContext }: FastifyError): string {
   const [first] = validation ?? [];
@@ -10,27 +10,27 @@ function describeInvalid({ validation, validationContext }: FastifyError): strin
   return `${subject} ${first?.keyword === 'pattern' ? 'is not valid' : first?.message?.toLowerCase()}.`;
 }
 
-function toRefusal(error: FastifyError, request: FastifyRequest): Refusal {
-  if (error instanceof Refusal) return error;
+function toHttpError(error: FastifyError, request: FastifyRequest): HttpError {
+  if (error instanceof HttpError) return error;
   if (error.validation) return invalid(describeInvalid(error));
   if (error.statusCode === 413) {
     const limit = request.routeOptions.bodyLimit / 1024;
-    return new Refusal(413, 'TOO_LARGE', `The request is over the limit of ${limit} kB.`);
+    return new HttpError(413, 'TOO_LARGE', `The request is over the limit of ${limit} kB.`);
   }
   if (error.statusCode && error.statusCode < 500) {
     const message = error.code?.startsWith('FST_ERR_CTP')
       ? 'The body must be valid JSON, sent as application/json.'
       : 'That request cannot be read.';
-    return new Refusal(error.statusCode, 'INVALID_REQUEST', message);
+    return new HttpError(error.statusCode, 'INVALID_REQUEST', message);
   }
   if (isDatabaseOutage(error)) return databaseDown();
   request.log.error({ err: error, route: request.routeOptions.url }, 'A request failed');
-  return new Refusal(500, 'INTERNAL', 'Something went wrong on our side. Try again.');
+  return new HttpError(500, 'INTERNAL', 'Something went wrong on our side. Try again.');
 }
 
 /** Shapes every failure. Nothing of an unexpected error reaches the caller. */
 export function sendFailure(error: FastifyError, request: FastifyRequest, reply: FastifyReply) {
-  const { statusCode, code, message, retryAfterSeconds } = toRefusal(error, request);
+  const { statusCode, code, message, retryAfterSeconds } = toHttpError(error, request);
   if (retryAfterSeconds) reply.header('retry-after', retryAfterSeconds);
   reply.removeHeader('etag').header('cache-control', 'no-store');
   reply.code(statusCode).send({ error: { code, message } } satisfies Failure);

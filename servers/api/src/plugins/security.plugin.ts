@@ -1,18 +1,15 @@
-import { IncomingMessage, ServerResponse } from 'node:http';
-import { Socket } from 'node:net';
 import cors from '@fastify/cors';
+import helmet, { type FastifyHelmetOptions } from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import type { FastifyInstance } from 'fastify';
-import helmet from 'helmet';
-import { publicUrlOf } from '../settings/settings.loader';
+import { getPublicUrl } from '../settings/settings.loader';
 import type { Settings } from '../settings/settings.schema';
 import { tooMany } from '../support/errors';
 
-/** The headers are constant, so helmet runs once here instead of on every request. */
-function buildSecurityHeaders(settings: Settings) {
-  const isHttps = publicUrlOf(settings).startsWith('https:');
+function buildHelmetOptions(settings: Settings): FastifyHelmetOptions {
+  const isHttps = getPublicUrl(settings).startsWith('https:');
   const artwork = [settings.places.logoUrl, settings.places.starsUrl];
-  const setHeaders = helmet({
+  return {
     strictTransportSecurity: isHttps,
     // These are for Internet Explorer and Flash, or repeat a browser default.
     xDownloadOptions: false,
@@ -33,19 +30,11 @@ function buildSecurityHeaders(settings: Settings) {
         formAction: ["'self'"],
       },
     },
-  });
-  const request = new IncomingMessage(new Socket());
-  const response = new ServerResponse(request);
-  setHeaders(request, response, () => undefined);
-  return { ...response.getHeaders() };
+  };
 }
 
 export async function addSecurity(app: FastifyInstance, settings: Settings) {
-  const securityHeaders = buildSecurityHeaders(settings);
-  app.addHook('onRequest', (_request, reply, done) => {
-    reply.headers(securityHeaders);
-    done();
-  });
+  await app.register(helmet, buildHelmetOptions(settings));
 
   const { corsOrigin } = settings.server;
   if (corsOrigin) {

@@ -8,12 +8,12 @@ import {
   getCatalogChanges,
 } from '../services/catalog/part.service';
 import type { Context } from '../services/context';
-import { answers, type Api, getCacheableSnapshot, sendJson } from './route.helpers';
+import { buildResponseSchemas, type Api, getCacheableSnapshot, sendJson } from './route.helpers';
 
 const ACCEPTS_GZIP = /\bgzip\b(?!;\s*q=0(?![.\d]*[1-9]))/;
 
 const tags = ['Offline catalog'];
-const response = answers(Reply(CatalogPartSchema));
+const response = buildResponseSchemas(Reply(CatalogPartSchema));
 
 function sendEncodedBody(reply: FastifyReply, body: EncodedBody) {
   const acceptsGzip = ACCEPTS_GZIP.test(reply.request.headers['accept-encoding'] ?? '');

@@ -7,7 +7,13 @@ import { searchRestaurants } from '../services/catalog/search.service';
 import type { Context } from '../services/context';
 import { getMeta } from '../services/meta.service';
 import { requireFound } from '../support/errors';
-import { answers, type Api, getCacheableSnapshot, PUBLIC_CACHING, sendJson } from './route.helpers';
+import {
+  buildResponseSchemas,
+  type Api,
+  getCacheableSnapshot,
+  PUBLIC_CACHING,
+  sendJson,
+} from './route.helpers';
 
 const { Page, Reply } = schemas;
 const tags = ['Restaurants'];
@@ -33,7 +39,7 @@ export function cityRoutes(api: Api, context: Context) {
         tags,
         summary: 'Search by name, food, place, address, phone or pasted link',
         querystring: schemas.SearchQuerySchema,
-        response: answers(schemas.SearchPageSchema),
+        response: buildResponseSchemas(schemas.SearchPageSchema),
       },
     },
     ({ query }, reply) => {
@@ -50,7 +56,7 @@ export function cityRoutes(api: Api, context: Context) {
         tags,
         summary: 'A restaurant with its inspections and their violations',
         params,
-        response: answers(Reply(schemas.RestaurantDetailSchema)),
+        response: buildResponseSchemas(Reply(schemas.RestaurantDetailSchema)),
       },
     },
     ({ params }, reply) => ({
@@ -65,7 +71,7 @@ export function cityRoutes(api: Api, context: Context) {
         tags,
         summary: 'The other restaurants at its address',
         params,
-        response: answers(Reply(Type.Array(schemas.RestaurantSchema))),
+        response: buildResponseSchemas(Reply(Type.Array(schemas.RestaurantSchema))),
       },
     },
     ({ params }, reply) => ({
@@ -83,7 +89,7 @@ export function cityRoutes(api: Api, context: Context) {
         tags,
         summary: 'Up to five clean records within a mile, the same cuisine first',
         params,
-        response: answers(Reply(Type.Array(schemas.NearbyRestaurantSchema))),
+        response: buildResponseSchemas(Reply(Type.Array(schemas.NearbyRestaurantSchema))),
       },
     },
     ({ params }, reply) => ({
@@ -101,7 +107,7 @@ export function cityRoutes(api: Api, context: Context) {
         tags,
         summary: 'The five nearest restaurants of the same name at other addresses',
         params,
-        response: answers(Reply(Type.Array(schemas.NearbyRestaurantSchema))),
+        response: buildResponseSchemas(Reply(Type.Array(schemas.NearbyRestaurantSchema))),
       },
     },
     ({ params }, reply) => ({
@@ -119,7 +125,7 @@ export function cityRoutes(api: Api, context: Context) {
         tags,
         summary: 'One inspection with its violations',
         params,
-        response: answers(Reply(schemas.InspectionSchema)),
+        response: buildResponseSchemas(Reply(schemas.InspectionSchema)),
       },
     },
     ({ params }, reply) => ({
@@ -139,7 +145,7 @@ export function cityRoutes(api: Api, context: Context) {
         summary:
           'Recently graded (the default), closed, reopened or poorly scored restaurants, newest first',
         querystring: schemas.FeedQuerySchema,
-        response: answers(schemas.FeedPageSchema),
+        response: buildResponseSchemas(schemas.FeedPageSchema),
       },
     },
     ({ query }, reply) => {
@@ -154,7 +160,7 @@ export function cityRoutes(api: Api, context: Context) {
       schema: {
         tags,
         summary: "The data's age and source, and the features that are set up",
-        response: answers(Reply(schemas.MetaSchema)),
+        response: buildResponseSchemas(Reply(schemas.MetaSchema)),
       },
     },
     (_request, reply) => {

@@ -2,7 +2,13 @@ import { FavoriteSchema, IdSchema, Page, SeenSchema } from '@placard/domain/sche
 import Type from 'typebox';
 import type { Context } from '../services/context';
 import * as favorites from '../services/members/favorite.service';
-import { answers, type Api, memberOf, MEMBERS_ONLY, NO_CONTENT } from './route.helpers';
+import {
+  buildResponseSchemas,
+  type Api,
+  requireMember,
+  MEMBERS_ONLY,
+  NO_CONTENT,
+} from './route.helpers';
 
 const group = { tags: ['Favorites'], security: MEMBERS_ONLY };
 const change = { ...group, params: Type.Object({ restaurantId: IdSchema }), response: NO_CONTENT };
@@ -14,11 +20,11 @@ export function favoriteRoutes(api: Api, context: Context) {
       schema: {
         ...group,
         summary: 'All of them, changed ones first',
-        response: answers(Page(FavoriteSchema)),
+        response: buildResponseSchemas(Page(FavoriteSchema)),
       },
     },
     async request => {
-      const data = await favorites.listFavorites(context, await memberOf(context, request));
+      const data = await favorites.listFavorites(context, await requireMember(context, request));
       return { data, total: data.length, nextCursor: null };
     },
   );
@@ -29,7 +35,7 @@ export function favoriteRoutes(api: Api, context: Context) {
     async (request, reply) => {
       await favorites.saveFavorite(
         context,
-        await memberOf(context, request),
+        await requireMember(context, request),
         request.params.restaurantId,
       );
       return reply.code(204).send();
@@ -42,7 +48,7 @@ export function favoriteRoutes(api: Api, context: Context) {
     async (request, reply) => {
       await favorites.removeFavorite(
         context,
-        await memberOf(context, request),
+        await requireMember(context, request),
         request.params.restaurantId,
       );
       return reply.code(204).send();
@@ -53,7 +59,7 @@ export function favoriteRoutes(api: Api, context: Context) {
     '/favorites/:restaurantId/seen',
     { schema: { ...change, summary: 'Record what a screen showed', body: SeenSchema } },
     async (request, reply) => {
-      const member = await memberOf(context, request);
+      const member = await requireMember(context, request);
       await favorites.markSeen(context, member, request.params.restaurantId, request.body);
       return reply.code(204).send();
     },

@@ -2,7 +2,7 @@ import { FeedbackSchema } from '@placard/domain/schemas';
 import type { Context } from '../services/context';
 import { sendFeedback } from '../services/members/feedback.service';
 import { findMember } from '../services/members/session.service';
-import { type Api, clientOf, NO_CONTENT, tokenOf } from './route.helpers';
+import { type Api, getClientKey, NO_CONTENT, getSessionToken } from './route.helpers';
 
 export function feedbackRoutes(api: Api, context: Context) {
   api.post(
@@ -16,8 +16,8 @@ export function feedbackRoutes(api: Api, context: Context) {
       },
     },
     async (request, reply) => {
-      const member = await findMember(context, tokenOf(request));
-      await sendFeedback(context, clientOf(request), member, request.body);
+      const member = await findMember(context, getSessionToken(request));
+      await sendFeedback(context, getClientKey(request), member, request.body);
       return reply.code(204).send();
     },
   );

@@ -1,18 +1,24 @@
 import Type from 'typebox';
 import type { Context } from '../services/context';
-import { databaseDown } from '../support/errors';
-import { answers, type Api } from './route.helpers';
+import { HttpError } from '../support/errors';
+import { buildResponseSchemas, type Api } from './route.helpers';
 
 const check = (summary: string) => ({
   config: { rateLimit: false as const },
-  schema: { tags: ['Health'], summary, response: answers(Type.Object({ status: Type.String() })) },
+  schema: {
+    tags: ['Health'],
+    summary,
+    response: buildResponseSchemas(Type.Object({ status: Type.String() })),
+  },
 });
 
 export function healthRoutes(api: Api, { catalog }: Context) {
   api.get('/health/live', check('The process is running'), () => ({ status: 'ok' }));
 
-  api.get('/health/ready', check('Searches can be answered and the database is in reach'), () => {
-    if (!catalog.isConnected) throw databaseDown();
+  api.get('/health/ready', check('Searches can be answered'), () => {
+    // Searches are answered from memory, so a database outage leaves a replica ready.
+    if (catalog.snapshot.runId === 0)
+      throw new HttpError(503, 'UNAVAILABLE', "The city's records have not been imported yet.", 5);
     return { status: 'ok' };
   });
 }

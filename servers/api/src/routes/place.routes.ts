@@ -2,7 +2,7 @@ import { IdSchema, PlaceInfoSchema, Reply } from '@placard/domain/schemas';
 import Type from 'typebox';
 import type { Context } from '../services/context';
 import { createPlaceService } from '../services/place.service';
-import { answers, type Api } from './route.helpers';
+import { buildResponseSchemas, type Api } from './route.helpers';
 
 export function placeRoutes(api: Api, context: Context) {
   const getPlace = createPlaceService(context);
@@ -14,7 +14,7 @@ export function placeRoutes(api: Api, context: Context) {
         summary: 'Ratings, hours and website',
         description: '404 without a confident match; 502 when the provider fails.',
         params: Type.Object({ placeId: IdSchema }),
-        response: answers(Reply(PlaceInfoSchema)),
+        response: buildResponseSchemas(Reply(PlaceInfoSchema)),
       },
     },
     async ({ params }) => ({ data: await getPlace(params.placeId) }),

@@ -25,7 +25,7 @@ export type Api = FastifyInstance<
 
 const FAILURES = { '4xx': FailureSchema, '5xx': FailureSchema };
 
-export const answers = <T extends TSchema>(body: T) => ({ 200: body, ...FAILURES });
+export const buildResponseSchemas = <T extends TSchema>(body: T) => ({ 200: body, ...FAILURES });
 
 export const NO_CONTENT = {
   204: Type.Unsafe<void>({ type: 'null', description: 'Done' }),
@@ -34,19 +34,19 @@ export const NO_CONTENT = {
 
 export const MEMBERS_ONLY = [{ session: [] }];
 
-export function tokenOf(request: FastifyRequest): string | null {
+export function getSessionToken(request: FastifyRequest): string | null {
   return /^Bearer ([\w-]{1,200})$/i.exec(request.headers.authorization ?? '')?.[1] ?? null;
 }
 
 /** The caller's identity comes from the token and from nowhere else. */
-export async function memberOf(context: Context, request: FastifyRequest): Promise<User> {
-  const member = await findMember(context, tokenOf(request));
+export async function requireMember(context: Context, request: FastifyRequest): Promise<User> {
+  const member = await findMember(context, getSessionToken(request));
   if (!member) throw signInNeeded();
   return member;
 }
 
 /** Who a limit is counted against. One IPv6 subscriber has a whole /64 to choose addresses from. */
-export const clientOf = ({ ip }: FastifyRequest) => normalizeIP(ip);
+export const getClientKey = ({ ip }: FastifyRequest) => normalizeIP(ip);
 
 /** A replica takes up to 5 s to serve a new import, so a proxy's copy is never a minute behind. */
 export const PUBLIC_CACHING = 'public, max-age=0, s-maxage=50';

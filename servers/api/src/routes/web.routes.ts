@@ -5,7 +5,7 @@ import { PAGES } from '@placard/domain';
 import type { FastifyReply } from 'fastify';
 import { withPreview } from '../services/catalog/preview.service';
 import type { Context } from '../services/context';
-import { publicUrlOf } from '../settings/settings.loader';
+import { getPublicUrl } from '../settings/settings.loader';
 import { notFound, SetupError } from '../support/errors';
 import type { Api } from './route.helpers';
 
@@ -35,7 +35,7 @@ export async function webRoutes(api: Api, context: Context, root: string) {
       const restaurant = context.catalog.snapshot.findRestaurant(params.id ?? '');
       return sendPage(
         reply,
-        restaurant ? withPreview(page, restaurant, publicUrlOf(context.settings)) : page,
+        restaurant ? withPreview(page, restaurant, getPublicUrl(context.settings)) : page,
       );
     });
   }

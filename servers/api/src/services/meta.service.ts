@@ -1,6 +1,6 @@
 import type { Meta } from '@placard/domain';
 import { CATALOG_FORMAT } from '@placard/domain/catalog';
-import { publicUrlOf } from '../settings/settings.loader';
+import { getPublicUrl } from '../settings/settings.loader';
 import type { Context } from './context';
 
 export const CITY_ORIGIN: Context['origin'] = {
@@ -17,7 +17,7 @@ export function getMeta({ catalog, origin, settings, mailer, apple }: Context): 
     catalogFormat: CATALOG_FORMAT,
     catalogVersion: header.version || null,
     ...origin,
-    publicUrl: publicUrlOf(settings),
+    publicUrl: getPublicUrl(settings),
     features: { mail: mailer !== null, apple: apple?.setup ?? null },
   };
 }

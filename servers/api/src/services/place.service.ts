@@ -7,10 +7,10 @@ import { ProviderFailure, type RatingsClient } from '../clients/ratings.client';
 import type { ListedBusiness } from '../clients/ratings.wire';
 import { openCounters } from '../db/repositories/counter.repository';
 import * as places from '../db/repositories/place.repository';
-import { explain, Refusal } from '../support/errors';
+import { explain, HttpError } from '../support/errors';
 import type { Context } from './context';
 
-const noMatch = () => new Refusal(404, 'NOT_FOUND', 'We have no ratings for that restaurant.');
+const noMatch = () => new HttpError(404, 'NOT_FOUND', 'We have no ratings for that restaurant.');
 
 /** A new name or address needs a new match, so both are part of the key. */
 function getCacheKey({ id, name, building, street }: Restaurant): string {
@@ -62,7 +62,7 @@ export function createPlaceService(context: Context) {
       if (!(error instanceof ProviderFailure)) throw error;
       if (error.backOffSeconds) await calls.block('pause', error.backOffSeconds);
       log.warn(explain(error));
-      throw new Refusal(502, 'PROVIDER_UNAVAILABLE', 'Ratings are not available right now.');
+      throw new HttpError(502, 'PROVIDER_UNAVAILABLE', 'Ratings are not available right now.');
     }
   }
 

@@ -53,6 +53,6 @@ export function loadSettings(env: Environment, layer?: 'production' | 'test'): S
 }
 
 /** The origin of mailed and shared links. It never comes from a request. */
-export function publicUrlOf({ server }: Settings): string {
+export function getPublicUrl({ server }: Settings): string {
   return new URL(server.publicUrl ?? `http://localhost:${server.port}`).origin;
 }

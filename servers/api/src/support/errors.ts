@@ -1,5 +1,5 @@
 /** A request that we turn down on purpose. The message is shown to the user as it is. */
-export class Refusal extends Error {
+export class HttpError extends Error {
   constructor(
     readonly statusCode: number,
     readonly code: string,
@@ -14,7 +14,7 @@ export class Refusal extends Error {
 export class SetupError extends Error {}
 
 export const notFound = (what: string) =>
-  new Refusal(404, 'NOT_FOUND', `We could not find that ${what}.`);
+  new HttpError(404, 'NOT_FOUND', `We could not find that ${what}.`);
 
 /** Returns `value`, or throws a 404 that names `resourceName` if it is undefined. */
 export function requireFound<Value>(value: Value | undefined, resourceName: string): Value {
@@ -22,7 +22,7 @@ export function requireFound<Value>(value: Value | undefined, resourceName: stri
   return value;
 }
 
-export const invalid = (message: string) => new Refusal(400, 'INVALID_REQUEST', message);
+export const invalid = (message: string) => new HttpError(400, 'INVALID_REQUEST', message);
 
 /** Refuses with the first sentence that one of the shared input rules gave. */
 export function requireValid(...problems: (string | undefined)[]): void {
@@ -30,10 +30,10 @@ export function requireValid(...problems: (string | undefined)[]): void {
   if (problem) throw invalid(problem);
 }
 
-export function tooMany(waitMs: number): Refusal {
+export function tooMany(waitMs: number): HttpError {
   const seconds = Math.max(1, Math.ceil(waitMs / 1000));
   const wait = seconds > 60 ? `${Math.ceil(seconds / 60)} minutes` : 'a minute';
-  return new Refusal(429, 'RATE_LIMITED', `Too many tries. Try again in ${wait}.`, seconds);
+  return new HttpError(429, 'RATE_LIMITED', `Too many tries. Try again in ${wait}.`, seconds);
 }
 
 /** An error in a few words, with its cause: fetch says only "fetch failed" by itself. */
@@ -56,10 +56,10 @@ export function isDatabaseOutage(error: unknown): boolean {
 }
 
 export const deadLink = () =>
-  new Refusal(400, 'INVALID_TOKEN', 'That link has expired or was already used.');
+  new HttpError(400, 'INVALID_TOKEN', 'That link has expired or was already used.');
 
 export const notSetUp = (feature: string) =>
-  new Refusal(404, 'NOT_CONFIGURED', `${feature} is not set up on this server.`);
+  new HttpError(404, 'NOT_CONFIGURED', `${feature} is not set up on this server.`);
 
 export const databaseDown = () =>
-  new Refusal(503, 'UNAVAILABLE', 'Placard cannot reach its database. Try again in a moment.', 5);
+  new HttpError(503, 'UNAVAILABLE', 'Placard cannot reach its database. Try again in a moment.', 5);

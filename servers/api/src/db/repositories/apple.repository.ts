@@ -1,7 +1,11 @@
 import type { Queryable } from '../database';
 
 /** False when the nonce was used before. */
-export async function spendNonce(db: Queryable, nonce: string, expiresAt: Date): Promise<boolean> {
+export async function consumeNonce(
+  db: Queryable,
+  nonce: string,
+  expiresAt: Date,
+): Promise<boolean> {
   const sql = 'INSERT INTO apple_nonces VALUES ($1, $2) ON CONFLICT DO NOTHING';
   return (await db.query(sql, [nonce, expiresAt])).rowCount === 1;
 }
@@ -25,4 +29,8 @@ export async function listGrants(db: Queryable, userId: string): Promise<AppleGr
     [userId],
   );
   return rows;
+}
+
+export async function deleteGrants(db: Queryable, userId: string) {
+  await db.query('DELETE FROM apple_grants WHERE user_id = $1', [userId]);
 }

@@ -9,6 +9,7 @@ export interface Jobs {
   mailAlert: { userId: string };
   mailReset: { email: string };
   mailConfirmation: { userId: string };
+  mailPasswordRemoved: { userId: string };
   appleExchange: { userId: string; clientId: string; code: string };
   appleRevoke: { clientId: string; refreshToken: string };
 }

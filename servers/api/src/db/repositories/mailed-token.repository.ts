@@ -24,17 +24,24 @@ export async function issueToken(db: Queryable, userId: string, purpose: TokenPu
 
 const LIVE_TOKEN = 'mailed_tokens WHERE token_hash = $1 AND purpose = $2 AND expires_at > $3';
 
-export async function isTokenLive(db: Queryable, token: string, purpose: TokenPurpose, now: Date) {
-  return !!(await firstRow(db, `SELECT 1 FROM ${LIVE_TOKEN}`, [sha256(token), purpose, now]));
+/** Returns the id of the token's member, and leaves the token usable. */
+export async function findTokenOwner(
+  db: Queryable,
+  token: string,
+  purpose: TokenPurpose,
+  now: Date,
+) {
+  const sql = `SELECT user_id AS id FROM ${LIVE_TOKEN}`;
+  return (await firstRow<{ id: string }>(db, sql, [sha256(token), purpose, now]))?.id;
 }
 
 /** Uses a token up, and gives its member's id. */
-export async function spendToken(db: Queryable, token: string, purpose: TokenPurpose, now: Date) {
+export async function consumeToken(db: Queryable, token: string, purpose: TokenPurpose, now: Date) {
   const sql = `DELETE FROM ${LIVE_TOKEN} RETURNING user_id AS id`;
   return (await firstRow<{ id: string }>(db, sql, [sha256(token), purpose, now]))?.id;
 }
 
-export async function deleteTokensOf(db: Queryable, userId: string, purpose: TokenPurpose) {
+export async function deleteUserTokens(db: Queryable, userId: string, purpose: TokenPurpose) {
   await db.query('DELETE FROM mailed_tokens WHERE user_id = $1 AND purpose = $2', [
     userId,
     purpose,

@@ -32,6 +32,6 @@ export async function deleteSession(db: Queryable, token: string) {
   await db.query('DELETE FROM sessions WHERE token_hash = $1', [sha256(token)]);
 }
 
-export async function deleteSessionsOf(db: Queryable, userId: string) {
+export async function deleteUserSessions(db: Queryable, userId: string) {
   await db.query('DELETE FROM sessions WHERE user_id = $1', [userId]);
 }

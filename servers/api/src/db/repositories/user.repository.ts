@@ -6,13 +6,13 @@ export const USER_FIELDS = `users.id, email, email_confirmed AS "emailConfirmed"
 
 type NewUser = Partial<Record<'email' | 'passwordHash' | 'appleSubject', string | null>>;
 
-/** Gives nothing when the address or the Apple ID already has an account. */
+/** Returns undefined if the address or the Apple ID has an account. Apple's address counts as proved. */
 export function insertUser(db: Queryable, { email, passwordHash, appleSubject }: NewUser) {
   return firstRow<User>(
     db,
-    `INSERT INTO users (email, password_hash, apple_subject) VALUES ($1, $2, $3)
+    `INSERT INTO users (email, password_hash, apple_subject, email_confirmed) VALUES ($1, $2, $3, $4)
      ON CONFLICT DO NOTHING RETURNING ${USER_FIELDS}`,
-    [email, passwordHash, appleSubject],
+    [email, passwordHash, appleSubject, Boolean(appleSubject && email)],
   );
 }
 
@@ -41,7 +41,7 @@ export function attachApple(db: Queryable, email: string, subject: string) {
   return firstRow<User>(
     db,
     `UPDATE users
-     SET apple_subject = $2,
+     SET apple_subject = $2, email_confirmed = true,
          password_hash = CASE WHEN email_confirmed THEN password_hash END,
          alerts = alerts AND email_confirmed
      WHERE email = $1 AND apple_subject IS NULL RETURNING ${USER_FIELDS}`,

@@ -1,6 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { Database } from '../../db/database';
 import { findLastGoodRun } from '../../db/repositories/import-run.repository';
+import { isDatabaseOutage } from '../../support/errors';
 import type { Log } from '../../support/log';
 import { warmSearchCache } from './search.service';
 import { getCatalogVersion, loadSnapshot, type Snapshot } from './snapshot.loader';
@@ -11,8 +12,6 @@ const MAX_WAIT_MS = 30_000;
 /** The city in memory. It changes once a day, so no public read needs the database. */
 export interface CatalogService {
   snapshot: Snapshot;
-  /** False while the database is out of reach, when a newer import could go unnoticed. */
-  isConnected: boolean;
   /** Waits until the snapshot includes that import. */
   waitForRun(runId: number): Promise<Snapshot>;
   close(): Promise<void>;
@@ -26,7 +25,6 @@ export async function startCatalogService(
   const closing = new AbortController();
   const catalog: CatalogService = {
     snapshot: await loadSnapshot(db, hasRatings),
-    isConnected: true,
     async waitForRun(runId) {
       const deadline = Date.now() + MAX_WAIT_MS;
       while (catalog.snapshot.runId < runId) {
@@ -42,7 +40,8 @@ export async function startCatalogService(
   };
 
   // Polling, unlike a notification, cannot be missed while the connection is down.
-  async function watch() {
+  async function watchImports() {
+    let lastFailure: string | undefined;
     await warmSearchCache(catalog.snapshot);
     while (await sleep(POLL_MS, true, { signal: closing.signal }).catch(() => false)) {
       try {
@@ -52,15 +51,18 @@ export async function startCatalogService(
           log.info({ runId: catalog.snapshot.runId }, 'Serving a new import');
           await warmSearchCache(catalog.snapshot);
         }
-        if (!catalog.isConnected) log.warn('The database is back');
-        catalog.isConnected = true;
+        if (lastFailure) log.warn(`Recovered from: ${lastFailure}`);
+        lastFailure = undefined;
       } catch (err) {
-        if (catalog.isConnected) log.error({ err }, 'The database is out of reach');
-        catalog.isConnected = false;
+        const failure = isDatabaseOutage(err)
+          ? 'The database is unreachable'
+          : 'Reloading the snapshot failed';
+        if (failure !== lastFailure) log.error({ err }, failure);
+        lastFailure = failure;
       }
     }
   }
 
-  const watching = watch();
+  const watching = watchImports();
   return catalog;
 }

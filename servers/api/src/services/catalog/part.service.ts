@@ -10,7 +10,7 @@ import {
 } from '@placard/domain';
 import { BLOCK_COUNT, type CatalogEntry, encodePart } from '@placard/domain/catalog';
 import { findRunIdByVersion } from '../../db/repositories/import-run.repository';
-import { notFound, Refusal } from '../../support/errors';
+import { notFound, HttpError } from '../../support/errors';
 import { memoizeWeakly } from '../../support/memoize';
 import type { Context } from '../context';
 import { getRunVersion, selectDescriptions, type Snapshot } from './snapshot.loader';
@@ -88,7 +88,7 @@ export async function getCatalogChanges(
 
   // For a few seconds after an import, another replica can be ahead of this one.
   if (!run && ((await findRunIdByVersion(db, runVersion)) ?? 0) > snapshot.runId) {
-    throw new Refusal(503, 'UNAVAILABLE', 'New records are loading. Try again in a moment.', 5);
+    throw new HttpError(503, 'UNAVAILABLE', 'New records are loading. Try again in a moment.', 5);
   }
-  throw new Refusal(410, 'VERSION_GONE', 'That version cannot be updated. Download every block.');
+  throw new HttpError(410, 'VERSION_GONE', 'That version cannot be updated. Download every block.');
 }

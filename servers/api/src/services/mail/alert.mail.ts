@@ -6,7 +6,7 @@ import {
   type User,
 } from '@placard/domain';
 import { describeAlert, formatAlertHeading, fullAddress, restaurantLink } from '@placard/messages';
-import { publicUrlOf } from '../../settings/settings.loader';
+import { getPublicUrl } from '../../settings/settings.loader';
 import type { Context } from '../context';
 import { renderMail } from './mail.layout';
 import { sendWithToken } from './mail.sender';
@@ -25,7 +25,7 @@ export function sendAlertMail(
       lines: describeAlert(restaurant, alert),
       link: {
         label: 'See the reports',
-        url: restaurantLink(publicUrlOf(context.settings), restaurant.id),
+        url: restaurantLink(getPublicUrl(context.settings), restaurant.id),
       },
     }));
   const { heading } = sections[0]!;

@@ -2,10 +2,10 @@ import { PAGES, type User } from '@placard/domain';
 import type { Mail } from '../../clients/mail.client';
 import {
   issueToken,
-  spendToken,
+  consumeToken,
   type TokenPurpose,
 } from '../../db/repositories/mailed-token.repository';
-import { publicUrlOf } from '../../settings/settings.loader';
+import { getPublicUrl } from '../../settings/settings.loader';
 import { notSetUp } from '../../support/errors';
 import type { Context } from '../context';
 
@@ -34,10 +34,10 @@ export async function sendWithToken(
   const { db, clock, settings } = context;
   const token = await issueToken(db, id, purpose, clock());
   try {
-    const url = `${publicUrlOf(settings)}${LINK_PAGES[purpose]}?token=${token}`;
+    const url = `${getPublicUrl(settings)}${LINK_PAGES[purpose]}?token=${token}`;
     await requireMailer(context).send({ to: email, ...buildMail(url) });
   } catch (error) {
-    await spendToken(db, token, purpose, clock());
+    await consumeToken(db, token, purpose, clock());
     throw error;
   }
 }

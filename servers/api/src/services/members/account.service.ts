@@ -1,16 +1,22 @@
-import type { User } from '@placard/domain';
+import { DAY_MS, type User } from '@placard/domain';
 import { inTransaction } from '../../db/database';
 import { listGrants } from '../../db/repositories/apple.repository';
+import { openCounters } from '../../db/repositories/counter.repository';
 import { unlinkFeedback } from '../../db/repositories/feedback.repository';
 import { queueJob } from '../../db/repositories/job.repository';
-import { spendToken } from '../../db/repositories/mailed-token.repository';
+import {
+  consumeToken,
+  deleteUserTokens,
+  findTokenOwner,
+} from '../../db/repositories/mailed-token.repository';
 import { deleteUser, lockUser, setUserFlag } from '../../db/repositories/user.repository';
-import { deadLink, invalid, notSetUp, Refusal } from '../../support/errors';
+import { deadLink, invalid, notSetUp, HttpError } from '../../support/errors';
+import { sha256 } from '../../support/secrets';
 import type { Context } from '../context';
 import { resetAlertStates } from './alert.service';
 import { queueRevocation } from './apple.service';
-import { spendMail } from './limit.service';
-import { signInNeeded } from './session.service';
+import { consumeRateLimits } from './limit.service';
+import { findMember, signInNeeded } from './session.service';
 
 /** Turning alerts on for an unproved address mails it a confirmation link. */
 export async function setAlerts(context: Context, client: string, member: User, enabled: boolean) {
@@ -18,11 +24,16 @@ export async function setAlerts(context: Context, client: string, member: User, 
   if (enabled && !member.email)
     throw invalid('This account has no email address to send alerts to.');
   if (enabled && !member.emailConfirmed) {
-    await spendMail(context, client, `confirm ${member.email}`);
+    await consumeRateLimits(context, {
+      mailsPerClient: client,
+      mailsPerAccount: `confirm ${member.email}`,
+    });
     await queueJob(context.db, 'mailConfirmation', { userId: member.id });
   }
   if (enabled && !member.alerts)
     await resetAlertStates(context.db, context.catalog.snapshot, member.id);
+  // An earlier confirmation link would turn alerts on again.
+  if (!enabled) await deleteUserTokens(context.db, member.id, 'confirm');
   const user = await setUserFlag(context.db, member.id, 'alerts', enabled);
   if (!user) throw signInNeeded();
   return user;
@@ -31,28 +42,39 @@ export async function setAlerts(context: Context, client: string, member: User, 
 /** Needs both the link and the session, or an address's owner could vouch for a stranger's account. */
 export function confirmEmail({ db, clock, catalog }: Context, member: User, token: string) {
   return inTransaction(db, async tx => {
-    const userId = await spendToken(tx, token, 'confirm', clock());
+    const userId = await consumeToken(tx, token, 'confirm', clock());
     if (!userId) throw deadLink();
-    const user = userId === member.id && (await setUserFlag(tx, userId, 'email_confirmed', true));
-    if (!user) throw new Refusal(400, 'INVALID_TOKEN', 'That link is for another account.');
-    if (!member.emailConfirmed) await resetAlertStates(tx, catalog.snapshot, userId);
-    return user;
+    if (userId !== member.id)
+      throw new HttpError(400, 'INVALID_TOKEN', 'That link is for another account.');
+    if (!member.emailConfirmed || !member.alerts)
+      await resetAlertStates(tx, catalog.snapshot, userId);
+    await setUserFlag(tx, userId, 'email_confirmed', true);
+    // A password reset or a first Apple sign-in since the link was sent has turned alerts off.
+    return (await setUserFlag(tx, userId, 'alerts', true))!;
   });
 }
 
-export function unsubscribe({ db, clock }: Context, token: string) {
-  return inTransaction(db, async tx => {
-    const userId = await spendToken(tx, token, 'unsubscribe', clock());
-    if (!userId) throw deadLink();
-    await setUserFlag(tx, userId, 'alerts', false);
-  });
+/** The token stays valid, so the link works every time. */
+export async function unsubscribe({ db, clock }: Context, token: string) {
+  const userId = await findTokenOwner(db, token, 'unsubscribe', clock());
+  if (!userId) throw deadLink();
+  await setUserFlag(db, userId, 'alerts', false);
 }
 
-export function deleteAccount({ db }: Context, member: User) {
-  return inTransaction(db, async tx => {
+/** A repeat within a day gets its own error code, so a caller that lost the reply learns the result. */
+export async function deleteAccount(context: Context, sessionToken: string | null) {
+  const deletions = openCounters(context.db, 'deletion', 1, DAY_MS / 1000);
+  const tokenHash = sha256(sessionToken ?? '');
+  const member = await findMember(context, sessionToken);
+  if (!member) {
+    if (!(await deletions.get(tokenHash))) throw signInNeeded();
+    throw new HttpError(401, 'ACCOUNT_DELETED', 'This account has been deleted.');
+  }
+  await inTransaction(context.db, async tx => {
     await lockUser(tx, member.id);
     for (const grant of await listGrants(tx, member.id)) await queueRevocation(tx, grant);
     await unlinkFeedback(tx, member.id);
     await deleteUser(tx, member.id);
   });
+  await deletions.penalty(tokenHash);
 }

@@ -1,13 +1,12 @@
-import { type AppleCredential, emailProblem, normalizeEmail } from '@placard/domain';
+import { type AppleCredential, emailProblem, normalizeEmail, type Session } from '@placard/domain';
 import { appleRefused } from '../../clients/apple.client';
 import { inTransaction, type Queryable } from '../../db/database';
-import { saveGrant, spendNonce } from '../../db/repositories/apple.repository';
+import { consumeNonce, deleteGrants, saveGrant } from '../../db/repositories/apple.repository';
 import { ATTEMPTS, type Jobs, queueJob } from '../../db/repositories/job.repository';
-import { deleteSessionsOf } from '../../db/repositories/session.repository';
+import { deleteUserSessions } from '../../db/repositories/session.repository';
 import * as users from '../../db/repositories/user.repository';
 import { notSetUp } from '../../support/errors';
 import type { Context } from '../context';
-import { spendTry } from './limit.service';
 import { startSession } from './session.service';
 
 /** An authorization code lasts five minutes, which is about this many tries. */
@@ -18,54 +17,70 @@ export function requireApple({ apple }: Context) {
   return apple;
 }
 
+/** Returns undefined if `email` has no account, or has one with another Apple ID. */
+async function joinAccount(tx: Queryable, appleSubject: string, email: string) {
+  const previous = await users.findUser(tx, 'email', email);
+  const hadPassword = (await users.findPasswordHash(tx, email)) !== null;
+  const user = await users.attachApple(tx, email, appleSubject);
+  if (!user) return undefined;
+  if (previous?.emailConfirmed) return { user, passwordRemoved: false };
+  // Whoever made that account never proved the address.
+  await deleteUserSessions(tx, user.id);
+  return { user, passwordRemoved: hadPassword };
+}
+
 async function findOrCreateUser(tx: Queryable, appleSubject: string, email: string | null) {
   const known = await users.findUser(tx, 'apple_subject', appleSubject);
-  if (known) return known;
-
-  const joined = email && (await users.attachApple(tx, email, appleSubject));
-  if (joined) {
-    // Whoever made that account never showed that the address was theirs.
-    if (!joined.emailConfirmed) await deleteSessionsOf(tx, joined.id);
-    return joined;
-  }
-  return (
+  const joined = !known && email && (await joinAccount(tx, appleSubject, email));
+  if (joined) return joined;
+  const user =
+    known ??
     (await users.insertUser(tx, { appleSubject, email })) ??
     // The address belongs to another Apple ID's account.
     (await users.insertUser(tx, { appleSubject })) ??
-    // A second request made the account just now.
-    (await users.findUser(tx, 'apple_subject', appleSubject))
-  );
+    // A concurrent request created the account.
+    (await users.findUser(tx, 'apple_subject', appleSubject));
+  if (!user) throw appleRefused();
+  return { user, passwordRemoved: false };
 }
 
+/** No login limit applies: a signed token cannot be guessed, and checking one is cheap. */
 export async function signInWithApple(
   context: Context,
-  client: string,
   credential: AppleCredential,
-) {
-  const apple = requireApple(context);
-  const forgive = await spendTry(context, 'failedLoginsPerClient', client);
-  const identity = await apple.verify(credential.identityToken, credential.nonce);
+): Promise<Session> {
+  const identity = await requireApple(context).verify(credential.identityToken, credential.nonce);
   const { verifiedEmail, clientId } = identity;
   const email =
     verifiedEmail && !emailProblem(verifiedEmail) ? normalizeEmail(verifiedEmail) : null;
 
-  const session = await inTransaction(context.db, async tx => {
-    if (!(await spendNonce(tx, identity.nonce, identity.expiresAt))) return undefined;
-    const user = await findOrCreateUser(tx, identity.subject, email);
-    const code = credential.authorizationCode;
-    if (user && code) {
+  return inTransaction(context.db, async tx => {
+    if (!(await consumeNonce(tx, identity.nonce, identity.expiresAt))) throw appleRefused();
+    const { user, passwordRemoved } = await findOrCreateUser(tx, identity.subject, email);
+    const [userId, code] = [user.id, credential.authorizationCode];
+    if (code)
       await queueJob(
         tx,
         'appleExchange',
-        { userId: user.id, clientId, code },
+        { userId, clientId, code },
         { attempts: EXCHANGE_ATTEMPTS },
       );
-    }
-    return user && startSession(tx, user, context.clock());
+    if (passwordRemoved && context.mailer) await queueJob(tx, 'mailPasswordRemoved', { userId });
+    return { ...(await startSession(tx, user, context.clock())), passwordRemoved };
   });
-  if (!session) throw appleRefused();
-  await forgive();
-  return session;
+}
+
+/** Ends a member's sessions when Apple reports that their credential is no longer valid. */
+export async function handleAppleNotification(context: Context, token: string) {
+  const { id, expiresAt, revokedSubject } = await requireApple(context).verifyNotification(token);
+  if (!revokedSubject) return;
+  await inTransaction(context.db, async tx => {
+    const user = await users.findUser(tx, 'apple_subject', revokedSubject);
+    // A repeated notification must not end the sessions that began after it.
+    if (!user || !(await consumeNonce(tx, id, expiresAt))) return;
+    await deleteUserSessions(tx, user.id);
+    await deleteGrants(tx, user.id);
+  });
 }
 
 export const queueRevocation = (tx: Queryable, grant: Jobs['appleRevoke']) =>

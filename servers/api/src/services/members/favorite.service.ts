@@ -11,7 +11,7 @@ import { countOf } from '@placard/messages';
 import { inTransaction } from '../../db/database';
 import * as favorites from '../../db/repositories/favorite.repository';
 import { lockUser } from '../../db/repositories/user.repository';
-import { Refusal, requireFound } from '../../support/errors';
+import { HttpError, requireFound } from '../../support/errors';
 import type { Context } from '../context';
 import { signInNeeded } from './session.service';
 
@@ -35,7 +35,7 @@ export function saveFavorite({ db, catalog }: Context, member: User, restaurantI
     await favorites.insertFavorite(tx, member.id, restaurantId, getAlertState(restaurant), runId);
     if ((await favorites.countFavorites(tx, member.id)) > MAX_FAVORITES) {
       const message = `You can save ${countOf(MAX_FAVORITES, 'restaurant')}. Remove one to make room.`;
-      throw new Refusal(409, 'TOO_MANY_FAVORITES', message);
+      throw new HttpError(409, 'TOO_MANY_FAVORITES', message);
     }
   });
 }

@@ -5,10 +5,10 @@ import {
   normalizeEmail,
   type User,
 } from '@placard/domain';
-import { insertFeedback } from '../../db/repositories/feedback.repository';
+import { saveFeedback } from '../../db/repositories/feedback.repository';
 import { requireValid } from '../../support/errors';
 import type { Context } from '../context';
-import { spendTry } from './limit.service';
+import { consumeRateLimits } from './limit.service';
 
 export async function sendFeedback(
   context: Context,
@@ -18,8 +18,8 @@ export async function sendFeedback(
 ) {
   const replyEmail = normalizeEmail(feedback.replyEmail ?? '') || undefined;
   requireValid(feedbackProblem(feedback.message), replyEmail && emailProblem(replyEmail));
-  await spendTry(context, 'feedbackPerClient', client);
-  await insertFeedback(context.db, member?.id ?? null, {
+  await consumeRateLimits(context, { feedbackPerClient: client });
+  await saveFeedback(context.db, member?.id ?? null, {
     ...feedback,
     message: feedback.message.trim(),
     replyEmail,

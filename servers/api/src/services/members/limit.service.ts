@@ -7,43 +7,54 @@ import type { Context } from '../context';
 
 type Limit = keyof Settings['limits']['strict'];
 
-/** Counts one try, or refuses it. Gives a function that takes the try back. */
-export async function spendTry({ db, settings }: Context, limit: Limit, who: string) {
+const TRUST_SECONDS = (60 * DAY_MS) / 1000;
+
+function openLimitCounters({ db, settings }: Context, limit: Limit) {
   const { count, minutes } = settings.limits.strict[limit];
-  const counters = openCounters(db, limit, count, minutes * 60);
-  const { consumedPoints, msBeforeNext } = await counters.penalty(sha256(who));
-  if (consumedPoints > count) throw tooMany(msBeforeNext);
-  return () => counters.reward(sha256(who));
+  return openCounters(db, limit, count, minutes * 60);
 }
-
-export async function spendMail(context: Context, client: string, email: string) {
-  await spendTry(context, 'mailsPerClient', client);
-  await spendTry(context, 'mailsPerAccount', email);
-}
-
-const knownClients = ({ db }: Context) => openCounters(db, 'knownClient', 1, 0);
 
 /**
- * Counts a login as failed until the function that it gives is called, so that guesses made all at
- * once are counted too. The account's own limit spares clients that have signed in to it before.
+ * Counts one attempt against each limit in `keysByLimit`, or throws a 429 and counts none. Returns
+ * a function that refunds the attempt.
  */
-export async function spendLogin(context: Context, client: string, email: string) {
-  const pair = `${client} ${email}`;
-  const refunds = [
-    await spendTry(context, 'failedLoginsPerClientAndAccount', pair),
-    await spendTry(context, 'failedLoginsPerClient', client),
-  ];
-  if (!(await knownClients(context).get(sha256(pair)))) {
-    refunds.push(await spendTry(context, 'failedLoginsPerAccount', email));
+export async function consumeRateLimits(
+  context: Context,
+  keysByLimit: Partial<Record<Limit, string>>,
+) {
+  const refunds: (() => Promise<unknown>)[] = [];
+  const refundAttempt = () => Promise.all(refunds.map(refund => refund()));
+  for (const [limit, key] of Object.entries(keysByLimit)) {
+    const counters = openLimitCounters(context, limit as Limit);
+    const { consumedPoints, msBeforeNext } = await counters.penalty(sha256(key));
+    refunds.push(() => counters.reward(sha256(key)));
+    if (consumedPoints > counters.points) {
+      await refundAttempt();
+      throw tooMany(msBeforeNext);
+    }
   }
-  return () => Promise.all(refunds.map(refund => refund()));
+  return refundAttempt;
 }
 
-/** After this, no stranger's guessing keeps this client out of the account. */
+const openTrustCounters = ({ db }: Context) => openCounters(db, 'knownClient', 1, 0);
+
+/**
+ * Counts a login as failed until it is refunded, so that concurrent guesses are counted too. A client
+ * that is trusted for the account is limited only by its own failures on that account.
+ */
+export async function consumeLoginAttempt(context: Context, client: string, email: string) {
+  const pair = `${client} ${email}`;
+  const isTrusted = (await openTrustCounters(context).get(sha256(pair))) !== null;
+  const refundAttempt = await consumeRateLimits(context, {
+    failedLoginsPerClientAndAccount: pair,
+    ...(isTrusted ? {} : { failedLoginsPerClient: client, failedLoginsPerAccount: email }),
+  });
+  return { isTrusted, refundAttempt };
+}
+
+/** Records that `client` signed in to the account or reset its password, and clears its failures. */
 export async function trustClient(context: Context, client: string, email: string) {
   const pair = sha256(`${client} ${email}`);
-  await knownClients(context).set(pair, 1, (60 * DAY_MS) / 1000);
-  await openCounters(context.db, 'failedLoginsPerClientAndAccount' satisfies Limit, 1, 0).delete(
-    pair,
-  );
+  await openTrustCounters(context).set(pair, 1, TRUST_SECONDS);
+  await openLimitCounters(context, 'failedLoginsPerClientAndAccount').delete(pair);
 }

@@ -1,27 +1,35 @@
 import { availableParallelism } from 'node:os';
 import { passwordProblem } from '@placard/domain';
 import bcrypt from 'bcrypt';
-import pLimit from 'p-limit';
-import { tooMany } from '../../support/errors';
+import { createFairQueue } from '../../support/fair.queue';
 import type { Context } from '../context';
 
 // Hashing shares its threads with compression and its cores with searches, so it gets only some.
-const hashing = pLimit(availableParallelism() > 4 ? 2 : 1);
-const MAX_WAITING = 50;
+const enqueueHashing = createFairQueue({
+  concurrency: availableParallelism() > 4 ? 2 : 1,
+  maxTasksPerKey: 20,
+  maxKeys: 50,
+});
 
-function inTurn<T>(work: () => Promise<T>): Promise<T> {
-  if (hashing.pendingCount >= MAX_WAITING) throw tooMany(10_000);
-  return hashing(work);
+/** Calls with the same `queueKey` run one at a time. */
+export function hashPassword(
+  { settings }: Context,
+  queueKey: string,
+  password: string,
+): Promise<string> {
+  return enqueueHashing(queueKey, () => bcrypt.hash(password, settings.passwords.cost));
 }
 
-export function hashPassword({ settings }: Context, password: string): Promise<string> {
-  return inTurn(() => bcrypt.hash(password, settings.passwords.cost));
-}
-
-/** Takes as long whether or not there is a hash to compare with. */
-export async function isPassword(context: Context, password: string, hash: string | null) {
+/** Takes as long whether or not there is a `hash` to compare with. */
+export async function verifyPassword(
+  context: Context,
+  queueKey: string,
+  password: string,
+  hash: string | null,
+) {
   // bcrypt would accept anything that starts with the right 72 bytes.
-  if (hash && !passwordProblem(password)) return inTurn(() => bcrypt.compare(password, hash));
-  await hashPassword(context, password);
+  if (hash && !passwordProblem(password))
+    return enqueueHashing(queueKey, () => bcrypt.compare(password, hash));
+  await hashPassword(context, queueKey, password);
   return false;
 }

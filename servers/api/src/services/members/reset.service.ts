@@ -2,11 +2,11 @@ import { emailProblem, type NewPassword, normalizeEmail, passwordProblem } from 
 import { inTransaction } from '../../db/database';
 import { queueJob } from '../../db/repositories/job.repository';
 import * as tokens from '../../db/repositories/mailed-token.repository';
-import { deleteSessionsOf } from '../../db/repositories/session.repository';
+import { deleteUserSessions } from '../../db/repositories/session.repository';
 import { resetPassword } from '../../db/repositories/user.repository';
 import { deadLink, notSetUp, requireValid } from '../../support/errors';
 import type { Context } from '../context';
-import { spendMail, trustClient } from './limit.service';
+import { consumeRateLimits, trustClient } from './limit.service';
 import { hashPassword } from './password.service';
 
 /** The job looks the address up, so the answer and its timing are the same for an unknown one. */
@@ -14,8 +14,12 @@ export async function requestReset(context: Context, client: string, address: st
   if (!context.mailer) throw notSetUp('Mail');
   requireValid(emailProblem(address));
   const email = normalizeEmail(address);
-  await spendMail(context, client, `reset ${email}`);
+  await consumeRateLimits(context, { mailsPerClient: client, mailsPerAccount: `reset ${email}` });
   await queueJob(context.db, 'mailReset', { email });
+}
+
+export async function checkResetToken({ db, clock }: Context, token: string) {
+  if (!(await tokens.findTokenOwner(db, token, 'reset', clock()))) throw deadLink();
 }
 
 export async function confirmReset(
@@ -25,15 +29,15 @@ export async function confirmReset(
 ) {
   const { db, clock } = context;
   requireValid(passwordProblem(password));
-  if (!(await tokens.isTokenLive(db, token, 'reset', clock()))) throw deadLink();
-  const passwordHash = await hashPassword(context, password);
+  await checkResetToken(context, token);
+  const passwordHash = await hashPassword(context, `${client} trusted`, password);
 
   const user = await inTransaction(db, async tx => {
-    const userId = await tokens.spendToken(tx, token, 'reset', clock());
+    const userId = await tokens.consumeToken(tx, token, 'reset', clock());
     if (!userId) return undefined;
     const updated = await resetPassword(tx, userId, passwordHash);
-    await deleteSessionsOf(tx, userId);
-    await tokens.deleteTokensOf(tx, userId, 'reset');
+    await deleteUserSessions(tx, userId);
+    await tokens.deleteUserTokens(tx, userId, 'reset');
     return updated;
   });
   if (!user?.email) throw deadLink();

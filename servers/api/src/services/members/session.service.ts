@@ -9,15 +9,28 @@ import {
 import { inTransaction, type Queryable } from '../../db/database';
 import * as sessions from '../../db/repositories/session.repository';
 import * as users from '../../db/repositories/user.repository';
-import { Refusal, requireValid } from '../../support/errors';
+import { HttpError, requireValid } from '../../support/errors';
 import type { Context } from '../context';
-import { spendLogin, spendTry, trustClient } from './limit.service';
-import { hashPassword, isPassword } from './password.service';
+import { consumeLoginAttempt, consumeRateLimits, trustClient } from './limit.service';
+import { hashPassword, verifyPassword } from './password.service';
 
-export const signInNeeded = () => new Refusal(401, 'UNAUTHORIZED', 'Sign in to continue.');
+export const signInNeeded = () => new HttpError(401, 'UNAUTHORIZED', 'Sign in to continue.');
 
 const wrongPassword = () =>
-  new Refusal(401, 'INVALID_CREDENTIALS', 'That email and password do not match.');
+  new HttpError(401, 'INVALID_CREDENTIALS', 'That email and password do not match.');
+
+/** An attempt that the server was too busy to check counts for nothing. */
+async function refundOnError<Result>(
+  result: Promise<Result>,
+  refundAttempt: () => Promise<unknown>,
+) {
+  try {
+    return await result;
+  } catch (error) {
+    await refundAttempt();
+    throw error;
+  }
+}
 
 export async function startSession(db: Queryable, user: User, now: Date): Promise<Session> {
   return { token: await sessions.insertSession(db, user.id, now), user };
@@ -26,15 +39,18 @@ export async function startSession(db: Queryable, user: User, now: Date): Promis
 export async function signUp(context: Context, client: string, credentials: Credentials) {
   requireValid(emailProblem(credentials.email), passwordProblem(credentials.password));
   const email = normalizeEmail(credentials.email);
-  await spendTry(context, 'signUpsPerClient', client);
-  const passwordHash = await hashPassword(context, credentials.password);
+  const refundAttempt = await consumeRateLimits(context, { signUpsPerClient: client });
+  const passwordHash = await refundOnError(
+    hashPassword(context, client, credentials.password),
+    refundAttempt,
+  );
 
   const session = await inTransaction(context.db, async tx => {
     const user = await users.insertUser(tx, { email, passwordHash });
     return user && startSession(tx, user, context.clock());
   });
   if (!session) {
-    throw new Refusal(
+    throw new HttpError(
       409,
       'EMAIL_TAKEN',
       'That email already has an account. Log in, or reset its password.',
@@ -47,16 +63,22 @@ export async function signUp(context: Context, client: string, credentials: Cred
 export async function logIn(context: Context, client: string, credentials: Credentials) {
   requireValid(emailProblem(credentials.email));
   const email = normalizeEmail(credentials.email);
-  const forgive = await spendLogin(context, client, email);
   const hash = await users.findPasswordHash(context.db, email);
-  if (!(await isPassword(context, credentials.password, hash)) || !hash) throw wrongPassword();
+  const { isTrusted, refundAttempt } = await consumeLoginAttempt(context, client, email);
+  // Members behind a shared address do not queue behind strangers' guesses.
+  const queueKey = isTrusted ? `${client} trusted` : client;
+  const isValid = await refundOnError(
+    verifyPassword(context, queueKey, credentials.password, hash),
+    refundAttempt,
+  );
+  if (!isValid || !hash) throw wrongPassword();
 
   const session = await inTransaction(context.db, async tx => {
     const user = await users.lockUserWithPassword(tx, email, hash);
     return user && startSession(tx, user, context.clock());
   });
   if (!session) throw wrongPassword();
-  await forgive();
+  await refundAttempt();
   await trustClient(context, client, email);
   return session;
 }
