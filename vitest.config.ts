@@ -3,8 +3,8 @@ import { defineConfig } from 'vitest/config';
 export default defineConfig({
   test: {
     include: ['{packages/*,servers/api,apps/shared,dev}/test/**/*.test.ts'],
-    // Server tests mostly wait on PostgreSQL, so more workers than cores still helps.
-    maxWorkers: 3,
+    // More workers can exceed PostgreSQL's default limit of 100 connections.
+    maxWorkers: 4,
     testTimeout: 60_000,
     hookTimeout: 60_000,
   },

@@ -21,6 +21,8 @@ city:
   timeoutMs: 900000
 
 jobs:
+  # Three listeners, the import's lock and four alert transactions can be open at once.
+  poolSize: 11
   # A job that is locked for longer than this belongs to a killed process, and is run again.
   lockTimeoutMs: 120000
 

@@ -12,6 +12,7 @@ city:
   retryMs: 10
 
 jobs:
+  poolSize: 7
   lockTimeoutMs: 3000
 
 mail:

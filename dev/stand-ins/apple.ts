@@ -20,12 +20,15 @@ const hiddenFields = (fields: Iterable<[string, string | null]>) =>
       `<input type="hidden" name="${escapeHtml(name)}" value="${escapeHtml(value)}">`,
   ).join('');
 
-/** Sign in with Apple, with keys made at start: it signs real tokens and checks the client secret. */
+/** Generated once per process, because an RSA key takes longer than the rest of a test's setup. */
+const KEY_PAIRS = Promise.all([
+  generateKeyPair('RS256'),
+  generateKeyPair('ES256', { extractable: true }),
+]);
+
+/** Sign in with Apple: it signs real tokens and checks the client secret. */
 export async function startApple(clock: Clock) {
-  const [appleKeys, teamKeys] = await Promise.all([
-    generateKeyPair('RS256'),
-    generateKeyPair('ES256', { extractable: true }),
-  ]);
+  const [appleKeys, teamKeys] = await KEY_PAIRS;
   const state = {
     fault: null as 'fail' | 'hang' | null,
     granted: [] as string[],

@@ -15,7 +15,8 @@ import { THEME_LABELS } from './theme.messages';
 export const NEW_INSPECTION_LABEL = 'New inspection';
 
 export function formatAlertHeading(restaurant: Listing, { changes }: Alert): string {
-  return `${displayName(restaurant)}: ${changes.map(describeChange).join(', ') || NEW_INSPECTION_LABEL}`;
+  const fallback = restaurant.status === 'closed' ? 'Still closed' : NEW_INSPECTION_LABEL;
+  return `${displayName(restaurant)}: ${changes.map(describeChange).join(', ') || fallback}`;
 }
 
 function describeFinding({ date, score, themes }: DaySummary): string {

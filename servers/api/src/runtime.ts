@@ -9,8 +9,6 @@ import type { Context } from './services/context';
 /** A request gives up on a silent database well before the app's own 15 s. */
 const REQUEST_QUERY_MS = 5000;
 const CATALOG_QUERY_MS = 15_000;
-/** Three listeners, the import's lock and four alert transactions can be open at once. */
-const JOB_CONNECTION_COUNT = 11;
 
 export interface ServerParts extends Omit<Context, 'db' | 'catalog'> {
   importer: Importer;
@@ -24,7 +22,7 @@ export async function startServer({ importer, webRoot, ...parts }: ServerParts) 
   // Apart, so that neither a busy hour nor a long job can starve the others of connections.
   const db = openDatabase(url, { max: poolSize, query_timeout: REQUEST_QUERY_MS });
   const catalogDb = openDatabase(url, { max: 1, query_timeout: CATALOG_QUERY_MS });
-  const jobsDb = openDatabase(url, { max: JOB_CONNECTION_COUNT });
+  const jobsDb = openDatabase(url, { max: settings.jobs.poolSize });
 
   const cleanUps: (() => Promise<unknown>)[] = [db, catalogDb, jobsDb].map(
     pool => () => pool.end(),

@@ -92,6 +92,27 @@ test('a reopening corrected to re-closed is mailed as closed', async ({ testEnv 
   expect(await takeSubjects(testEnv)).toEqual(['Gallant Ladle: Closed']);
 });
 
+test('a failed reopening check is mailed as still closed, after a new closure', async ({
+  testEnv,
+}) => {
+  addVisit(testEnv, testEnv.city.closed, {
+    type: TYPES.reopening,
+    action: ACTIONS.reclosed,
+    score: 40,
+  });
+  addClosure(testEnv, testEnv.city.nameless);
+  await importNextDay(testEnv);
+  const [{ text }] = await takeMessages(testEnv);
+  expect(text).toMatch(/Name not on file: Closed.*Wobbly Walrus Tavern: Still closed/s);
+});
+
+test("a hearing's grade is mailed with its inspection's findings", async ({ testEnv }) => {
+  testEnv.city.pending.visits[1].grade = 'B';
+  await importNextDay(testEnv);
+  const [{ text }] = await takeMessages(testEnv);
+  expect(text).toMatch(/Grade Pending → B.*27 points.*signs of mice/s);
+});
+
 test('mail deferred across two imports arrives once, with the present state', async ({
   testEnv,
 }) => {

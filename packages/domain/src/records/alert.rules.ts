@@ -2,6 +2,7 @@ import { BAND_FLOORS, type CalendarDate } from '../core';
 import type { DaySummary, Inspection, Listing, SeenState } from '../schemas';
 import { type Change, getSeenState, listChanges } from './change.rules';
 import { summarizeDay } from './day.rules';
+import { gradingVisit } from './standing.rules';
 import { listPestSightings } from './track-record.rules';
 
 /** What a member was last told about a favorite, by mail or on saving it. */
@@ -12,7 +13,7 @@ export interface AlertState extends SeenState {
 
 export interface Alert {
   changes: Change[];
-  /** A new inspection that had pests or missed the A range. */
+  /** A new inspection, or the one behind a new grade, that had pests or missed the A range. */
   finding: DaySummary | null;
 }
 
@@ -43,6 +44,11 @@ export function findAlert(previous: AlertState, restaurant: AlertSubject): Alert
   const date = inspections.find(isAdverse)?.date ?? '';
   const isNew =
     listed && date > (previous.findingDate ?? '') && date >= (previous.inspectionDate ?? '');
-  if (!isNew && changes.length === 0) return null;
-  return { changes, finding: isNew ? summarizeDay(inspections, date) : null };
+  if (isNew) return { changes, finding: summarizeDay(inspections, date) };
+  if (changes.length === 0) return null;
+  const graded = changes.some(({ kind }) => kind === 'graded') && gradingVisit(inspections);
+  return {
+    changes,
+    finding: graded && isAdverse(graded) ? summarizeDay(inspections, graded.date) : null,
+  };
 }

@@ -56,7 +56,7 @@ export const SettingsSchema = Type.Object({
     retryMs: count(),
     timeoutMs: count(),
   }),
-  jobs: Type.Object({ lockTimeoutMs: count() }),
+  jobs: Type.Object({ poolSize: count(), lockTimeoutMs: count() }),
   mail: Type.Object({
     url: Type.Optional(text('SMTP_URL', 'an smtp:// or smtps:// address', '^smtps?://\\S+$')),
     from: Type.Optional(

@@ -17,7 +17,10 @@ export function sendAlertMail(
   news: (Alert & { restaurant: Listing })[],
 ) {
   const sections = news
-    .toSorted((a, b) => compareBySeverity(a.restaurant, b.restaurant))
+    .toSorted(
+      (a, b) =>
+        compareBySeverity(a.restaurant, b.restaurant) || b.changes.length - a.changes.length,
+    )
     .map(({ restaurant, ...alert }) => ({
       standing: getStanding(restaurant),
       heading: formatAlertHeading(restaurant, alert),

@@ -23,12 +23,12 @@ export async function setAlerts(context: Context, client: string, member: User, 
   if (enabled && !context.mailer) throw notSetUp('Mail');
   if (enabled && !member.email)
     throw invalid('This account has no email address to send alerts to.');
-  if (enabled && !member.emailConfirmed) {
+  const needsConfirmation = enabled && !member.emailConfirmed;
+  if (needsConfirmation) {
     await consumeRateLimits(context, {
       mailsPerClient: client,
       mailsPerAccount: `confirm ${member.email}`,
     });
-    await queueJob(context.db, 'mailConfirmation', { userId: member.id });
   }
   if (enabled && !member.alerts)
     await resetAlertStates(context.db, context.catalog.snapshot, member.id);
@@ -36,6 +36,7 @@ export async function setAlerts(context: Context, client: string, member: User, 
   if (!enabled) await deleteUserTokens(context.db, member.id, 'confirm');
   const user = await setUserFlag(context.db, member.id, 'alerts', enabled);
   if (!user) throw signInNeeded();
+  if (needsConfirmation) await queueJob(context.db, 'mailConfirmation', { userId: member.id });
   return user;
 }
 
