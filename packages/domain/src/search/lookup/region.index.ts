@@ -48,7 +48,8 @@ export function createRegionIndex(columns: SearchColumns) {
     return {
       place,
       centers: [center],
-      rows: Int32Array.from(rowSet),
+      // On Hermes, Int32Array.from reads nothing from a Set.
+      rows: new Int32Array(Array.from(rowSet)),
       containsRow: row => rowSet.has(row),
     };
   }
