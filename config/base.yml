@@ -31,6 +31,9 @@ mail:
 
 places:
   dailyBudget: 900
+  # One address's share of dailyBudget. It is large because a carrier's phones share an address.
+  clientPercentPerHour: 5
+  clientPercentPerDay: 25
   timeoutMs: 3000
 
 apple:

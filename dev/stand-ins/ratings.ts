@@ -1,7 +1,7 @@
 import { hash } from 'node:crypto';
 import { setForReading } from '@placard/messages';
 import escapeHtml from 'escape-html';
-import { createDice } from '../support/dice';
+import { createDice, type Dice } from '../support/dice';
 import { sendHtml, sendJson, serve } from '../support/loopback';
 
 const KEY = 'local-ratings-key';
@@ -17,30 +17,59 @@ const DAYS = [
   [['0000', '0000']],
 ];
 
+const DESCRIPTORS = ['Kitchen', 'Cafe', 'Bar & Grill', 'Eatery'];
+const ABBREVIATIONS: Record<string, string> = {
+  Street: 'St',
+  Avenue: 'Ave',
+  Boulevard: 'Blvd',
+  Road: 'Rd',
+  East: 'E',
+  West: 'W',
+};
+/** About 45 m, as between two geocoders. */
+const GEOCODING_ERROR_DEGREES = 0.0004;
+
+/** Directories seldom have the name on the permit: they add a descriptor or a location. */
+function respellName(query: URLSearchParams, random: Dice): string {
+  const name = setForReading(query.get('name') ?? '')
+    .replaceAll("'", '’')
+    .replace(' & ', ' and ');
+  return random.pick([`${name} ${random.pick(DESCRIPTORS)}`, `${name} - ${query.get('city')}`]);
+}
+
+const respellAddress = (address: string) =>
+  address.replace(/^(\d+)[A-Z]\b/, '$1').replace(/\w+/g, word => ABBREVIATIONS[word] ?? word);
+
 /** A business made up to fit what was asked for. The same question gives the same one. */
 function inventBusiness(query: URLSearchParams, origin: string) {
   const id = hash('sha1', `${query.get('name')}|${query.get('address1')}`, 'base64url').slice(
     0,
     22,
   );
-  const dice = createDice(id);
-  const shifts = dice.pick(DAYS);
-  const days = dice.chance(0.2) ? [1, 2, 3, 4, 5, 6] : [0, 1, 2, 3, 4, 5, 6];
+  const random = createDice(id);
+  const shifts = random.pick(DAYS);
+  const days = random.chance(0.2) ? [1, 2, 3, 4, 5, 6] : [0, 1, 2, 3, 4, 5, 6];
   const match = {
     id,
-    name: setForReading(query.get('name') ?? ''),
-    location: { address1: query.get('address1'), zip_code: query.get('postal_code') },
-    coordinates: {
-      latitude: Number(query.get('latitude')),
-      longitude: Number(query.get('longitude')),
+    name: respellName(query, random),
+    phone: query.get('phone') ?? '',
+    location: {
+      address1: respellAddress(query.get('address1') ?? ''),
+      zip_code: query.get('postal_code'),
     },
+    coordinates: query.has('latitude')
+      ? {
+          latitude: Number(query.get('latitude')) + GEOCODING_ERROR_DEGREES,
+          longitude: Number(query.get('longitude')),
+        }
+      : null,
   };
   const details = {
     is_closed: false,
     url: `${origin}/page/${id}`,
-    rating: dice.between(25, 49) / 10,
-    review_count: dice.between(3, 2400),
-    price: dice.pick(['$', '$$', '$$', '$$$', undefined]),
+    rating: random.between(25, 49) / 10,
+    review_count: random.between(3, 2400),
+    price: random.pick(['$', '$$', '$$', '$$$', undefined]),
     hours: [
       {
         hours_type: 'REGULAR',
@@ -57,7 +86,7 @@ export async function startRatings() {
   const known = new Map<string, ReturnType<typeof inventBusiness>>();
   const state = {
     calls: [] as URL[],
-    fault: null as 'fail' | 'hang' | 'malformed' | 'throttle' | null,
+    fault: null as 'fail' | 'hang' | 'malformed' | 'refuse' | 'throttle' | null,
     /** Fields to put on every business in place of its own. */
     overrides: {} as Record<string, unknown>,
   };
@@ -76,6 +105,7 @@ export async function startRatings() {
 
     state.calls.push(url);
     if (request.headers.authorization !== `Bearer ${KEY}`) return refuse(401, 'TOKEN_INVALID');
+    if (state.fault === 'refuse') return refuse(403, 'AUTHORIZATION_ERROR');
     if (state.fault === 'hang') return;
     if (state.fault === 'fail') return refuse(500, 'INTERNAL_ERROR');
     if (state.fault === 'throttle') return refuse(429, 'TOO_MANY_REQUESTS_PER_SECOND');

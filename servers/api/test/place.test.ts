@@ -2,6 +2,7 @@ import { createApiCaller } from '@placard/dev/support/api.client';
 import { DAY_MS } from '@placard/domain';
 import { expect } from 'vitest';
 import { runCleanup } from '../src/jobs/runner';
+import { loadSettings } from '../src/settings/settings.loader';
 import { selectRows, test } from './support/fixtures';
 
 async function fetchPlace(callApi, restaurantId = '90000001') {
@@ -77,7 +78,7 @@ test.for([
   },
 );
 
-test.for(['fail', 'hang', 'malformed'])(
+test.for(['refuse', 'fail', 'hang', 'malformed'])(
   'provider fault "%s" is not remembered as a miss',
   async (fault, { testEnv, callApi }) => {
     testEnv.ratings.fault = fault;
@@ -121,4 +122,46 @@ test('placeId is null without a provider', async ({ testEnv }) => {
     PLACES_NAME: '',
   });
   expect((await callApi('GET /restaurants/90000001')).data.placeId).toBeNull();
+});
+
+test('the match call has the phone with its country code', async ({ testEnv, callApi }) => {
+  await fetchPlace(callApi, '90000002');
+  expect(testEnv.ratings.calls[0].searchParams.get('phone')).toBe('+12125550102');
+});
+
+test.for([
+  ['+12125550102', 200],
+  ['+12125550199', 404],
+])(
+  'a longer name with phone %s gives status %i',
+  async ([phone, expectedStatus], { testEnv, callApi }) => {
+    testEnv.ratings.overrides = { name: 'Drowsy Heron Pizza by the Slice', phone };
+    expect((await fetchPlace(callApi, '90000002')).status).toBe(expectedStatus);
+  },
+);
+
+test('a temporarily closed business is not open and has no hours', async ({ testEnv, callApi }) => {
+  testEnv.ratings.overrides = { attributes: { business_temp_closed: true } };
+  expect((await fetchPlace(callApi)).data).toMatchObject({
+    temporarilyClosed: true,
+    openNow: false,
+    hours: null,
+  });
+});
+
+const YELP_ENV = {
+  DATABASE_URL: 'postgres://db.example/placard',
+  PLACES_URL: 'https://api.yelp.com/v3',
+  PLACES_KEY: 'key',
+  PLACES_NAME: 'Yelp',
+  PLACES_LOGO_URL: 'https://images.example/logo.png',
+  PLACES_STARS_URL: 'https://images.example/{rating}.png',
+};
+
+test.for(['PLACES_LOGO_URL', 'PLACES_STARS_URL'])('Yelp requires %s', name => {
+  expect(() => loadSettings({ ...YELP_ENV, [name]: '' })).toThrow(new RegExp(`^${name} must`));
+});
+
+test('Yelp with its logo and stars is accepted', () => {
+  expect(() => loadSettings(YELP_ENV)).not.toThrow();
 });

@@ -1,2 +1,3 @@
 export * from './hours.rules';
 export * from './match.rules';
+export { splitJointName } from './name.rules';

@@ -1,13 +1,7 @@
 import { metersApart, type Position, positionOf } from '../core';
 import type { Listing } from '../schemas';
-import {
-  FILLER_WORDS,
-  foldWords,
-  getStreetKey,
-  houseNumber,
-  standardWord,
-  tradingName,
-} from '../text';
+import { getStreetKey, houseNumber, listHouseNumbers, streetNames } from '../text';
+import { compareNames } from './name.rules';
 
 /** A business as a ratings provider lists it. */
 export interface Candidate {
@@ -15,6 +9,8 @@ export interface Candidate {
   /** "205 E Houston St" */
   address: string;
   zip: string | null;
+  /** Ten digits. */
+  phone: string | null;
   position: Position | null;
 }
 
@@ -23,57 +19,67 @@ const SAME_ADDRESS_METERS = 400;
 /** With the same house number, close enough to be one door under another street name. */
 const SAME_DOOR_METERS = 30;
 
-const KINDS_OF_PLACE = new Set(
-  `bakery bar bistro cafe coffee cuisine deli diner eatery grill kitchen lounge pizza pub
-  ristorante shop steakhouse taqueria tavern trattoria`.split(/\s+/),
-);
-const SHORT_FORMS = new Map([
-  ['delicatessen', 'deli'],
-  ['pizzeria', 'pizza'],
-  ['grille', 'grill'],
-  ['caffe', 'cafe'],
-]);
+/** A different phone is no evidence against a match: the city often has the owner's own. */
+const hasSamePhone = ({ phone }: Listing, candidate: Candidate) =>
+  phone !== null && phone === candidate.phone;
 
-const nameWords = (name: string) =>
-  foldWords(tradingName(name))
-    .filter(word => !FILLER_WORDS.has(word))
-    .map(word => SHORT_FORMS.get(word) ?? standardWord(word));
-
-/** 2 for the same name, 1 when one only adds a kind of place ("Peter Luger Steakhouse"), else 0. */
-function nameLikeness(a: string, b: string): number {
-  const [short = [], long = []] = [nameWords(a), nameWords(b)].sort((x, y) => x.length - y.length);
-  const stem = short.join('');
-  if (stem && stem === long.join('')) return 2;
-  const addsKind = KINDS_OF_PLACE.has(long.at(-1) ?? '') && stem === long.slice(0, -1).join('');
-  return addsKind && stem.length > 4 && !short.some(word => KINDS_OF_PLACE.has(word)) ? 1 : 0;
+/** 764 is 764A and an end of 764-766, but 764A is not 764B. */
+function hasHouseNumber(restaurant: Listing, building: string): boolean {
+  const [ownNumber, otherNumber] = [houseNumber(restaurant.building), houseNumber(building)];
+  if (/[a-z]$/.test(ownNumber) && /[a-z]$/.test(otherNumber)) return ownNumber === otherNumber;
+  const ownNumbers = listHouseNumbers(restaurant);
+  return listHouseNumbers({ ...restaurant, building }).some(number => ownNumbers.includes(number));
 }
 
-function isAtAddress(place: Listing, candidate: Candidate): boolean {
-  const [, building = '', street = ''] = /^(\S+)\s+([^,]+)/.exec(candidate.address) ?? [];
-  const number = houseNumber(place.building);
-  if (!number || !place.street || number !== houseNumber(building)) return false;
+/** Whether one street only omits first or last words of the other, as "E 7th" or "Houston" do. */
+function isPartialStreet(streets: [string, string], borough: Listing['borough']): boolean {
+  const [first = '', second = ''] = streets.map(street => ` ${streetNames(street, borough)[0]} `);
+  return first.includes(second) || second.includes(first);
+}
 
-  const [here, there] = [positionOf(place), candidate.position];
-  const meters = here && there && metersApart(here.lat - there.lat, here.lng - there.lng);
-  const [ours, theirs] = [place.street, street].map(name => getStreetKey(name, place.borough));
-  if (ours !== theirs) return meters !== null && meters <= SAME_DOOR_METERS;
-  return meters === null
-    ? !!place.zip && place.zip === candidate.zip
-    : meters <= SAME_ADDRESS_METERS;
+function isAtAddress(restaurant: Listing, candidate: Candidate): boolean {
+  const { street, borough, zip } = restaurant;
+  const [, building = '', otherStreet = ''] = /^(\S+)\s+([^,]+)/.exec(candidate.address) ?? [];
+  if (!street || !hasHouseNumber(restaurant, building)) return false;
+
+  const [own, other] = [positionOf(restaurant), candidate.position];
+  const meters = own && other && metersApart(own.lat - other.lat, own.lng - other.lng);
+  const isSameStreet =
+    getStreetKey(street, borough) === getStreetKey(otherStreet, borough) ||
+    (hasSamePhone(restaurant, candidate) && isPartialStreet([street, otherStreet], borough));
+  if (!isSameStreet) return meters !== null && meters <= SAME_DOOR_METERS;
+  return meters === null ? !!zip && zip === candidate.zip : meters <= SAME_ADDRESS_METERS;
+}
+
+/** Whether `neighbor` is a second permit of an inspected restaurant, and so does not compete. */
+function isUninspectedTwin(restaurant: Listing, neighbor: Listing): boolean {
+  return (
+    restaurant.lastInspectionDate !== null &&
+    neighbor.lastInspectionDate === null &&
+    compareNames(restaurant.name ?? '', neighbor.name ?? '') === 'equal'
+  );
 }
 
 /**
- * Whether a provider's business is surely this restaurant. One that fits a neighbour in the same
- * building just as well is nobody's: no ratings are better than another stall's.
+ * Whether a provider's business is surely this restaurant. One that could also be one of
+ * `neighbors`, the other permits in the building, is rejected. The phone only supports a similar
+ * name at the same house number, because food halls, owners and chains share phones.
  */
 export function isSamePlace(
-  place: Listing,
+  restaurant: Listing,
   candidate: Candidate,
   neighbors: readonly Listing[],
 ): boolean {
-  const likeness = ({ name }: Listing) => nameLikeness(name ?? '', candidate.name);
-  const own = likeness(place);
-  return (
-    own > 0 && isAtAddress(place, candidate) && neighbors.every(other => likeness(other) < own)
-  );
+  if (!isAtAddress(restaurant, candidate)) return false;
+  const getRelation = ({ name }: Listing) => compareNames(name ?? '', candidate.name);
+  const relation = getRelation(restaurant);
+  if (relation === 'unrelated') return false;
+  if (relation === 'related' && !hasSamePhone(restaurant, candidate)) return false;
+
+  const neighborRelations = neighbors
+    .filter(neighbor => !isUninspectedTwin(restaurant, neighbor))
+    .map(getRelation);
+  return relation === 'equal'
+    ? !neighborRelations.includes('equal')
+    : neighborRelations.every(neighborRelation => neighborRelation === 'unrelated');
 }

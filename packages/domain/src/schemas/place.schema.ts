@@ -18,6 +18,9 @@ export const PlaceInfoSchema = Type.Object({
   rating: Nullable(Type.Number()),
   reviewCount: Nullable(Type.Integer()),
   priceLevel: Nullable(Type.Integer({ minimum: 1, maximum: 4 })),
+  temporarilyClosed: Type.Boolean({
+    description: "The provider's own mark, not a health department closure. Hours are then null",
+  }),
   openNow: Nullable(Type.Boolean()),
   closesAt: Nullable(Type.String({ description: 'Such as "10 PM"' })),
   weekdayHours: Type.Array(Type.String()),

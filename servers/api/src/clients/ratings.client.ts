@@ -1,33 +1,53 @@
 import { type Listing } from '@placard/domain';
 import { streetAddress } from '@placard/messages';
-import { tradingName } from '@placard/domain/text';
+import { splitJointName } from '@placard/domain/places';
+import { getFirstHouseNumber, isDialablePhone } from '@placard/domain/text';
 import type { TSchema } from 'typebox';
 import { Check } from 'typebox/schema';
 import type { Settings } from '../settings/settings.schema';
 import { BusinessSchema, MatchesSchema, readBusiness } from './ratings.wire';
 
-export class ProviderFailure extends Error {
-  /** Set when the provider asked us to slow down. */
+export class ProviderError extends Error {
+  /** Set when a quota or rate limit requires a pause. */
   backOffSeconds?: number;
 }
 
 const DEFAULT_BACK_OFF_SECONDS = 60;
 
-function backOffSeconds(headers: Headers, code: string | undefined): number {
+function getBackOffSeconds(headers: Headers, code: string | undefined): number {
   const untilReset = (Date.parse(headers.get('ratelimit-resettime') ?? '') - Date.now()) / 1000;
   const asked = code === 'ACCESS_LIMIT_REACHED' ? untilReset : Number(headers.get('retry-after'));
   return asked > 0 ? Math.min(Math.ceil(asked), 86_400) : DEFAULT_BACK_OFF_SECONDS;
 }
 
 /** The provider takes 64 characters from a short alphabet. */
-const plain = (text: string, unwanted: RegExp) =>
+const sanitizeText = (text: string, disallowed: RegExp) =>
   text
     .normalize('NFKD')
     .replace(/\p{M}/gu, '')
     .replace(/’/g, "'")
-    .replace(unwanted, ' ')
+    .replace(disallowed, ' ')
     .trim()
     .slice(0, 64);
+
+function buildMatchQuery(restaurant: Listing): URLSearchParams {
+  const { borough, zip, phone, lat, lng } = restaurant;
+  // The provider advises against sending a joint name whole.
+  const [name = ''] = splitJointName(restaurant.name ?? '');
+  const building = getFirstHouseNumber(restaurant).toUpperCase();
+  const address = streetAddress({ ...restaurant, building }).replace('-', '');
+  return new URLSearchParams({
+    name: sanitizeText(name, /[^a-z\d!$%&+,.:?']+/gi),
+    address1: sanitizeText(address, /[^a-z\d'/#&,.:]+/gi),
+    city: !borough || borough === 'Manhattan' ? 'New York' : borough,
+    state: 'NY',
+    country: 'US',
+    limit: '5',
+    ...(zip && { postal_code: zip }),
+    ...(phone && isDialablePhone(phone) && { phone: `+1${phone}` }),
+    ...(lat && { latitude: String(lat), longitude: String(lng) }),
+  });
+}
 
 /** The ratings upstream that the operator names. It speaks the wire format of Yelp Places. */
 export function createRatingsClient({ url, key }: Settings['places']) {
@@ -46,34 +66,27 @@ export function createRatingsClient({ url, key }: Settings['places']) {
       });
       body = await (response.ok ? response.json() : response.json().catch(() => null));
     } catch (cause) {
-      throw new ProviderFailure('The ratings provider did not answer', { cause });
+      throw new ProviderError('The ratings provider did not answer', { cause });
     }
     if (response.ok && Check(schema, body)) return body;
 
     const code = (body as { error?: { code?: string } } | null)?.error?.code;
     if (/^(BUSINESS_|NOT_FOUND)/.test(String(code))) return null;
-    const failure = new ProviderFailure(
+    const failure = new ProviderError(
       `The ratings provider's answer (${response.status}) is not usable`,
     );
-    if (response.status === 429) failure.backOffSeconds = backOffSeconds(response.headers, code);
+    if (response.status === 429) failure.backOffSeconds = getBackOffSeconds(response.headers, code);
     throw failure;
   };
 
   return {
-    async findCandidates(place: Listing, signal: AbortSignal) {
-      const query = new URLSearchParams({
-        name: plain(tradingName(place.name ?? ''), /[^a-z\d!$%&+,.:?']+/gi),
-        address1: plain(streetAddress(place).replace('-', ''), /[^a-z\d'/#&,.:]+/gi),
-        city: !place.borough || place.borough === 'Manhattan' ? 'New York' : place.borough,
-        state: 'NY',
-        country: 'US',
-        limit: '5',
-        ...(place.zip && { postal_code: place.zip }),
-        ...(place.lat && { latitude: String(place.lat), longitude: String(place.lng) }),
-      });
+    async findCandidates(restaurant: Listing, signal: AbortSignal) {
+      const query = buildMatchQuery(restaurant);
+      // The provider refuses an empty name, which is what remains of one in another script.
+      if (!query.get('name')) return [];
       const reply = await get(`/businesses/matches?${query.toString()}`, MatchesSchema, signal);
       if (!reply)
-        throw new ProviderFailure('The ratings provider has no matching service at PLACES_URL');
+        throw new ProviderError('The ratings provider has no matching service at PLACES_URL');
       return reply.businesses.map(readBusiness);
     },
 

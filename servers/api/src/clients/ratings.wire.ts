@@ -20,6 +20,7 @@ const Schedules = Type.Array(
 export const BusinessSchema = Type.Object({
   id: Text,
   name: Text,
+  phone: Maybe(Text),
   location: Maybe(Type.Object({ address1: Maybe(Text), zip_code: Maybe(Text) })),
   coordinates: Maybe(
     Type.Object({ latitude: Maybe(Type.Number()), longitude: Maybe(Type.Number()) }),
@@ -63,7 +64,7 @@ function toHours(business: Business): Hours | null {
   const regular = schedules?.find(
     ({ hours_type }) => (hours_type ?? 'REGULAR') === 'REGULAR',
   )?.open;
-  if (!regular?.length || business.attributes?.business_temp_closed) return null;
+  if (!regular?.length) return null;
   const special = business.special_hours ?? [];
   return {
     week: Array.from({ length: 7 }, (_, weekday) =>
@@ -88,20 +89,23 @@ export function readBusiness(business: Business) {
     name: business.name,
     address: location?.address1 ?? '',
     zip: location?.zip_code ?? null,
+    phone: /^\+1(\d{10})$/.exec(business.phone ?? '')?.[1] ?? null,
     position: positionOf({
       lat: coordinates?.latitude ?? null,
       lng: coordinates?.longitude ?? null,
     }),
   };
+  const temporarilyClosed = !!business.attributes?.business_temp_closed;
   const content = {
     rating: business.rating || null,
     reviewCount: business.review_count ?? null,
     priceLevel: business.price?.length || null,
-    hours: toHours(business),
+    temporarilyClosed,
+    hours: temporarilyClosed ? null : toHours(business),
     website: link(business.attributes?.business_url),
     url: link(business.url),
   };
-  return { id: business.id, closedForGood: !!business.is_closed, candidate, content };
+  return { id: business.id, isPermanentlyClosed: !!business.is_closed, candidate, content };
 }
 
 export type ListedBusiness = ReturnType<typeof readBusiness>;

@@ -34,6 +34,18 @@ function resolve(node: SettingNode, layers: unknown[], env: Environment, path: s
   return value;
 }
 
+function validateProviderArtwork({ url, logoUrl, starsUrl }: Settings['places']) {
+  const isYelp = /^https?:\/\/([\w-]+\.)*yelp\.com([:/]|$)/i.test(url ?? '');
+  if (!isYelp) return;
+  if (!logoUrl)
+    throw new SetupError('PLACES_LOGO_URL must be set, because Yelp requires its own logo.');
+  if (!starsUrl?.includes('{rating}')) {
+    throw new SetupError(
+      'PLACES_STARS_URL must be set and contain {rating}, because Yelp requires its own stars.',
+    );
+  }
+}
+
 export function loadSettings(env: Environment, layer?: 'production' | 'test'): Settings {
   const layers = ['base', ...(layer ? [layer] : [])].map(name =>
     load(readFileSync(join(CONFIG_DIR, `${name}.yml`), 'utf8')),
@@ -49,6 +61,7 @@ export function loadSettings(env: Environment, layer?: 'production' | 'test'): S
       'TRUST_PROXY must name the proxy behind an https PUBLIC_URL, or all clients would share one rate limit.',
     );
   }
+  validateProviderArtwork(settings.places);
   return settings;
 }
 

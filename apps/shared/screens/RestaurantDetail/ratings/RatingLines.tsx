@@ -14,10 +14,9 @@ interface RatingLinesProps {
 export function RatingLines({ place, isNarrow }: RatingLinesProps) {
   const { rating, reviewCount, priceLevel, source } = place;
   const figures = [rating?.toFixed(1), '$'.repeat(priceLevel ?? 0)].filter(Boolean);
-  const credit =
-    reviewCount === null
-      ? `From ${source.name}`
-      : `${countOf(reviewCount, 'review')} on ${source.name}`;
+  const credit = reviewCount
+    ? `${countOf(reviewCount, 'review')} on ${source.name}`
+    : `From ${source.name}`;
   return (
     <>
       <View style={styles.line}>

@@ -10,6 +10,8 @@ export type PlaceContent = Pick<
 > & {
   /** The provider's own page for it. */
   url: string | null;
+  /** Absent from rows that version 1.0.0 wrote. */
+  temporarilyClosed?: boolean;
 };
 
 export interface CachedPlace {
