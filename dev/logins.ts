@@ -5,6 +5,6 @@ import { hashPassword } from '@placard/api/services/members/password.service';
 export const TEST_LOGIN = { email: 'diner@placard.example', password: 'window-card' };
 
 export async function ensureTestLogin(context: Context) {
-  const passwordHash = await hashPassword(context, TEST_LOGIN.password);
+  const passwordHash = await hashPassword(context, 'dev', TEST_LOGIN.password);
   await insertUser(context.db, { email: TEST_LOGIN.email, passwordHash });
 }
