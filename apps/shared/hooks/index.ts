@@ -2,6 +2,7 @@ export * from './useBackgroundSync';
 export * from './useBottomInset';
 export * from './useCatalogDownload';
 export * from './useClearSearches';
+export * from './useExclusiveMutation';
 export * from './useFavorites';
 export * from './useHeaderCollapse';
 export * from './useIsOffline';

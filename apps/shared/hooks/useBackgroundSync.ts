@@ -20,7 +20,7 @@ function shouldRefetchOnReconnect(query: Query): boolean {
 }
 
 function useConnectionRecovery() {
-  const { device, connectionStore, queryClient } = useServices();
+  const { device, connectionStore, queryClient, member } = useServices();
 
   useEffect(
     () =>
@@ -37,24 +37,33 @@ function useConnectionRecovery() {
     () =>
       connectionStore.subscribe((state, previous) => {
         if (!previous.isOffline || state.isOffline) return;
+        void member.syncSession();
         void queryClient.refetchQueries(
           { type: 'active', predicate: shouldRefetchOnReconnect },
           { cancelRefetch: false },
         );
       }),
-    [connectionStore, queryClient],
+    [connectionStore, queryClient, member],
   );
 }
 
 function useForegroundRefetch() {
-  const { session } = useServices();
+  const { member } = useServices();
   useEffect(() => {
     const subscription = AppState.addEventListener('change', state => {
       focusManager.setFocused(state === 'active');
-      if (state === 'active') void session.restoreSession();
+      if (state === 'active') void member.syncSession();
     });
     return () => subscription.remove();
-  }, [session]);
+  }, [member]);
+}
+
+function useSessionSync() {
+  const { member, device } = useServices();
+  useEffect(() => {
+    void member.syncSession();
+    return device.appleCredentials?.watchRevocation(() => void member.syncSession());
+  }, [member, device]);
 }
 
 /** Each /meta response reports the catalog's version, and retries a failed download. */
@@ -86,5 +95,6 @@ export function useBackgroundSync() {
   useVersionPolling();
   useConnectionRecovery();
   useForegroundRefetch();
+  useSessionSync();
   useUser();
 }

@@ -2,54 +2,75 @@ import { useMutation, useMutationState } from '@tanstack/react-query';
 import { useCallback } from 'react';
 import { useServices } from '../contexts';
 import { executeMemberAction, getErrorMessage, hasErrorCode, type MemberAction } from '../services';
-import { useStackNavigation } from './useStackNavigation';
 
 const MUTATION_KEY = ['memberAction'];
 
 /** These are safe to resume under whichever account signs in next. */
 const ACCOUNT_INDEPENDENT_TYPES: MemberAction['type'][] = ['saveFavorite', 'confirmEmail'];
 
-/** Returns a function that runs an action, opening Sign In first if there is no valid session. */
+interface ActionRequest {
+  action: MemberAction;
+  /** The member generation in which the action was requested. */
+  generation: number;
+}
+
+/** Returns a function that runs an action. Without a valid session, the action waits for Sign In. */
 export function useMemberAction() {
   const services = useServices();
-  const { session, toasts, queryClient, queries } = services;
-  const navigation = useStackNavigation();
+  const { session, member, toasts } = services;
+
+  const deferAction = useCallback(
+    (action: MemberAction) => {
+      const isIndependent = ACCOUNT_INDEPENDENT_TYPES.includes(action.type);
+      const userId = isIndependent ? undefined : (member.getUserId() ?? '');
+      session.enqueueAction({ action, userId });
+    },
+    [session, member],
+  );
 
   const { mutate } = useMutation({
     mutationKey: MUTATION_KEY,
     // A shared scope runs the requests serially, so a quick save and remove cannot be reordered.
     scope: { id: 'memberAction' },
-    mutationFn: (action: MemberAction) => executeMemberAction(services, action),
-    onMutate(action): { userId: string } {
-      if (action.type === 'removeFavorite' && action.canUndo) {
-        const restoreFavorite = () =>
-          mutate({ type: 'restoreFavorite', favorite: action.favorite });
-        toasts.showToast('Removed from Favorites.', { label: 'Undo', onPress: restoreFavorite });
-      }
-      return { userId: queryClient.getQueryData(queries.user.queryKey)?.id ?? '' };
+    async mutationFn({ action, generation }: ActionRequest) {
+      if (generation !== member.getGeneration()) return;
+      if (session.getToken()) await executeMemberAction(services, action);
+      else deferAction(action);
     },
-    onError(error, action, context) {
+    onMutate({ action, generation }): void {
+      if (action.type !== 'removeFavorite' || !action.canUndo) return;
+      const restoreFavorite = () =>
+        mutate({ action: { type: 'restoreFavorite', favorite: action.favorite }, generation });
+      toasts.showToast('Removed from Favorites.', { label: 'Undo', onPress: restoreFavorite });
+    },
+    onError(error, request): void {
+      if (request.generation !== member.getGeneration()) return;
       if (!hasErrorCode(error, 'UNAUTHORIZED')) return toasts.showToast(getErrorMessage(error));
-      toasts.hideToast();
-      const userId = ACCOUNT_INDEPENDENT_TYPES.includes(action.type) ? undefined : context?.userId;
-      session.store.setState({ pendingAction: { action, userId }, isExpired: true });
+      // There is a token if the member signed in again before this response arrived.
+      if (session.getToken()) mutate(request);
+      else deferAction(request.action);
     },
   });
 
   return useCallback(
     (action: MemberAction) => {
-      if (session.getToken()) return mutate(action);
-      session.store.setState({ pendingAction: { action } });
-      navigation.navigate('SignIn');
+      if (session.getToken()) mutate({ action, generation: member.getGeneration() });
+      else deferAction(action);
     },
-    [session, mutate, navigation],
+    [session, member, mutate, deferAction],
   );
 }
 
 /** The actions awaiting a response, oldest first. Screens render them optimistically. */
 export function useRunningActions(): MemberAction[] {
+  const { member } = useServices();
   return useMutationState({
-    filters: { mutationKey: MUTATION_KEY, status: 'pending' },
-    select: mutation => mutation.state.variables as MemberAction,
+    filters: {
+      mutationKey: MUTATION_KEY,
+      status: 'pending',
+      predicate: ({ state }) =>
+        (state.variables as ActionRequest).generation === member.getGeneration(),
+    },
+    select: ({ state }) => (state.variables as ActionRequest).action,
   });
 }

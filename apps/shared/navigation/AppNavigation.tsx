@@ -41,14 +41,24 @@ function useNavigationTheme(): Theme {
   );
 }
 
+/** True for the member's tabs and the empty home screen. Other routes need no account. */
+function opensSignInOnExpiry(route: { name: string; params?: object } | undefined): boolean {
+  if (route?.name === 'Search') return route.params === undefined;
+  return route?.name === 'Favorites' || route?.name === 'Profile';
+}
+
 export function AppNavigation() {
   const navigationRef = useNavigationContainerRef<StackParams>();
   const [isReady, setIsReady] = useState(false);
-  const isSessionExpired = useStore(useServices().session.store, state => state.isExpired);
+  const { session } = useServices();
+  const isSessionExpired = useStore(session.store, state => state.isExpired);
+  const hasPendingActions = useStore(session.store, state => state.pendingActions.length > 0);
 
   useEffect(() => {
-    if (isReady && isSessionExpired) navigationRef.navigate('SignIn');
-  }, [navigationRef, isReady, isSessionExpired]);
+    if (!isReady) return;
+    const needsSignIn = isSessionExpired && opensSignInOnExpiry(navigationRef.getCurrentRoute());
+    if (hasPendingActions || needsSignIn) navigationRef.navigate('SignIn');
+  }, [navigationRef, isReady, isSessionExpired, hasPendingActions]);
 
   return (
     <NavigationContainer

@@ -4,6 +4,7 @@ import {
 } from '@react-navigation/bottom-tabs';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
 import { CrashBoundary, Icon, type IconDefinition } from '../components';
 import { ICONS } from '../constants';
 import { useServices, useTheme } from '../contexts';
@@ -39,6 +40,7 @@ function TabBarBackground() {
 export function TabNavigator() {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const { generation } = useStore(useServices().member.generationStore);
   useCatalogDownload();
   const changedCount = useFavorites().favorites.filter(favorite => favorite.changed).length;
   const favoritesBadge = changedCount > 0 && {
@@ -61,26 +63,29 @@ export function TabNavigator() {
         tabBarBackground: () => <TabBarBackground />,
       }}
     >
-      <Tab.Screen
-        name="Search"
-        component={SearchScreen}
-        options={buildTabOptions('Search', ICONS.search)}
-      />
-      <Tab.Screen
-        name="GradeUpdates"
-        component={GradeUpdatesScreen}
-        options={buildTabOptions('Grade Updates', ICONS.clipboard)}
-      />
-      <Tab.Screen
-        name="Favorites"
-        component={FavoritesScreen}
-        options={{ ...buildTabOptions('Favorites', ICONS.heart), ...favoritesBadge }}
-      />
-      <Tab.Screen
-        name="Profile"
-        component={ProfileScreen}
-        options={buildTabOptions('Profile', ICONS.user)}
-      />
+      {/* A new key resets every tab, with its query, filters and selected restaurant. */}
+      <Tab.Group navigationKey={String(generation)}>
+        <Tab.Screen
+          name="Search"
+          component={SearchScreen}
+          options={buildTabOptions('Search', ICONS.search)}
+        />
+        <Tab.Screen
+          name="GradeUpdates"
+          component={GradeUpdatesScreen}
+          options={buildTabOptions('Grade Updates', ICONS.clipboard)}
+        />
+        <Tab.Screen
+          name="Favorites"
+          component={FavoritesScreen}
+          options={{ ...buildTabOptions('Favorites', ICONS.heart), ...favoritesBadge }}
+        />
+        <Tab.Screen
+          name="Profile"
+          component={ProfileScreen}
+          options={buildTabOptions('Profile', ICONS.user)}
+        />
+      </Tab.Group>
     </Tab.Navigator>
   );
 }

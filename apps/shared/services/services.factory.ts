@@ -3,21 +3,24 @@ import { QueryClient } from '@tanstack/react-query';
 import type { Device } from '../types';
 import { createCityApi } from './api/city.api';
 import { createHttpClient } from './api/http.client';
-import { createMemberApi } from './api/member.api';
+import { createMemberApi, createSessionApi } from './api/member.api';
 import { createCatalogService } from './catalog/catalog.service';
 import { createCatalogStorage } from './catalog/catalog.storage';
+import { createFeedbackService } from './feedback.service';
+import { createMemberService } from './member/member.service';
 import { createSessionService } from './member/session.service';
 import { createAccountQueries } from './queries/account.queries';
 import { createCityQueries } from './queries/city.queries';
 import { createCitySource } from './queries/city.source';
 import { invalidateOnNewVersion } from './queries/query.invalidation';
+import { QUERY_KEYS } from './queries/query.keys';
 import { createQueryPersistence } from './queries/query.persistence';
 import { createRetryingStorage } from './storage/persisted.store';
 import { migrateStorage } from './storage/storage.migration';
 import { createAlertOffer } from './stores/alert-offer.store';
 import { createAppearanceStore } from './stores/appearance.store';
+import { createEmailConfirmation } from './stores/email-confirmation.store';
 import { createFeedFilterStore } from './stores/feed-filter.store';
-import { createFeedbackDraft } from './stores/feedback-draft.store';
 import { createRecentSearches } from './stores/recent-searches.store';
 import { createToasts } from './stores/toast.store';
 
@@ -56,16 +59,44 @@ export function createServices(device: Device, apiUrl: string) {
   const session = createSessionService(device.tokenStore, () =>
     queryPersistence.removeMemberQueries(),
   );
-  const memberApi = createMemberApi(httpClient, session);
+  const toasts = createToasts();
+  const member = createMemberService({
+    device,
+    storage: userStorage,
+    session,
+    sessionApi: createSessionApi(httpClient),
+    queryClient,
+    toasts,
+    clearPersonalData,
+    onAccountDeleted: userId => alertOffer.removeOffer(userId),
+  });
+  const memberApi = createMemberApi(httpClient, {
+    getToken: session.getToken,
+    handleUnauthorized: member.handleUnauthorized,
+  });
   const queries = {
     ...createAccountQueries(cityApi, memberApi, catalog),
     ...createCityQueries(createCitySource(catalog, httpClient), cityApi, device.clock),
   };
   const recentSearches = createRecentSearches(userStorage, device.clock);
-  const feedbackDraft = createFeedbackDraft(userStorage);
+  const feedback = createFeedbackService(userStorage, toasts, draft =>
+    memberApi.sendFeedback({ ...draft, appVersion: device.appVersion }),
+  );
   const appearanceStore = createAppearanceStore(userStorage);
   const feedFilterStore = createFeedFilterStore(userStorage);
   const alertOffer = createAlertOffer(userStorage);
+  const emailConfirmation = createEmailConfirmation();
+
+  async function clearPersonalData(): Promise<void> {
+    recentSearches.clearSearches();
+    feedback.clearDraft();
+    feedFilterStore.setState({ neighborhood: null });
+    alertOffer.clearLastSave();
+    emailConfirmation.clearOutcome();
+    // Cached responses reveal what the member searched for and opened.
+    queryClient.removeQueries({ queryKey: QUERY_KEYS.search });
+    await queryPersistence.removeResponses();
+  }
 
   /** Loads what the first screen needs from storage. Never rejects. */
   async function restoreState() {
@@ -73,9 +104,10 @@ export function createServices(device: Device, apiUrl: string) {
     const stores = [
       appearanceStore,
       recentSearches.store,
-      feedbackDraft.store,
+      feedback.draftStore,
+      member.store,
       feedFilterStore,
-      alertOffer.answerStore,
+      alertOffer.offeredStore,
     ];
     await Promise.all([
       session.restoreSession(),
@@ -91,14 +123,16 @@ export function createServices(device: Device, apiUrl: string) {
     queryPersistence,
     queries,
     session,
+    member,
     catalog,
     recentSearches,
-    feedbackDraft,
+    feedback,
+    emailConfirmation,
     appearanceStore,
     feedFilterStore,
     alertOffer,
     connectionStore: httpClient.connectionStore,
-    toasts: createToasts(),
+    toasts,
     restoreState,
   };
 }

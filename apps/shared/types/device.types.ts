@@ -26,7 +26,19 @@ export interface WebViewProps {
   onError: () => void;
 }
 
-export type AppleResult = AppleCredential | 'cancelled' | 'failed';
+export interface DeviceAppleCredential extends AppleCredential {
+  /** Apple's user identifier, where the device can check the credential's state later. */
+  userId?: string;
+}
+
+export interface AppleCredentialMonitor {
+  /** Rejects if the state cannot be determined. */
+  isRevoked: (appleUserId: string) => Promise<boolean>;
+  /** Calls `listener` when any credential is revoked. Returns the unsubscribe function. */
+  watchRevocation: (listener: () => void) => () => void;
+}
+
+export type AppleResult = DeviceAppleCredential | 'cancelled' | 'failed';
 
 export interface AppleSignIn {
   isAvailable: (setup: AppleSetup) => boolean;
@@ -56,7 +68,11 @@ export interface Device {
   isInstalledApp: boolean;
   clock: Clock;
   tokenStore: TokenStore;
+  /** Holds the tokens of ended sessions until the server has revoked them. */
+  revocationStore: TokenStore;
   apple: AppleSignIn;
+  /** Null except on iOS. */
+  appleCredentials: AppleCredentialMonitor | null;
   /** Null without a Google Maps key. */
   MapView: ComponentType<MapViewProps> | null;
   /** Null where websites open in a new tab. */

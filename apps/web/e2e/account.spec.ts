@@ -157,7 +157,7 @@ test('signing out leaves no member data on the device', async ({ page, member })
       await accessDatabase(page, 'placard-queries'),
     ]);
   await expect.poll(readStoredQueries).not.toMatch(/member@|90000001/);
-  expect(await page.evaluate(() => localStorage.length)).toBe(0);
+  await expect.poll(() => page.evaluate(() => localStorage.length)).toBe(0);
 });
 
 test('Delete account removes the user after a confirmation', async ({ page, testEnv, member }) => {

@@ -45,6 +45,14 @@ test.describe('for a signed-in member', () => {
     await expect(getOffer(page)).toHaveCount(0);
   });
 
+  test('does not return after it was ignored', async ({ page }) => {
+    await saveRestaurant(page, '90000001');
+    await expect(getOffer(page)).toBeVisible();
+    await waitForStoredKey(page, 'placard', 'alert-offer-answers');
+    await saveRestaurant(page, '90000002');
+    await expect(getOffer(page)).toHaveCount(0);
+  });
+
   test('is absent while alerts are on', async ({ page, member }) => {
     await member.callApi('PUT /me/alerts', { body: { enabled: true } });
     await saveRestaurant(page, '90000001');

@@ -1,16 +1,16 @@
 import { appleAuth, appleAuthAndroid } from '@invertase/react-native-apple-authentication';
 import type { AppleSetup } from '@placard/domain';
-import type { AppleResult, AppleSignIn } from '@placard/shared';
+import type { AppleCredentialMonitor, AppleResult, AppleSignIn } from '@placard/shared';
 import { Platform } from 'react-native';
 
 // On both platforms the library generates the nonce, sends Apple its SHA-256 and returns the raw value.
 
 async function requestIosCredential(): Promise<AppleResult> {
-  const { identityToken, nonce, authorizationCode } = await appleAuth.performRequest({
+  const { identityToken, nonce, authorizationCode, user } = await appleAuth.performRequest({
     requestedOperation: appleAuth.Operation.LOGIN,
     requestedScopes: [appleAuth.Scope.EMAIL],
   });
-  return identityToken ? { identityToken, nonce, authorizationCode } : 'failed';
+  return identityToken ? { identityToken, nonce, authorizationCode, userId: user } : 'failed';
 }
 
 async function requestAndroidCredential({ redirect }: AppleSetup): Promise<AppleResult> {
@@ -30,6 +30,18 @@ function isCancellation({ code, message }: Error & { code?: string }): boolean {
   return Platform.OS === 'ios'
     ? code === appleAuth.Error.CANCELED
     : message === appleAuthAndroid.Error.SIGNIN_CANCELLED;
+}
+
+export function createCredentialMonitor(): AppleCredentialMonitor | null {
+  if (Platform.OS !== 'ios' || !appleAuth.isSupported) return null;
+  return {
+    async isRevoked(appleUserId) {
+      const state = await appleAuth.getCredentialStateForUser(appleUserId);
+      // NOT_FOUND means that the device's Apple Account has no credential for this app.
+      return state === appleAuth.State.REVOKED || state === appleAuth.State.NOT_FOUND;
+    },
+    watchRevocation: listener => appleAuth.onCredentialRevoked(listener),
+  };
 }
 
 export const appleSignIn: AppleSignIn = {

@@ -3,13 +3,13 @@ import NetInfo from '@react-native-community/netinfo';
 import { Appearance, Platform, Share } from 'react-native';
 import { getBuildNumber, getVersion } from 'react-native-device-info';
 import { hasMapsKey } from '../build.settings';
-import { appleSignIn } from './apple.auth';
+import { appleSignIn, createCredentialMonitor } from './apple.auth';
 import { Blur } from './Blur';
 import { openDirections } from './directions.launcher';
 import { GoogleMap } from './GoogleMap';
 import { InAppBrowser } from './InAppBrowser';
 import { getPosition } from './position.provider';
-import { createTokenStore } from './token.store';
+import { createRevocationStore, createTokenStore } from './token.store';
 
 async function shareContent({ title, text, url }: ShareContent) {
   // Android ignores `url`, so it is appended to the message.
@@ -26,7 +26,9 @@ export function createPhoneDevice(): Device {
     isInstalledApp: true,
     clock: () => new Date(),
     tokenStore: createTokenStore(),
+    revocationStore: createRevocationStore(),
     apple: appleSignIn,
+    appleCredentials: createCredentialMonitor(),
     // Mounting a Google map without a key crashes the app in native code.
     MapView: hasMapsKey() ? GoogleMap : null,
     WebView: InAppBrowser,

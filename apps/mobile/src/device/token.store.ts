@@ -2,33 +2,35 @@ import type { TokenStore } from '@placard/shared';
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import EncryptedStorage from 'react-native-encrypted-storage';
 
-const TOKEN_KEY = 'session-token';
-const SESSION_FLAG_KEY = 'has-session';
-
 /**
  * The iOS keychain survives an uninstall and AsyncStorage does not. The token is therefore valid
  * only together with a flag in AsyncStorage, and a reinstall starts signed out.
  */
-export function createTokenStore(): TokenStore {
+function createEncryptedStore(tokenKey: string, flagKey: string): TokenStore {
   const storage = createAsyncStorage('placard');
   // iOS rejects when the key does not exist.
-  const removeEncryptedToken = () => EncryptedStorage.removeItem(TOKEN_KEY).catch(() => undefined);
+  const removeEncryptedToken = () => EncryptedStorage.removeItem(tokenKey).catch(() => undefined);
 
   return {
     async readToken() {
-      if (await storage.getItem(SESSION_FLAG_KEY)) {
-        return (await EncryptedStorage.getItem(TOKEN_KEY)) ?? null;
+      if (await storage.getItem(flagKey)) {
+        return (await EncryptedStorage.getItem(tokenKey)) ?? null;
       }
       await removeEncryptedToken();
       return null;
     },
     async writeToken(token) {
-      await EncryptedStorage.setItem(TOKEN_KEY, token);
-      await storage.setItem(SESSION_FLAG_KEY, 'true');
+      await EncryptedStorage.setItem(tokenKey, token);
+      await storage.setItem(flagKey, 'true');
     },
     async deleteToken() {
       await removeEncryptedToken();
-      await storage.removeItem(SESSION_FLAG_KEY);
+      await storage.removeItem(flagKey);
     },
   };
 }
+
+export const createTokenStore = () => createEncryptedStore('session-token', 'has-session');
+
+export const createRevocationStore = () =>
+  createEncryptedStore('ended-session-tokens', 'has-ended-sessions');

@@ -44,6 +44,7 @@ NativeModules.RNEncryptedStorage = {
 NativeModules.RNAppleAuthModule = {
   isSupported: true,
   performRequest: jest.fn(),
+  getCredentialStateForUser: jest.fn(),
   addListener: jest.fn(),
   removeListeners: jest.fn(),
 };

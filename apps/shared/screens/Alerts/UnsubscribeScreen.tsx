@@ -1,7 +1,7 @@
-import { useMutation } from '@tanstack/react-query';
 import { Button, EmptyState, InlineError, ScrollContainer, SuccessScreen } from '../../components';
 import { ICONS } from '../../constants';
 import { useServices } from '../../contexts';
+import { useExclusiveMutation } from '../../hooks';
 import type { StackScreenProps } from '../../types';
 import { NotFoundScreen } from '../NotFound/NotFoundScreen';
 
@@ -9,7 +9,7 @@ import { NotFoundScreen } from '../NotFound/NotFoundScreen';
 export function UnsubscribeScreen({ navigation, route }: StackScreenProps<'Unsubscribe'>) {
   const { memberApi, queryClient, queries } = useServices();
   const token = route.params?.token;
-  const request = useMutation({
+  const request = useExclusiveMutation({
     mutationFn: memberApi.unsubscribe,
     onSuccess: () => queryClient.invalidateQueries({ queryKey: queries.user.queryKey }),
   });

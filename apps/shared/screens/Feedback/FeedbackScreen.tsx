@@ -30,12 +30,18 @@ function SubjectBanner({ restaurantId, onRemove }: { restaurantId: string; onRem
   );
 }
 
-export function FeedbackScreen({ navigation, route }: StackScreenProps<'Feedback'>) {
-  const { control, draft, updateDraft, request, submitForm } = useFeedbackForm(
-    route.params?.restaurantId,
-  );
+function SubjectButton({ restaurantId, onPress }: { restaurantId: string; onPress: () => void }) {
+  const { restaurant } = useRestaurant(restaurantId, { refetchOnMount: false });
+  if (!restaurant) return null;
+  const label = `Make this message about ${displayName(restaurant)}`;
+  return <Button label={label} variant="outlined" onPress={onPress} />;
+}
 
-  if (request.isSuccess) {
+export function FeedbackScreen({ navigation, route }: StackScreenProps<'Feedback'>) {
+  const restaurantId = route.params?.restaurantId;
+  const { control, draft, updateDraft, request, submitForm } = useFeedbackForm(restaurantId);
+
+  if (request.status === 'sent') {
     return (
       <SuccessScreen
         title="Thank you. Your message was sent."
@@ -56,6 +62,9 @@ export function FeedbackScreen({ navigation, route }: StackScreenProps<'Feedback
           onRemove={() => updateDraft({ restaurantId: null })}
         />
       )}
+      {restaurantId !== undefined && restaurantId !== draft.restaurantId && (
+        <SubjectButton restaurantId={restaurantId} onPress={() => updateDraft({ restaurantId })} />
+      )}
       <FormField
         control={control}
         name="message"
@@ -74,10 +83,18 @@ export function FeedbackScreen({ navigation, route }: StackScreenProps<'Feedback
         validate={validateReplyEmail}
         onChangeText={replyEmail => updateDraft({ replyEmail })}
       />
+      {request.status === 'outdated' && (
+        <Banner
+          tone="caution"
+          icon={ICONS.info}
+          message="Your message was sent without your last change. Send it again to update it."
+          isRounded
+        />
+      )}
       <InlineError error={request.error} isRounded />
       <Button
-        label={request.isError ? 'Retry' : 'Send'}
-        isLoading={request.isPending}
+        label={request.status === 'failed' ? 'Retry' : 'Send'}
+        isLoading={request.status === 'sending'}
         onPress={submitForm}
       />
     </FormContainer>

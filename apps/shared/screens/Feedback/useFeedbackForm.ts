@@ -1,31 +1,39 @@
-import { useMutation } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 import { useStore } from 'zustand';
 import { useServices } from '../../contexts';
+import { useStackNavigation } from '../../hooks';
+import { hasErrorCode } from '../../services';
 
-/** Every edit goes to the stored draft, which is cleared only after the server accepts it. */
+/** Binds the form to the feedback service's draft and request. */
 export function useFeedbackForm(restaurantId: string | undefined) {
-  const { memberApi, device, feedbackDraft } = useServices();
-  const { store, updateDraft, clearDraft } = feedbackDraft;
-  const draft = useStore(store);
-  const { control, handleSubmit } = useForm({
+  const { draftStore, sendStore, updateDraft, openForm, sendDraft } = useServices().feedback;
+  const navigation = useStackNavigation();
+  const draft = useStore(draftStore);
+  const request = useStore(sendStore);
+  const { control, handleSubmit, getValues, reset } = useForm({
     defaultValues: { message: draft.message, replyEmail: draft.replyEmail },
   });
 
-  useEffect(() => {
-    const stored = store.getState();
-    // An unsent message keeps its restaurant unless the route names another.
-    const subjectId = restaurantId ?? (stored.message ? stored.restaurantId : null);
-    if (subjectId !== stored.restaurantId) updateDraft({ restaurantId: subjectId });
-  }, [store, updateDraft, restaurantId]);
+  // The draft can change outside this form, for example when another member signs in.
+  useEffect(
+    () =>
+      draftStore.subscribe(({ message, replyEmail }) => {
+        const values = getValues();
+        const isCurrent = values.message === message && values.replyEmail === replyEmail;
+        if (!isCurrent) reset({ message, replyEmail });
+      }),
+    [draftStore, getValues, reset],
+  );
 
-  const request = useMutation({
-    mutationFn: () =>
-      memberApi.sendFeedback({ ...store.getState(), appVersion: device.appVersion }),
-    onSuccess: clearDraft,
-  });
-  const submitForm = () => void handleSubmit(() => request.mutate())();
+  useEffect(() => openForm(restaurantId ?? null), [openForm, restaurantId]);
+
+  async function sendFeedback() {
+    await sendDraft();
+    const isSessionExpired = hasErrorCode(sendStore.getState().error, 'UNAUTHORIZED');
+    if (isSessionExpired && navigation.isFocused()) navigation.navigate('SignIn');
+  }
+  const submitForm = () => void handleSubmit(sendFeedback)();
 
   return { control, draft, updateDraft, request, submitForm };
 }

@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import { useForm } from 'react-hook-form';
 import {
   AppText,
@@ -9,11 +8,16 @@ import {
   SuccessScreen,
 } from '../../components';
 import { useServices } from '../../contexts';
+import { useExclusiveMutation, useUser } from '../../hooks';
 import type { StackScreenProps } from '../../types';
 
 export function ForgotPasswordScreen({ navigation }: StackScreenProps<'ForgotPassword'>) {
-  const request = useMutation({ mutationFn: useServices().memberApi.requestReset });
-  const { control, handleSubmit } = useForm({ defaultValues: { email: '' } });
+  const { memberApi, session } = useServices();
+  const { user, isSignedIn } = useUser();
+  const request = useExclusiveMutation({ mutationFn: memberApi.requestReset });
+  const { control, handleSubmit } = useForm({
+    defaultValues: { email: session.store.getState().typedEmail || (user?.email ?? '') },
+  });
   const submitForm = () => void handleSubmit(({ email }) => request.mutate(email))();
 
   if (request.isSuccess) {
@@ -21,7 +25,11 @@ export function ForgotPasswordScreen({ navigation }: StackScreenProps<'ForgotPas
       <SuccessScreen
         title="Check your email."
         message="If that address has an account, a reset link is on its way. It works for 30 minutes."
-        action={{ label: 'Back to Sign In', onPress: () => navigation.goBack() }}
+        action={
+          isSignedIn
+            ? { label: 'Done', onPress: () => navigation.goBack() }
+            : { label: 'Back to Sign In', onPress: () => navigation.popTo('SignIn') }
+        }
       />
     );
   }

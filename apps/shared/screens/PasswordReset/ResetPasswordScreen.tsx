@@ -1,18 +1,34 @@
-import { useMutation } from '@tanstack/react-query';
+import { skipToken, useQuery } from '@tanstack/react-query';
 import { useForm } from 'react-hook-form';
-import { Button, FormContainer, InlineError, PasswordField, SuccessScreen } from '../../components';
+import {
+  Button,
+  EmptyState,
+  FormContainer,
+  InlineError,
+  PasswordField,
+  SuccessScreen,
+} from '../../components';
+import { ICONS } from '../../constants';
 import { useServices } from '../../contexts';
-import { hasErrorCode, signOut } from '../../services';
+import { useExclusiveMutation } from '../../hooks';
+import { getErrorMessage, hasErrorCode } from '../../services';
 import type { StackScreenProps } from '../../types';
 import { NotFoundScreen } from '../NotFound/NotFoundScreen';
 
 export function ResetPasswordScreen({ navigation, route }: StackScreenProps<'ResetPassword'>) {
-  const services = useServices();
+  const { memberApi, member } = useServices();
   const token = route.params?.token;
-  const reset = useMutation({
-    mutationFn: services.memberApi.confirmReset,
+  // The form does not wait for this check, so a slow or failed one cannot block a valid link.
+  const tokenCheck = useQuery({
+    queryKey: ['resetToken', token],
+    queryFn: token ? () => memberApi.checkResetToken(token).then(() => true) : skipToken,
+    staleTime: Infinity,
+    gcTime: 0,
+  });
+  const reset = useExclusiveMutation({
+    mutationFn: memberApi.confirmReset,
     // The server has revoked the account's sessions, which may include this device's.
-    onSuccess: () => services.session.getToken() && signOut(services),
+    onSuccess: member.revokeSession,
   });
   const { control, handleSubmit } = useForm({ defaultValues: { password: '' } });
 
@@ -24,6 +40,23 @@ export function ResetPasswordScreen({ navigation, route }: StackScreenProps<'Res
         message="You are signed out on every device. Log in with the new one."
         action={{ label: 'Log in', onPress: () => navigation.replace('SignIn') }}
       />
+    );
+  }
+
+  const tokenError = [tokenCheck.error, reset.error].find(error =>
+    hasErrorCode(error, 'INVALID_TOKEN'),
+  );
+  if (tokenError) {
+    return (
+      <FormContainer>
+        <EmptyState
+          icon={ICONS.warning}
+          title={getErrorMessage(tokenError)}
+          message="A reset link works once, for 30 minutes."
+        >
+          <Button label="Send a new link" onPress={() => navigation.replace('ForgotPassword')} />
+        </EmptyState>
+      </FormContainer>
     );
   }
 
@@ -39,13 +72,6 @@ export function ResetPasswordScreen({ navigation, route }: StackScreenProps<'Res
       />
       <InlineError error={reset.error} isRounded />
       <Button label="Change password" isLoading={reset.isPending} onPress={submitForm} />
-      {hasErrorCode(reset.error, 'INVALID_TOKEN') && (
-        <Button
-          label="Send a new link"
-          variant="plain"
-          onPress={() => navigation.replace('ForgotPassword')}
-        />
-      )}
     </FormContainer>
   );
 }

@@ -3,10 +3,9 @@ import { ActionSheet, Button, Section } from '../../components';
 import { ICONS } from '../../constants';
 import { useServices } from '../../contexts';
 import { useMemberAction, useRunningActions } from '../../hooks';
-import { signOut } from '../../services';
 
 export function AccountActions() {
-  const services = useServices();
+  const { member } = useServices();
   const runAction = useMemberAction();
   const isDeleting = useRunningActions().some(action => action.type === 'deleteAccount');
   const [isConfirming, setIsConfirming] = useState(false);
@@ -18,7 +17,7 @@ export function AccountActions() {
         label="Sign out"
         variant="outlined"
         icon={ICONS.signOut}
-        onPress={() => void signOut(services)}
+        onPress={() => void member.signOut()}
       />
       <Button
         label="Delete account"

@@ -33,8 +33,8 @@ export function ProfileScreen() {
             />
           </Card>
         </Section>
-        <RecentSearchesSection />
         {isSignedIn && <AccountActions />}
+        <RecentSearchesSection />
       </ScrollContainer>
     </TabScreen>
   );

@@ -1,9 +1,7 @@
 import type { Credentials } from '@placard/domain';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
 import {
-  AppText,
   Banner,
   Button,
   EmailField,
@@ -13,24 +11,27 @@ import {
   SegmentedTabs,
 } from '../../components';
 import { ICONS } from '../../constants';
+import { useServices } from '../../contexts';
 import { useMeta } from '../../hooks';
 import type { StackScreenProps } from '../../types';
+import { PasswordRemovedNotice } from './PasswordRemovedNotice';
+import { SignInHeader } from './SignInHeader';
 import { useAppleSignIn } from './useAppleSignIn';
 import { useSignIn } from './useSignIn';
 
 const MODE_LABELS = { logIn: 'Log in', signUp: 'Sign up' };
 
 export function SignInScreen({ navigation }: StackScreenProps<'SignIn'>) {
+  const { session } = useServices();
   const features = useMeta()?.features;
   const [mode, setMode] = useState<keyof typeof MODE_LABELS>('logIn');
   const { signIn, prompt } = useSignIn();
   const apple = useAppleSignIn(features?.apple ?? null, signIn.mutate);
-  const { control, handleSubmit, setFocus, clearErrors } = useForm<Credentials>({
+  const { control, handleSubmit, setFocus, clearErrors, getValues } = useForm<Credentials>({
     defaultValues: { email: '', password: '' },
   });
 
   function submitForm() {
-    if (signIn.isPending) return;
     void handleSubmit(credentials => signIn.mutate({ method: mode, credentials }))();
   }
 
@@ -40,11 +41,15 @@ export function SignInScreen({ navigation }: StackScreenProps<'SignIn'>) {
     if (signIn.isError) signIn.reset();
   }
 
+  function openForgotPassword() {
+    session.store.setState({ typedEmail: getValues('email') });
+    navigation.navigate('ForgotPassword');
+  }
+
+  if (signIn.data?.passwordRemoved) return <PasswordRemovedNotice />;
   return (
     <FormContainer>
-      <AppText color="secondary" style={styles.centered}>
-        {prompt}
-      </AppText>
+      <SignInHeader prompt={prompt} />
       {apple.isAvailable && (
         <Button
           label="Sign in with Apple"
@@ -84,14 +89,8 @@ export function SignInScreen({ navigation }: StackScreenProps<'SignIn'>) {
         onPress={submitForm}
       />
       {features?.mail && (
-        <Button
-          label="Forgot your password?"
-          variant="plain"
-          onPress={() => navigation.navigate('ForgotPassword')}
-        />
+        <Button label="Forgot your password?" variant="plain" onPress={openForgotPassword} />
       )}
     </FormContainer>
   );
 }
-
-const styles = StyleSheet.create({ centered: { textAlign: 'center' } });

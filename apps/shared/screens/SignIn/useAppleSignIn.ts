@@ -10,7 +10,7 @@ import type { SignInRequest } from './useSignIn';
 
 /** The in-memory state that a browser would lose while it is on Apple's page. */
 interface ResumeState {
-  pendingAction: PendingAction | null;
+  pendingActions: PendingAction[];
   previousRoutes: ReturnType<StackNavigation['getState']>['routes'];
 }
 
@@ -29,8 +29,8 @@ export function useAppleSignIn(setup: AppleSetup | null, signIn: (request: SignI
     const redirect = device.apple.takeRedirectResult?.();
     if (!redirect) return;
     if (redirect.resumeState) {
-      const { pendingAction, previousRoutes } = JSON.parse(redirect.resumeState) as ResumeState;
-      session.store.setState({ pendingAction });
+      const { pendingActions, previousRoutes } = JSON.parse(redirect.resumeState) as ResumeState;
+      session.store.setState({ pendingActions });
       navigation.dispatch(state => {
         const routes = [...previousRoutes, ...state.routes.slice(-1)];
         return CommonActions.reset({ ...state, routes, index: routes.length - 1 });
@@ -42,7 +42,7 @@ export function useAppleSignIn(setup: AppleSetup | null, signIn: (request: SignI
   function startSignIn() {
     if (!setup) return;
     const resumeState: ResumeState = {
-      pendingAction: session.store.getState().pendingAction,
+      pendingActions: session.store.getState().pendingActions,
       previousRoutes: navigation.getState().routes.slice(0, -1),
     };
     handleResult(device.apple.requestCredential(setup, JSON.stringify(resumeState)));

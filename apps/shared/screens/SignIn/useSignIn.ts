@@ -1,51 +1,57 @@
-import { type AppleCredential, type Credentials } from '@placard/domain';
+import type { Credentials } from '@placard/domain';
 import { displayName } from '@placard/messages';
-import { useMutation } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 import { useStore } from 'zustand';
 import { useServices } from '../../contexts';
-import { useMemberAction, useStackNavigation } from '../../hooks';
+import { useExclusiveMutation, useMemberAction, useStackNavigation } from '../../hooks';
+import type { DeviceAppleCredential } from '../../types';
 
 export type SignInRequest =
   | { method: 'logIn' | 'signUp'; credentials: Credentials }
-  | { method: 'apple'; credential: AppleCredential };
+  | { method: 'apple'; credential: DeviceAppleCredential };
 
-/** Starts a session, resumes the pending action and closes the screen. */
+/** Starts a session, resumes the pending actions and closes the screen. */
 export function useSignIn() {
-  const { memberApi, session, queryClient, queries } = useServices();
+  const { memberApi, member, session } = useServices();
   const navigation = useStackNavigation();
   const runAction = useMemberAction();
-  const { isExpired, pendingAction } = useStore(session.store);
+  const { isExpired, pendingActions } = useStore(session.store);
+  const isClosedRef = useRef(false);
 
   // Covers the Cancel button, the swipe gesture and Android's back button.
   useEffect(
     () =>
-      navigation.addListener('beforeRemove', () =>
-        session.store.setState({ pendingAction: null, isExpired: false }),
-      ),
+      navigation.addListener('beforeRemove', () => {
+        isClosedRef.current = true;
+        session.resetSignInState();
+      }),
     [navigation, session],
   );
 
-  const signIn = useMutation({
+  const signIn = useExclusiveMutation({
     mutationFn: (request: SignInRequest) =>
       request.method === 'apple'
         ? memberApi.signInWithApple(request.credential)
         : memberApi[request.method](request.credentials),
-    async onSuccess({ token, user }) {
-      await session.startSession(token);
-      queryClient.setQueryData(queries.user.queryKey, user);
-      const pending = session.store.getState().pendingAction;
-      if (pending && (pending.userId ?? user.id) === user.id) runAction(pending.action);
-      if (navigation.isFocused()) navigation.goBack();
+    async onSuccess(response, request) {
+      if (isClosedRef.current) return member.discardToken(response.token);
+      const resumableActions = session.store
+        .getState()
+        .pendingActions.filter(({ userId }) => userId === undefined || userId === response.user.id);
+      await member.signIn(response, request.method === 'apple' ? request.credential.userId : null);
+      for (const { action } of resumableActions) runAction(action);
+      if (navigation.isFocused() && !response.passwordRemoved) navigation.goBack();
     },
   });
 
   function getPrompt(): string {
     if (isExpired) return 'Your session has ended. Sign in again to continue.';
-    if (pendingAction?.action.type === 'saveFavorite') {
-      return `Sign in to save ${displayName(pendingAction.action.restaurant)} and follow its grade.`;
+    const action = pendingActions[0]?.action;
+    if (action?.type === 'saveFavorite') {
+      return `Sign in to save ${displayName(action.restaurant)} and follow its grade.`;
     }
-    return 'Sign in to save restaurants and follow their grades on every device.';
+    if (action?.type === 'confirmEmail') return 'Sign in to the account that the link was sent to.';
+    return 'An account keeps your favorites on every device and shows you when a grade changes.';
   }
 
   return { signIn, prompt: getPrompt() };

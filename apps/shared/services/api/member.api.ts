@@ -14,16 +14,39 @@ import type { HttpClient } from './http.client';
 
 interface SessionAccess {
   getToken: () => string | null;
-  expireSession: () => void;
+  handleUnauthorized: (token: string) => Promise<void>;
 }
 
 const buildAuthHeaders = (token: string | null) =>
   token ? { Authorization: `Bearer ${token}` } : {};
 
+/** The routes that end or check the session of `token`, which need not be the current one. */
+export function createSessionApi({ sendRequest }: HttpClient) {
+  async function callRoute(token: string, method: string, url: string, data?: unknown) {
+    await sendRequest({ method, url, data, headers: buildAuthHeaders(token) });
+  }
+
+  return {
+    logOut: (token: string) => callRoute(token, 'POST', '/auth/logout', {}),
+    deleteAccount: (token: string) => callRoute(token, 'DELETE', '/me'),
+    async isTokenValid(token: string) {
+      try {
+        await callRoute(token, 'GET', '/me');
+        return true;
+      } catch (error) {
+        if (hasErrorCode(error, 'UNAUTHORIZED')) return false;
+        throw error;
+      }
+    },
+  };
+}
+
+export type SessionApi = ReturnType<typeof createSessionApi>;
+
 /** The account routes. Public routes are sent without the token, so a proxy can cache them. */
 export function createMemberApi(
   { sendRequest }: HttpClient,
-  { getToken, expireSession }: SessionAccess,
+  { getToken, handleUnauthorized }: SessionAccess,
 ) {
   async function callRoute<Data = void>(method: string, url: string, data?: unknown) {
     const token = getToken();
@@ -31,8 +54,7 @@ export function createMemberApi(
       const headers = buildAuthHeaders(token);
       return (await sendRequest<Reply<Data>>({ method, url, data, headers })).data.data;
     } catch (error) {
-      // A late 401 for a previous token must not end the current session.
-      if (hasErrorCode(error, 'UNAUTHORIZED') && token && token === getToken()) expireSession();
+      if (token && hasErrorCode(error, 'UNAUTHORIZED')) await handleUnauthorized(token);
       throw error;
     }
   }
@@ -40,14 +62,13 @@ export function createMemberApi(
   return {
     signUp: (credentials: Credentials) => callRoute<Session>('POST', '/auth/signup', credentials),
     logIn: (credentials: Credentials) => callRoute<Session>('POST', '/auth/login', credentials),
-    signInWithApple: (credential: AppleCredential) =>
-      callRoute<Session>('POST', '/auth/apple', credential),
-    logOut: () => callRoute('POST', '/auth/logout', {}),
+    signInWithApple: ({ identityToken, nonce, authorizationCode }: AppleCredential) =>
+      callRoute<Session>('POST', '/auth/apple', { identityToken, nonce, authorizationCode }),
     requestReset: (email: string) => callRoute('POST', '/auth/reset', { email }),
+    checkResetToken: (token: string) => callRoute('POST', '/auth/reset/check', { token }),
     confirmReset: (body: NewPassword) => callRoute('POST', '/auth/reset/confirm', body),
 
     fetchUser: () => callRoute<User>('GET', '/me'),
-    deleteAccount: () => callRoute('DELETE', '/me'),
     setAlerts: (enabled: boolean) => callRoute<User>('PUT', '/me/alerts', { enabled }),
     confirmEmail: (token: string) => callRoute<User>('POST', '/me/email/confirm', { token }),
     unsubscribe: (token: string) =>

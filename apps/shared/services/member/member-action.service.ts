@@ -1,57 +1,62 @@
 import { getLastSeenState } from '@placard/domain';
+import { hasErrorCode } from '../api/api.error';
 import type { Services } from '../services.factory';
 import { applyFavoriteAction } from './favorites.reducer';
 import type { MemberAction } from './member-action.types';
 
-async function removeMemberFromDevice({ session, feedbackDraft, queryPersistence }: Services) {
-  feedbackDraft.clearDraft();
-  await session.endSession();
-  // Stored responses reveal which restaurants the member opened.
-  await queryPersistence.removeResponses();
-}
-
-/** Signs out locally without waiting for the server, so it also works offline. */
-export async function signOut(services: Services) {
-  services.memberApi.logOut().catch(() => undefined);
-  await removeMemberFromDevice(services);
-}
-
 function commitFavoriteAction(services: Services, action: MemberAction) {
-  const { queryClient, queryPersistence, queries, session } = services;
+  const { queryClient, queryPersistence, queries, session, alertOffer } = services;
   if (!session.getToken()) return;
+  if (action.type === 'saveFavorite') alertOffer.recordSave(action.restaurant.id);
   const { queryKey } = queries.favorites;
   queryClient.setQueryData(queryKey, favorites => applyFavoriteAction(favorites ?? [], action));
   void queryPersistence.saveAccountQuery(queryKey);
   void queryClient.invalidateQueries({ queryKey });
 }
 
+async function setAlerts(services: Services, enabled: boolean) {
+  const { memberApi, member, queryClient, queries, toasts, alertOffer } = services;
+  const wasEnabled = queryClient.getQueryData(queries.user.queryKey)?.alerts;
+  const user = await memberApi.setAlerts(enabled);
+  if (user.id !== member.getUserId()) return;
+  alertOffer.recordOffer(user.id);
+  if (wasEnabled && user.alerts && !user.emailConfirmed) {
+    toasts.showToast(`A new link is on its way to ${user.email}.`);
+  }
+  await queryClient.invalidateQueries({ queryKey: queries.user.queryKey });
+}
+
+async function confirmEmail(services: Services, token: string) {
+  const { memberApi, emailConfirmation, queryClient, queries } = services;
+  try {
+    emailConfirmation.setOutcome({ token, user: await memberApi.confirmEmail(token) });
+  } catch (error) {
+    if (!hasErrorCode(error, 'INVALID_TOKEN')) throw error;
+    emailConfirmation.setOutcome({ token, error });
+  }
+  await queryClient.invalidateQueries({ queryKey: queries.user.queryKey });
+}
+
 /** Sends `action` to the API and updates the query cache with the result. */
 export async function executeMemberAction(services: Services, action: MemberAction): Promise<void> {
-  const { memberApi, queryClient, queries, toasts, alertOffer } = services;
-  const userId = queryClient.getQueryData(queries.user.queryKey)?.id;
+  const { memberApi, member } = services;
+  const generation = member.getGeneration();
   switch (action.type) {
+    case 'setAlerts':
+      return setAlerts(services, action.enabled);
+    case 'confirmEmail':
+      return confirmEmail(services, action.token);
+    case 'deleteAccount':
+      return member.deleteAccount();
     case 'saveFavorite':
       await memberApi.saveFavorite(action.restaurant.id);
-      alertOffer.recordSave(action.restaurant.id);
-      return commitFavoriteAction(services, action);
+      break;
     case 'removeFavorite':
       await memberApi.removeFavorite(action.favorite.restaurantId);
-      return commitFavoriteAction(services, action);
+      break;
     case 'restoreFavorite':
       await memberApi.saveFavorite(action.favorite.restaurantId);
       await memberApi.markSeen(action.favorite.restaurantId, getLastSeenState(action.favorite));
-      return commitFavoriteAction(services, action);
-    case 'setAlerts':
-      await memberApi.setAlerts(action.enabled);
-      if (userId) alertOffer.recordAnswer(userId);
-      return queryClient.invalidateQueries({ queryKey: queries.user.queryKey });
-    case 'confirmEmail':
-      await memberApi.confirmEmail(action.token);
-      return queryClient.invalidateQueries({ queryKey: queries.user.queryKey });
-    case 'deleteAccount':
-      await memberApi.deleteAccount();
-      if (userId) alertOffer.removeAnswer(userId);
-      await removeMemberFromDevice(services);
-      return toasts.showToast('Your account was deleted.');
   }
+  if (generation === member.getGeneration()) commitFavoriteAction(services, action);
 }

@@ -6,16 +6,17 @@ interface SessionState {
   token: string | null;
   /** True from a 401 response until the Sign In screen closes. */
   isExpired: boolean;
-  pendingAction: PendingAction | null;
+  /** The actions that wait for Sign In, oldest first. */
+  pendingActions: PendingAction[];
+  /** Passed from Sign In to Forgot Password. A route param would put it in a browser's history. */
+  typedEmail: string;
 }
+
+const INITIAL_SIGN_IN_STATE = { isExpired: false, pendingActions: [], typedEmail: '' };
 
 /** `clearMemberData` removes cached member data from memory and from storage. */
 export function createSessionService(tokenStore: TokenStore, clearMemberData: () => Promise<void>) {
-  const store = createStore<SessionState>(() => ({
-    token: null,
-    isExpired: false,
-    pendingAction: null,
-  }));
+  const store = createStore<SessionState>(() => ({ token: null, ...INITIAL_SIGN_IN_STATE }));
   let isRestored = false;
 
   /** A failed read is not a sign-out: the token stays in place, and the next call retries. */
@@ -45,12 +46,25 @@ export function createSessionService(tokenStore: TokenStore, clearMemberData: ()
     await Promise.allSettled([tokenStore.deleteToken(), clearMemberData()]);
   }
 
-  function expireSession() {
-    void endSession();
-    store.setState({ isExpired: true });
+  function enqueueAction(pendingAction: PendingAction) {
+    store.setState(state => ({ pendingActions: [...state.pendingActions, pendingAction] }));
+  }
+
+  function resetSignInState() {
+    store.setState(INITIAL_SIGN_IN_STATE);
   }
 
   const getToken = () => store.getState().token;
 
-  return { store, getToken, restoreSession, startSession, endSession, expireSession };
+  return {
+    store,
+    getToken,
+    restoreSession,
+    startSession,
+    endSession,
+    enqueueAction,
+    resetSignInState,
+  };
 }
+
+export type SessionService = ReturnType<typeof createSessionService>;

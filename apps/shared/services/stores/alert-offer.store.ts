@@ -3,7 +3,8 @@ import type { StateStorage } from 'zustand/middleware';
 import { createPersistedStore } from '../storage/persisted.store';
 
 export function createAlertOffer(storage: StateStorage) {
-  const answerStore = createPersistedStore<{ userIds: string[] }>(storage, {
+  /** The members who have seen the offer, whether or not they answered it. */
+  const offeredStore = createPersistedStore<{ userIds: string[] }>(storage, {
     name: 'alert-offer-answers',
     initialState: { userIds: [] },
     isValid: ({ userIds }) => userIds.every(userId => typeof userId === 'string'),
@@ -14,19 +15,23 @@ export function createAlertOffer(storage: StateStorage) {
   }));
 
   const listOtherUserIds = (userId: string) =>
-    answerStore.getState().userIds.filter(other => other !== userId);
+    offeredStore.getState().userIds.filter(other => other !== userId);
 
   return {
-    answerStore,
+    offeredStore,
     lastSaveStore,
     recordSave(restaurantId: string) {
       lastSaveStore.setState({ restaurantId });
     },
-    recordAnswer(userId: string) {
-      answerStore.setState({ userIds: [...listOtherUserIds(userId), userId] });
+    clearLastSave() {
+      lastSaveStore.setState({ restaurantId: null });
     },
-    removeAnswer(userId: string) {
-      answerStore.setState({ userIds: listOtherUserIds(userId) });
+    wasOffered: (userId: string) => offeredStore.getState().userIds.includes(userId),
+    recordOffer(userId: string) {
+      offeredStore.setState({ userIds: [...listOtherUserIds(userId), userId] });
+    },
+    removeOffer(userId: string) {
+      offeredStore.setState({ userIds: listOtherUserIds(userId) });
     },
   };
 }

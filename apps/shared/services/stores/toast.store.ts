@@ -14,3 +14,5 @@ export function createToasts() {
     hideToast: () => store.setState({ toast: null }),
   };
 }
+
+export type Toasts = ReturnType<typeof createToasts>;

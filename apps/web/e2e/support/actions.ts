@@ -99,3 +99,11 @@ export async function dumpStorage(page) {
     await page.evaluate(() => [{ ...localStorage }, { ...sessionStorage }]),
   ]);
 }
+
+/** Holds the requests that match `pattern` until the returned function is called. */
+export async function holdRequests(page, pattern) {
+  let releaseRequests;
+  const released = new Promise(resolve => (releaseRequests = resolve));
+  await page.context().route(pattern, route => released.then(() => route.continue()));
+  return releaseRequests;
+}

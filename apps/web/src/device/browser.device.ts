@@ -3,13 +3,20 @@ import {
   type Device,
   type PositionResult,
   type ShareContent,
+  type TokenStore,
 } from '@placard/shared';
 import { version } from '../../package.json';
 import { createAppleRedirect } from './apple.redirect';
 import { Blur } from './Blur';
 import { createEmbeddedMap } from './EmbeddedMap';
 
-const TOKEN_KEY = 'placard.session-token';
+function createTokenStore(key: string): TokenStore {
+  return {
+    readToken: async () => localStorage.getItem(key),
+    writeToken: async token => localStorage.setItem(key, token),
+    deleteToken: async () => localStorage.removeItem(key),
+  };
+}
 
 function getPosition(): Promise<PositionResult> {
   return new Promise(resolve => {
@@ -48,12 +55,10 @@ export function createBrowserDevice(): Device {
     appVersion: `${version} (web)`,
     isInstalledApp: false,
     clock: () => new Date(),
-    tokenStore: {
-      readToken: async () => localStorage.getItem(TOKEN_KEY),
-      writeToken: async token => localStorage.setItem(TOKEN_KEY, token),
-      deleteToken: async () => localStorage.removeItem(TOKEN_KEY),
-    },
+    tokenStore: createTokenStore('placard.session-token'),
+    revocationStore: createTokenStore('placard.ended-session-tokens'),
     apple: createAppleRedirect(),
+    appleCredentials: null,
     MapView: mapsKey ? createEmbeddedMap(mapsKey) : null,
     WebView: null,
     Blur,

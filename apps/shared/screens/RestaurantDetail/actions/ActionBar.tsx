@@ -1,12 +1,15 @@
 import { type Restaurant } from '@placard/domain';
 import { describeStanding, displayName, fullAddress, restaurantLink } from '@placard/messages';
 import { StyleSheet, View } from 'react-native';
+import { useThrottledCallback } from 'use-debounce';
 import { ICONS, SPACING } from '../../../constants';
 import { useServices } from '../../../contexts';
 import { useFavorites, useMemberAction, useMeta } from '../../../hooks';
 import { ActionButton } from './ActionButton';
 import { DirectionsButton } from './DirectionsButton';
 import { WebsiteButton } from './WebsiteButton';
+
+const DOUBLE_TAP_INTERVAL_MS = 400;
 
 interface ActionProps {
   restaurant: Restaurant;
@@ -15,12 +18,18 @@ interface ActionProps {
 function SaveButton({ restaurant }: ActionProps) {
   const runAction = useMemberAction();
   const favorite = useFavorites().favorites.find(saved => saved.restaurantId === restaurant.id);
+  const toggleFavorite = useThrottledCallback(
+    () =>
+      runAction(
+        favorite ? { type: 'removeFavorite', favorite } : { type: 'saveFavorite', restaurant },
+      ),
+    DOUBLE_TAP_INTERVAL_MS,
+    { trailing: false },
+  );
   if (!favorite) {
-    const saveFavorite = () => runAction({ type: 'saveFavorite', restaurant });
-    return <ActionButton icon={ICONS.heartOutline} label="Save" onPress={saveFavorite} />;
+    return <ActionButton icon={ICONS.heartOutline} label="Save" onPress={toggleFavorite} />;
   }
-  const removeFavorite = () => runAction({ type: 'removeFavorite', favorite });
-  return <ActionButton icon={ICONS.heart} label="Saved" color="danger" onPress={removeFavorite} />;
+  return <ActionButton icon={ICONS.heart} label="Saved" color="danger" onPress={toggleFavorite} />;
 }
 
 function ShareButton({ restaurant }: ActionProps) {

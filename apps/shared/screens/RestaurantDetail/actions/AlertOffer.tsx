@@ -1,5 +1,6 @@
+import type { User } from '@placard/domain';
 import { ALERT_SCOPE, formatAlertsEnabled } from '@placard/messages';
-import { type PropsWithChildren, useState } from 'react';
+import { type PropsWithChildren, useEffect, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { AnnouncedText, AppText, Banner, Button, Icon, TextButton } from '../../../components';
@@ -29,34 +30,29 @@ function BottomPanel({ children }: PropsWithChildren) {
   );
 }
 
-/** Inline, because iOS cannot present a modal while Sign In's is closing, when a first save resumes. */
-export function AlertOffer({ restaurantId }: { restaurantId: string }) {
+function OfferPanel({ user, email }: { user: User; email: string }) {
   const { alertOffer } = useServices();
-  const { user } = useUser();
   const runAction = useMemberAction();
-  const canSendMail = useMeta()?.features.mail;
-  const isSaved = useFavorites().favorites.some(saved => saved.restaurantId === restaurantId);
-  const lastSavedId = useStore(alertOffer.lastSaveStore, state => state.restaurantId);
-  const answeredUserIds = useStore(alertOffer.answerStore, state => state.userIds);
   const isEnabling = useRunningActions().some(action => action.type === 'setAlerts');
+  const [isOpen, setIsOpen] = useState(() => !alertOffer.wasOffered(user.id));
   const [isAccepted, setIsAccepted] = useState(false);
+  useEffect(() => alertOffer.recordOffer(user.id), [alertOffer, user.id]);
 
-  if (!canSendMail || !user?.email || !isSaved || lastSavedId !== restaurantId) return null;
+  if (!isOpen) return null;
   if (user.alerts) {
     if (!isAccepted) return null;
-    const message = formatAlertsEnabled(user.email, user.emailConfirmed);
+    const message = formatAlertsEnabled(email, user.emailConfirmed);
     return (
       <BottomPanel>
         <Banner
           icon={ICONS.envelope}
           message={message}
-          onDismiss={() => setIsAccepted(false)}
+          onDismiss={() => setIsOpen(false)}
           isRounded
         />
       </BottomPanel>
     );
   }
-  if (answeredUserIds.includes(user.id) && !isEnabling) return null;
 
   function acceptOffer() {
     setIsAccepted(true);
@@ -76,10 +72,22 @@ export function AlertOffer({ restaurantId }: { restaurantId: string }) {
       </AppText>
       <View style={styles.buttons}>
         <Button label="Turn on alerts" isLoading={isEnabling} onPress={acceptOffer} />
-        <TextButton label="No thanks" onPress={() => alertOffer.recordAnswer(user.id)} />
+        <TextButton label="No thanks" onPress={() => setIsOpen(false)} />
       </View>
     </BottomPanel>
   );
+}
+
+/** Inline, because iOS cannot present a modal while Sign In's is closing, when a first save resumes. */
+export function AlertOffer({ restaurantId }: { restaurantId: string }) {
+  const { alertOffer } = useServices();
+  const { user } = useUser();
+  const canSendMail = useMeta()?.features.mail;
+  const isSaved = useFavorites().favorites.some(saved => saved.restaurantId === restaurantId);
+  const lastSavedId = useStore(alertOffer.lastSaveStore, state => state.restaurantId);
+
+  if (!canSendMail || !user?.email || !isSaved || lastSavedId !== restaurantId) return null;
+  return <OfferPanel user={user} email={user.email} />;
 }
 
 const styles = StyleSheet.create({
