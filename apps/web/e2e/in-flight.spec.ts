@@ -1,4 +1,5 @@
 import {
+  dumpStorage,
   getAllRows,
   getButton,
   getField,
@@ -125,7 +126,7 @@ test('a draft keeps its restaurant when another one opens the form', async ({ pa
   await page.goto('/r/90000001');
   await getButton(page, 'Wrong details?').click();
   await getField(page, 'Message').fill(MESSAGE);
-  await goBack(page);
+  await expect.poll(() => dumpStorage(page)).toContain(MESSAGE);
   await page.goto('/r/90000002');
   await getButton(page, 'Wrong details?').click();
   await expect(page.getByRole('button', { name: /^Make this message about/ })).toBeVisible();
