@@ -40,6 +40,9 @@ apple:
   url: https://appleid.apple.com
   timeoutMs: 5000
 
+appLinks:
+  androidPackage: com.placardnyc.app
+
 passwords:
   cost: 12
 

@@ -7,6 +7,7 @@ import { addReference } from './plugins/reference.plugin';
 import { addSecurity } from './plugins/security.plugin';
 import { addValidation } from './plugins/validation.plugin';
 import { accountRoutes } from './routes/account.routes';
+import { addAppLinkRoutes } from './routes/app-link.routes';
 import { authRoutes } from './routes/auth.routes';
 import { addCatalogRoutes } from './routes/catalog.routes';
 import { cityRoutes } from './routes/city.routes';
@@ -71,6 +72,7 @@ export async function buildApp(context: Context, webRoot?: string): Promise<Api>
   accountRoutes(app, context);
   favoriteRoutes(app, context);
   feedbackRoutes(app, context);
+  addAppLinkRoutes(app, settings);
   await app.register((scope: Api) => formRoutes(scope, context));
   if (webRoot) await webRoutes(app, context, webRoot);
   return app;

@@ -15,3 +15,15 @@ export const PAGES = {
   confirmEmail: '/confirm-email',
   unsubscribe: '/unsubscribe',
 } as const;
+
+/**
+ * The paths that open in the installed app, where `*` matches any rest. Sign In is left out, because
+ * Apple's redirect flow ends there and must stay in the browser that began it.
+ */
+export const LINKED_PATH_PATTERNS = Array.from(
+  new Set(
+    Object.values(PAGES)
+      .filter(path => path !== PAGES.signIn)
+      .map(path => path.replace(/:.*/, '*')),
+  ),
+);

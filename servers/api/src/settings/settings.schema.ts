@@ -88,6 +88,19 @@ export const SettingsSchema = Type.Object({
     ),
     timeoutMs: count(),
   }),
+  appLinks: Type.Object({
+    iosAppId: Type.Optional(
+      text('IOS_APP_ID', 'the team id, a dot and the bundle id', '^[A-Z\\d]{10}\\.[\\w.-]+$'),
+    ),
+    androidPackage: text('ANDROID_PACKAGE', "the Android app's application id", '^[\\w.]+$'),
+    androidFingerprints: Type.Optional(
+      text(
+        'ANDROID_CERT_FINGERPRINTS',
+        'a list of SHA-256 fingerprints, each of 32 hex pairs joined by colons',
+        '^((^| *, *)([\\dA-Fa-f]{2}:){31}[\\dA-Fa-f]{2})+$',
+      ),
+    ),
+  }),
   passwords: Type.Object({ cost: count() }),
   limits: Type.Object({
     perMinute: count('RATE_LIMIT_PER_MINUTE'),

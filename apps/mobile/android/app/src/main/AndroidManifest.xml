@@ -45,6 +45,25 @@
                 <category android:name="android.intent.category.BROWSABLE" />
                 <data android:scheme="placard" />
             </intent-filter>
+            <intent-filter android:autoVerify="true">
+                <action android:name="android.intent.action.VIEW" />
+                <category android:name="android.intent.category.DEFAULT" />
+                <category android:name="android.intent.category.BROWSABLE" />
+                <data android:scheme="https" />
+                <data android:host="${linkHost}" />
+                <data android:path="/" />
+                <data android:path="/updates" />
+                <data android:path="/saved" />
+                <data android:path="/profile" />
+                <data android:path="/profile/feedback" />
+                <data android:pathPrefix="/r/" />
+                <data android:path="/about" />
+                <data android:path="/privacy" />
+                <data android:path="/forgot-password" />
+                <data android:path="/reset-password" />
+                <data android:path="/confirm-email" />
+                <data android:path="/unsubscribe" />
+            </intent-filter>
         </activity>
     </application>
 </manifest>
