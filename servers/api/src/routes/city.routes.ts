@@ -1,6 +1,6 @@
 import { cityDate } from '@placard/domain';
 import * as schemas from '@placard/domain/schemas';
-import type { FastifyRequest, HookHandlerDoneFunction } from 'fastify';
+import type { FastifyReply, FastifyRequest, HookHandlerDoneFunction } from 'fastify';
 import Type from 'typebox';
 import { listGradeEvents } from '../services/catalog/feed.service';
 import { searchRestaurants } from '../services/catalog/search.service';
@@ -19,6 +19,20 @@ const { Page, Reply } = schemas;
 const tags = ['Restaurants'];
 const params = Type.Object({ id: schemas.IdSchema });
 
+const JSON_SECURITY_HEADERS = {
+  'content-security-policy': "default-src 'none'; frame-ancestors 'none'",
+  'x-content-type-options': 'nosniff',
+};
+
+/** Helmet rebuilds the pages' policy for each request, which would take a tenth of a search's time. */
+const JSON_ROUTE_OPTIONS = {
+  helmet: false,
+  onRequest(_request: FastifyRequest, reply: FastifyReply, done: HookHandlerDoneFunction) {
+    reply.headers(JSON_SECURITY_HEADERS);
+    done();
+  },
+} as const;
+
 /** `borough=` means no filter. */
 function dropEmptyParameters(
   request: FastifyRequest,
@@ -34,6 +48,7 @@ export function cityRoutes(api: Api, context: Context) {
   api.get(
     '/restaurants',
     {
+      ...JSON_ROUTE_OPTIONS,
       preValidation: dropEmptyParameters,
       schema: {
         tags,
@@ -52,6 +67,7 @@ export function cityRoutes(api: Api, context: Context) {
   api.get(
     '/restaurants/:id',
     {
+      ...JSON_ROUTE_OPTIONS,
       schema: {
         tags,
         summary: 'A restaurant with its inspections and their violations',
@@ -67,6 +83,7 @@ export function cityRoutes(api: Api, context: Context) {
   api.get(
     '/restaurants/:id/neighbors',
     {
+      ...JSON_ROUTE_OPTIONS,
       schema: {
         tags,
         summary: 'The other restaurants at its address',
@@ -85,6 +102,7 @@ export function cityRoutes(api: Api, context: Context) {
   api.get(
     '/restaurants/:id/alternatives',
     {
+      ...JSON_ROUTE_OPTIONS,
       schema: {
         tags,
         summary: 'Up to five clean records within a mile, the same cuisine first',
@@ -103,6 +121,7 @@ export function cityRoutes(api: Api, context: Context) {
   api.get(
     '/restaurants/:id/branches',
     {
+      ...JSON_ROUTE_OPTIONS,
       schema: {
         tags,
         summary: 'The five nearest restaurants of the same name at other addresses',
@@ -121,6 +140,7 @@ export function cityRoutes(api: Api, context: Context) {
   api.get(
     '/inspections/:id',
     {
+      ...JSON_ROUTE_OPTIONS,
       schema: {
         tags,
         summary: 'One inspection with its violations',
@@ -139,6 +159,7 @@ export function cityRoutes(api: Api, context: Context) {
   api.get(
     '/grade-events',
     {
+      ...JSON_ROUTE_OPTIONS,
       preValidation: dropEmptyParameters,
       schema: {
         tags,
@@ -157,6 +178,7 @@ export function cityRoutes(api: Api, context: Context) {
   api.get(
     '/meta',
     {
+      ...JSON_ROUTE_OPTIONS,
       schema: {
         tags,
         summary: "The data's age and source, and the features that are set up",

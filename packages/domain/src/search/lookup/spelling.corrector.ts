@@ -14,27 +14,39 @@ export function isOneEditApart(a: string, b: string): boolean {
   );
 }
 
+/** Combines the last two letters of `word`, which is ASCII, with `length`. */
+function getEndingKey(word: string, length: number): number {
+  return (
+    (length * 128 + word.charCodeAt(word.length - 1)) * 128 +
+    (word.charCodeAt(word.length - 2) || 0)
+  );
+}
+
 /** Finds the members of `sortedWords` that a misspelled word may stand for. */
 export function createSpellingCorrector(sortedWords: string[]) {
-  const wordsByEnding = new Map<string, string[]>();
-  sortedWords.forEach(word => appendToGroup(wordsByEnding, word.slice(-2), word));
+  const wordsByEnding = new Map<number, string[]>();
+  sortedWords.forEach(word => appendToGroup(wordsByEnding, getEndingKey(word, word.length), word));
 
   /** Edits leave a part of the word intact, so only words that share its start or end are compared. */
-  function listCandidates(word: string, sharedLength: number): string[] {
+  function listCandidates(word: string, editCount: number, sharedLength: number): string[] {
     const ending = word.slice(-Math.max(2, sharedLength));
-    const sameEnding = wordsByEnding.get(word.slice(-2))?.filter(other => other.endsWith(ending));
     const { start, end } = findPrefixRange(sortedWords, word.slice(0, sharedLength));
-    return sortedWords.slice(start, end).concat(sameEnding ?? []);
+    const candidates = sortedWords.slice(start, end);
+    for (let length = word.length - editCount; length <= word.length + editCount; length++) {
+      const sameEnding = wordsByEnding.get(getEndingKey(word, length)) ?? [];
+      candidates.push(...sameEnding.filter(other => other.endsWith(ending)));
+    }
+    return candidates;
   }
 
   return {
     listOneEditAway: (word: string) =>
-      listCandidates(word, Math.floor((word.length - 1) / 2)).filter(other =>
+      listCandidates(word, 1, Math.floor((word.length - 1) / 2)).filter(other =>
         isOneEditApart(word, other),
       ),
 
     listTwoEditsAway: (word: string) =>
-      listCandidates(word, Math.floor(word.length / 3)).filter(
+      listCandidates(word, 2, Math.floor(word.length / 3)).filter(
         other => Math.abs(other.length - word.length) <= 2 && getEditDistance(word, other) <= 2,
       ),
   };
