@@ -1,3 +1,3 @@
 export { PlacardApp } from './PlacardApp';
-export { buildDirectionsUrl } from './services';
+export { buildDirectionsUrl, buildLegacyAppleMapsUrl, waitAtMost } from './services';
 export type * from './types';

@@ -18,3 +18,5 @@ export function hasMapsKey(): boolean {
     Platform.OS === 'ios' ? Config.GOOGLE_MAPS_IOS_KEY : Config.GOOGLE_MAPS_ANDROID_KEY,
   );
 }
+
+export const getLinkHost = (): string | null => Config.LINK_HOST || null;

@@ -123,7 +123,7 @@ describe('position', () => {
     expect(await device.getPosition()).toEqual({ lat: 40.7, lng: -73.9 });
   });
 
-  test('falls back to low accuracy after a GPS timeout', async () => {
+  test('is requested again after a timeout', async () => {
     mockPermission('granted');
     Geolocation.getCurrentPosition
       .mockImplementation(resolvePosition)

@@ -89,6 +89,7 @@ export const LAYOUT = {
   listPaneWidth: 420,
   sheetMaxWidth: 480,
   splitViewMinWidth: 768,
+  tabletMinSide: 500,
   contentMaxWidth: 680,
 } as const;
 

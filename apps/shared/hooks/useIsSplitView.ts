@@ -1,4 +1,9 @@
 import { useWindowDimensions } from 'react-native';
 import { LAYOUT } from '../constants';
+import { useIsPhoneLandscape } from './useIsPhoneLandscape';
 
-export const useIsSplitView = () => useWindowDimensions().width >= LAYOUT.splitViewMinWidth;
+export function useIsSplitView(): boolean {
+  const { width } = useWindowDimensions();
+  const isPhoneLandscape = useIsPhoneLandscape();
+  return width >= LAYOUT.splitViewMinWidth && !isPhoneLandscape;
+}

@@ -1,5 +1,7 @@
 import {
   NavigationContainer,
+  type NavigationContainerRef,
+  StackActions,
   type Theme,
   useNavigationContainerRef,
 } from '@react-navigation/native';
@@ -7,7 +9,7 @@ import { useEffect, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 import { useServices, useTheme } from '../contexts';
 import type { StackParams } from '../types';
-import { LINKING } from './linking.config';
+import { createLinking } from './linking.config';
 import { StackNavigator } from './StackNavigator';
 
 const DOCUMENT_TITLE = {
@@ -47,24 +49,41 @@ function opensSignInOnExpiry(route: { name: string; params?: object } | undefine
   return route?.name === 'Favorites' || route?.name === 'Profile';
 }
 
+function useLinkingOptions(navigation: NavigationContainerRef<StackParams>) {
+  const { device, sheets } = useServices();
+  return useMemo(() => {
+    // In a native stack, a screen that is pushed after a modal becomes a modal too.
+    function returnToTabs() {
+      sheets.closeSheets();
+      if (!navigation.isReady()) return;
+      const routeCount = navigation.getRootState()?.routes.length ?? 0;
+      if (routeCount > 1) navigation.dispatch(StackActions.popToTop());
+    }
+    return createLinking(device.linkHost, returnToTabs);
+  }, [navigation, device, sheets]);
+}
+
 export function AppNavigation() {
   const navigationRef = useNavigationContainerRef<StackParams>();
+  const linking = useLinkingOptions(navigationRef);
   const [isReady, setIsReady] = useState(false);
-  const { session } = useServices();
+  const { session, sheets } = useServices();
   const isSessionExpired = useStore(session.store, state => state.isExpired);
   const hasPendingActions = useStore(session.store, state => state.pendingActions.length > 0);
 
   useEffect(() => {
     if (!isReady) return;
     const needsSignIn = isSessionExpired && opensSignInOnExpiry(navigationRef.getCurrentRoute());
-    if (hasPendingActions || needsSignIn) navigationRef.navigate('SignIn');
-  }, [navigationRef, isReady, isSessionExpired, hasPendingActions]);
+    if (!hasPendingActions && !needsSignIn) return;
+    sheets.closeSheets();
+    return sheets.runAfterDismissal(() => navigationRef.navigate('SignIn'));
+  }, [navigationRef, sheets, isReady, isSessionExpired, hasPendingActions]);
 
   return (
     <NavigationContainer
       ref={navigationRef}
       theme={useNavigationTheme()}
-      linking={LINKING}
+      linking={linking}
       documentTitle={DOCUMENT_TITLE}
       onReady={() => setIsReady(true)}
     >

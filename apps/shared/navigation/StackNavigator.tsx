@@ -1,7 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { CrashBoundary, IconButton } from '../components';
 import { ICONS } from '../constants';
-import { useStackNavigation } from '../hooks';
+import { useSideInsetStyle, useStackNavigation } from '../hooks';
 import * as screens from '../screens';
 import type { StackParams } from '../types';
 import { TabNavigator } from './TabNavigator';
@@ -14,15 +14,21 @@ function CancelButton() {
 }
 
 export function StackNavigator() {
+  const contentStyle = useSideInsetStyle();
   return (
     <Stack.Navigator
-      screenOptions={{ headerBackButtonDisplayMode: 'minimal', headerTitleAlign: 'center' }}
+      screenOptions={{
+        headerBackButtonDisplayMode: 'minimal',
+        headerTitleAlign: 'center',
+        contentStyle,
+      }}
       screenLayout={({ children }) => <CrashBoundary>{children}</CrashBoundary>}
     >
       <Stack.Screen
         name="Tabs"
         component={TabNavigator}
-        options={{ headerShown: false, title: 'Placard' }}
+        // The tab bar spans the whole width, so each tab applies the side insets itself.
+        options={{ headerShown: false, title: 'Placard', contentStyle: null }}
       />
       <Stack.Screen
         name="RestaurantDetail"

@@ -8,7 +8,7 @@ import { useStore } from 'zustand';
 import { CrashBoundary, Icon, type IconDefinition } from '../components';
 import { ICONS } from '../constants';
 import { useServices, useTheme } from '../contexts';
-import { useCatalogDownload, useFavorites } from '../hooks';
+import { useCatalogDownload, useFavorites, useSideInsetStyle } from '../hooks';
 import { FavoritesScreen, GradeUpdatesScreen, ProfileScreen, SearchScreen } from '../screens';
 import type { TabParams } from '../types';
 
@@ -29,6 +29,7 @@ function buildTabOptions(title: string, icon: IconDefinition): BottomTabNavigati
 function TabBarBackground() {
   const { Blur } = useServices().device;
   const { isDark, colors } = useTheme();
+  if (!Blur) return <View style={[StyleSheet.absoluteFill, { backgroundColor: colors.surface }]} />;
   return (
     <>
       <Blur isDark={isDark} />
@@ -40,6 +41,7 @@ function TabBarBackground() {
 export function TabNavigator() {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const sceneStyle = useSideInsetStyle();
   const { generation } = useStore(useServices().member.generationStore);
   useCatalogDownload();
   const changedCount = useFavorites().favorites.filter(favorite => favorite.changed).length;
@@ -54,6 +56,7 @@ export function TabNavigator() {
       screenLayout={({ children }) => <CrashBoundary>{children}</CrashBoundary>}
       screenOptions={{
         headerShown: false,
+        sceneStyle,
         tabBarActiveTintColor: colors.accent,
         tabBarInactiveTintColor: colors.secondary,
         tabBarAllowFontScaling: false,

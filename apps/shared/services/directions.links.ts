@@ -25,3 +25,8 @@ export function buildDirectionsUrl(app: MapApp, destination: string): string {
     ? `https://maps.apple.com/directions?destination=${destination}`
     : `https://www.google.com/maps/dir/?api=1&destination=${destination}`;
 }
+
+/** The only form that Apple Maps reads before iOS 18.4. */
+export function buildLegacyAppleMapsUrl(destination: string): string {
+  return `https://maps.apple.com/?daddr=${destination}`;
+}

@@ -10,3 +10,4 @@ export * from './queries/listed-row.finder';
 export * from './queries/query.keys';
 export * from './queries/unique.util';
 export * from './services.factory';
+export * from './timeout.util';

@@ -22,6 +22,7 @@ import { createAppearanceStore } from './stores/appearance.store';
 import { createEmailConfirmation } from './stores/email-confirmation.store';
 import { createFeedFilterStore } from './stores/feed-filter.store';
 import { createRecentSearches } from './stores/recent-searches.store';
+import { createSheets } from './stores/sheet.store';
 import { createToasts } from './stores/toast.store';
 
 /** The composition root: builds every store and client for one instance of the app. */
@@ -133,6 +134,7 @@ export function createServices(device: Device, apiUrl: string) {
     alertOffer,
     connectionStore: httpClient.connectionStore,
     toasts,
+    sheets: createSheets(),
     restoreState,
   };
 }

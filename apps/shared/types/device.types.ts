@@ -1,5 +1,5 @@
 import type { AppleCredential, AppleSetup, Clock, Position } from '@placard/domain';
-import type { ComponentType } from 'react';
+import type { ComponentType, ReactNode } from 'react';
 
 export const APPEARANCES = ['system', 'light', 'dark'] as const;
 export type Appearance = (typeof APPEARANCES)[number];
@@ -24,6 +24,8 @@ export interface WebViewProps {
   /** `progress` runs from 0 to 1. */
   onProgress: (progress: number) => void;
   onError: () => void;
+  /** Called for a link that another app must open, such as a phone number. */
+  onOpenExternalUrl: (url: string) => void;
 }
 
 export interface DeviceAppleCredential extends AppleCredential {
@@ -40,7 +42,17 @@ export interface AppleCredentialMonitor {
 
 export type AppleResult = DeviceAppleCredential | 'cancelled' | 'failed';
 
+export interface AppleButtonProps {
+  label: string;
+  isDark: boolean;
+  height: number;
+  cornerRadius: number;
+  onPress: () => void;
+}
+
 export interface AppleSignIn {
+  /** iOS only. The system's own button. */
+  Button?: ComponentType<AppleButtonProps>;
   isAvailable: (setup: AppleSetup) => boolean;
   /** A browser navigates to Apple, and keeps `resumeState` for `takeRedirectResult`. */
   requestCredential: (setup: AppleSetup, resumeState: string) => Promise<AppleResult>;
@@ -66,6 +78,8 @@ export interface Device {
   appVersion: string;
   /** False in a browser, where a visitor may only be opening a shared link. */
   isInstalledApp: boolean;
+  /** The host whose https links open the installed app. Null in a browser and if it is not set. */
+  linkHost: string | null;
   clock: Clock;
   tokenStore: TokenStore;
   /** Holds the tokens of ended sessions until the server has revoked them. */
@@ -77,7 +91,12 @@ export interface Device {
   MapView: ComponentType<MapViewProps> | null;
   /** Null where websites open in a new tab. */
   WebView: ComponentType<WebViewProps> | null;
-  Blur: ComponentType<BlurProps>;
+  /** Null where the tab bar is opaque. */
+  Blur: ComponentType<BlurProps> | null;
+  /** Draws its children above native modals, and lets other touches through. */
+  WindowOverlay: ComponentType<{ children: ReactNode }>;
+  /** In the order in which they are offered. */
+  mapApps: MapApp[];
   /** Prompts for the location permission if it is not granted yet. */
   getPosition: () => Promise<PositionResult>;
   /** Calls `listener` now and on each change. Returns the unsubscribe function. */

@@ -107,7 +107,7 @@ test('8: in airplane mode a cached detail shows the Offline banner and no rating
 });
 
 for (const [app, expectedUrl] of [
-  ['Apple Maps', 'https://maps.apple.com/directions?destination=40.7505,-73.987'],
+  ['Apple Maps', 'https://maps.apple.com/?daddr=40.7505,-73.987'],
   ['Google Maps', 'https://www.google.com/maps/dir/?api=1&destination=40.7505,-73.987'],
 ]) {
   test(`9: Directions opens ${app} at the restaurant's position`, async ({ page, context }) => {

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import MapView, { Marker, PROVIDER_GOOGLE } from 'react-native-maps';
 
 /** About five blocks. */
-const SPAN_DEGREES = 0.004;
+const ZOOM_LEVEL = 16;
 
 export function GoogleMap({ position, name }: MapViewProps) {
   const coordinate = { latitude: position.lat, longitude: position.lng };
@@ -11,7 +11,8 @@ export function GoogleMap({ position, name }: MapViewProps) {
     <View accessible role="img" aria-label={`Map of ${name}`} style={styles.container}>
       <MapView
         provider={PROVIDER_GOOGLE}
-        initialRegion={{ ...coordinate, latitudeDelta: SPAN_DEGREES, longitudeDelta: SPAN_DEGREES }}
+        // Android shows `initialRegion` at zoom level 10 if the map is ready before its layout.
+        initialCamera={{ center: coordinate, zoom: ZOOM_LEVEL, heading: 0, pitch: 0 }}
         liteMode
         toolbarEnabled={false}
         style={StyleSheet.absoluteFill}

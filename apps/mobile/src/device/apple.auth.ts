@@ -2,6 +2,7 @@ import { appleAuth, appleAuthAndroid } from '@invertase/react-native-apple-authe
 import type { AppleSetup } from '@placard/domain';
 import type { AppleCredentialMonitor, AppleResult, AppleSignIn } from '@placard/shared';
 import { Platform } from 'react-native';
+import { SystemAppleButton } from './SystemAppleButton';
 
 // On both platforms the library generates the nonce, sends Apple its SHA-256 and returns the raw value.
 
@@ -45,6 +46,8 @@ export function createCredentialMonitor(): AppleCredentialMonitor | null {
 }
 
 export const appleSignIn: AppleSignIn = {
+  Button: Platform.OS === 'ios' ? SystemAppleButton : undefined,
+
   isAvailable: setup =>
     Platform.OS === 'ios'
       ? appleAuth.isSupported

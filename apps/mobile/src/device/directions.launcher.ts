@@ -1,5 +1,15 @@
-import { buildDirectionsUrl, type MapApp } from '@placard/shared';
+import {
+  buildDirectionsUrl,
+  buildLegacyAppleMapsUrl,
+  type MapApp,
+  waitAtMost,
+} from '@placard/shared';
 import { Linking, Platform } from 'react-native';
+
+const APP_QUERY_TIMEOUT_MS = 2000;
+
+const canOpenUrl = (url: string) =>
+  waitAtMost(Linking.canOpenURL(url), APP_QUERY_TIMEOUT_MS).catch(() => false);
 
 /** Apple Maps supports the /directions path from iOS 18.4. */
 function supportsUnifiedMapsUrl(): boolean {
@@ -9,10 +19,10 @@ function supportsUnifiedMapsUrl(): boolean {
 
 async function resolveIosUrl(app: MapApp, destination: string): Promise<string> {
   if (app === 'apple' && !supportsUnifiedMapsUrl()) {
-    return `https://maps.apple.com/?daddr=${destination}`;
+    return buildLegacyAppleMapsUrl(destination);
   }
   const googleAppUrl = `comgooglemaps://?daddr=${destination}`;
-  if (app === 'google' && (await Linking.canOpenURL(googleAppUrl).catch(() => false))) {
+  if (app === 'google' && (await canOpenUrl(googleAppUrl))) {
     return googleAppUrl;
   }
   return buildDirectionsUrl(app, destination);

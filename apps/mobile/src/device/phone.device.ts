@@ -2,7 +2,7 @@ import type { Device, ShareContent } from '@placard/shared';
 import NetInfo from '@react-native-community/netinfo';
 import { Appearance, Platform, Share } from 'react-native';
 import { getBuildNumber, getVersion } from 'react-native-device-info';
-import { hasMapsKey } from '../build.settings';
+import { getLinkHost, hasMapsKey } from '../build.settings';
 import { appleSignIn, createCredentialMonitor } from './apple.auth';
 import { Blur } from './Blur';
 import { openDirections } from './directions.launcher';
@@ -10,6 +10,7 @@ import { GoogleMap } from './GoogleMap';
 import { InAppBrowser } from './InAppBrowser';
 import { getPosition } from './position.provider';
 import { createRevocationStore, createTokenStore } from './token.store';
+import { WindowOverlay } from './WindowOverlay';
 
 async function shareContent({ title, text, url }: ShareContent) {
   // Android ignores `url`, so it is appended to the message.
@@ -24,6 +25,7 @@ export function createPhoneDevice(): Device {
   return {
     appVersion: `${getVersion()} (${Platform.OS} ${getBuildNumber()})`,
     isInstalledApp: true,
+    linkHost: getLinkHost(),
     clock: () => new Date(),
     tokenStore: createTokenStore(),
     revocationStore: createRevocationStore(),
@@ -32,7 +34,10 @@ export function createPhoneDevice(): Device {
     // Mounting a Google map without a key crashes the app in native code.
     MapView: hasMapsKey() ? GoogleMap : null,
     WebView: InAppBrowser,
-    Blur,
+    // Android's blur redraws the whole root view on every frame.
+    Blur: Platform.OS === 'ios' ? Blur : null,
+    WindowOverlay,
+    mapApps: Platform.OS === 'ios' ? ['apple', 'google'] : ['google', 'apple'],
     getPosition,
     // `isConnected` is null while the state is unknown.
     watchNetwork: listener =>

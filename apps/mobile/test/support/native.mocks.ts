@@ -16,6 +16,7 @@ jest.mock('react-native-device-info', () => ({
 }));
 jest.mock('react-native-config', () => ({
   API_URL: 'https://api.placard.example',
+  LINK_HOST: 'placard.example',
   GOOGLE_MAPS_IOS_KEY: 'ios-key',
   GOOGLE_MAPS_ANDROID_KEY: 'android-key',
 }));

@@ -4,7 +4,7 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING } from '../../constants';
 import { useTheme } from '../../contexts';
-import type { HeaderCollapse } from '../../hooks';
+import { type HeaderCollapse, useIsPhoneLandscape } from '../../hooks';
 import { TabTitle, type TabTitleProps } from './TabScreen';
 
 interface SlidingLayerProps extends Pick<ViewProps, 'children' | 'onFocus' | 'onLayout' | 'style'> {
@@ -39,6 +39,7 @@ export function CollapsingTabScreen(props: CollapsingTabScreenProps) {
   const { progress, titleHeight, collapsibleHeight, expandHeader } = collapse;
   const insets = useSafeAreaInsets();
   const { colors } = useTheme();
+  const isPhoneLandscape = useIsPhoneLandscape();
   const fadeStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
   return (
     <View style={[styles.screen, { marginTop: insets.top }]}>
@@ -48,7 +49,11 @@ export function CollapsingTabScreen(props: CollapsingTabScreenProps) {
         onFocus={expandHeader}
         onLayout={event => collapse.setTitleHeight(event.nativeEvent.layout.height)}
       >
-        <TabTitle title={title} refresh={refresh} />
+        {isPhoneLandscape ? (
+          <View style={styles.titleSpacer} />
+        ) : (
+          <TabTitle title={title} refresh={refresh} />
+        )}
       </SlidingLayer>
       <SlidingLayer progress={progress} distance={titleHeight} style={styles.field}>
         {field}
@@ -79,6 +84,7 @@ export function HeaderBanners({ collapse, children }: CollapseProps) {
 const styles = StyleSheet.create({
   screen: { flex: 1, overflow: 'hidden' },
   layer: { zIndex: 1 },
+  titleSpacer: { height: SPACING.xs },
   // The filters slide under the field.
   field: { zIndex: 2, paddingTop: SPACING.xs },
   separator: { height: StyleSheet.hairlineWidth },

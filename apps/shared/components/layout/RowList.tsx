@@ -62,6 +62,7 @@ export function RowList<Item>({
       </View>
       {isOutdated && (
         <ActivityIndicator
+          accessible
           accessibilityLabel="Loading"
           size="large"
           color={colors.accent}

@@ -1,9 +1,17 @@
-import type { PropsWithChildren } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
+import { type PropsWithChildren, useEffect, useEffectEvent } from 'react';
+import {
+  KeyboardAvoidingView,
+  Modal,
+  type ModalProps,
+  Platform,
+  Pressable,
+  StyleSheet,
+  View,
+} from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { LAYOUT, RADIUS, SPACING } from '../../constants';
-import { useTheme } from '../../contexts';
+import { useServices, useTheme } from '../../contexts';
 
 interface SheetProps extends PropsWithChildren {
   label: string;
@@ -14,17 +22,35 @@ interface SheetProps extends PropsWithChildren {
   onClose: () => void;
 }
 
+/** Longer than UIKit's fade. `onDismiss` is not called for a sheet that unmounts while open. */
+const DISMISSAL_MS = Platform.OS === 'ios' ? 600 : 0;
+
+/** On an iPhone, a Modal supports only portrait by default. */
+const ORIENTATIONS: ModalProps['supportedOrientations'] = [
+  'portrait',
+  'portrait-upside-down',
+  'landscape',
+];
+
 /** A modal panel at the bottom of the screen. It ends above the keyboard. */
 export function Sheet({ label, isVisible, isFullHeight, onClose, children }: SheetProps) {
   const { colors } = useTheme();
   const paddingTop = useSafeAreaInsets().top + SPACING.xl;
   const animationType = useReducedMotion() ? 'none' : 'fade';
+  const { sheets } = useServices();
+  const closeSheet = useEffectEvent(onClose);
+
+  useEffect(() => {
+    if (isVisible) return sheets.registerSheet(() => closeSheet(), DISMISSAL_MS);
+  }, [sheets, isVisible]);
+
   return (
     <Modal
       aria-label={label}
       visible={isVisible}
       animationType={animationType}
       onRequestClose={onClose}
+      supportedOrientations={ORIENTATIONS}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
@@ -35,6 +61,7 @@ export function Sheet({ label, isVisible, isFullHeight, onClose, children }: She
       >
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
         <View
+          onAccessibilityEscape={onClose}
           style={[
             styles.sheet,
             isFullHeight && styles.fullHeight,

@@ -7,7 +7,8 @@ import { AppText } from '../base/AppText';
 import { IconButton } from '../controls/IconButton';
 
 function RefreshButton({ refreshing, onRefresh }: ManualRefresh) {
-  if (refreshing) return <ActivityIndicator aria-label="Refreshing" style={styles.spinner} />;
+  if (refreshing)
+    return <ActivityIndicator accessible accessibilityLabel="Refreshing" style={styles.spinner} />;
   return <IconButton icon={ICONS.refresh} label="Refresh" color="accent" onPress={onRefresh} />;
 }
 

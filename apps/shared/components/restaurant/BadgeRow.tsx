@@ -32,8 +32,9 @@ export function BadgeRow({
   const { colors } = useTheme();
   return (
     <PressableComponent
-      role="button"
-      aria-label={labelParts.filter(Boolean).join(', ')}
+      accessibilityRole="button"
+      // Gesture Handler's Pressable does not map `aria-label` to the native prop.
+      accessibilityLabel={labelParts.filter(Boolean).join(', ')}
       onPress={() => onOpen(restaurant.id)}
       style={({ pressed }) => [
         styles.row,

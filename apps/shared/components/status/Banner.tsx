@@ -15,6 +15,8 @@ const TONES = {
 interface BannerProps {
   icon: IconDefinition;
   message: string;
+  /** Spoken in place of `message`. */
+  announcement?: string;
   tone?: keyof typeof TONES;
   action?: { label: string; onPress: () => void };
   isRounded?: boolean;
@@ -24,6 +26,7 @@ interface BannerProps {
 export function Banner({
   icon,
   message,
+  announcement,
   tone = 'neutral',
   action,
   isRounded,
@@ -35,6 +38,7 @@ export function Banner({
     <View style={[styles.banner, isRounded && styles.rounded, { backgroundColor: colors[fill] }]}>
       <Icon icon={icon} size={14} color={text} />
       <AnnouncedText
+        announcement={announcement}
         role={tone === 'error' ? 'alert' : 'status'}
         variant={tone === 'neutral' ? 'caption' : 'captionStrong'}
         color={text}

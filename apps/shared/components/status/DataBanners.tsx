@@ -27,7 +27,14 @@ function OfflineBanner({ fetchedAt }: DataBannersProps) {
     return `Offline · data saved ${formatElapsed(now.getTime() - fetchedAt)}`;
   }
 
-  return <Banner tone="caution" icon={ICONS.offline} message={getMessage()} />;
+  return (
+    <Banner
+      tone="caution"
+      icon={ICONS.offline}
+      message={getMessage()}
+      announcement="You are offline."
+    />
+  );
 }
 
 /** Dates an unconfirmed or outdated copy, and records that are old on the server too. */
@@ -49,6 +56,7 @@ function RecordDateBanner({ isOffline }: { isOffline: boolean }) {
       tone="caution"
       icon={ICONS.history}
       message={`These records are from ${formatDate(date)}, ${formatAge(date, today)}.`}
+      announcement={`These records are from ${formatDate(date)}.`}
       action={copyDate && !isOffline ? { label: 'Update', onPress: onRefresh } : undefined}
     />
   );

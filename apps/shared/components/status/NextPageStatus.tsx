@@ -5,7 +5,9 @@ import { InlineError } from './InlineError';
 
 export function NextPageStatus({ query }: { query: UseInfiniteQueryResult }) {
   if (query.isFetchingNextPage) {
-    return <ActivityIndicator aria-label="Loading more" style={styles.spinner} />;
+    return (
+      <ActivityIndicator accessible accessibilityLabel="Loading more" style={styles.spinner} />
+    );
   }
   if (!query.isFetchNextPageError) return null;
   return <InlineError error={query.error} onRetry={query.fetchNextPage} />;

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { CARD_SHADOW, LAYOUT, RADIUS, SPACING } from '../../constants';
 import { useServices, useTheme } from '../../contexts';
+import { useKeyboardHeight } from '../../hooks';
 import { AnnouncedText } from '../base/AnnouncedText';
 import { TextButton } from '../controls/TextButton';
 
@@ -11,10 +12,13 @@ const TOAST_DURATION_MS = 7000;
 const TAB_BAR_CLEARANCE = 72;
 
 export function ToastHost() {
-  const { store, hideToast } = useServices().toasts;
+  const { device, toasts } = useServices();
+  const { store, hideToast } = toasts;
   const { toast } = useStore(store);
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardHeight();
+  const bottom = insets.bottom + Math.max(TAB_BAR_CLEARANCE, keyboardHeight + SPACING.sm);
 
   useEffect(() => {
     if (!toast) return;
@@ -31,14 +35,16 @@ export function ToastHost() {
   }
 
   return (
-    <View style={[styles.container, { bottom: insets.bottom + TAB_BAR_CLEARANCE }]}>
-      <View style={[styles.toast, { backgroundColor: colors.text }]}>
-        <AnnouncedText role="alert" color="background" style={styles.message}>
-          {message}
-        </AnnouncedText>
-        {action && <TextButton label={action.label} color="background" onPress={runAction} />}
+    <device.WindowOverlay>
+      <View style={[styles.container, { bottom }]}>
+        <View style={[styles.toast, { backgroundColor: colors.text }]}>
+          <AnnouncedText role="alert" color="background" style={styles.message}>
+            {message}
+          </AnnouncedText>
+          {action && <TextButton label={action.label} color="background" onPress={runAction} />}
+        </View>
       </View>
-    </View>
+    </device.WindowOverlay>
   );
 }
 

@@ -17,8 +17,8 @@ export function RemoveHeart({ restaurant, onPress }: RemoveHeartProps) {
   return (
     <View style={styles.corner}>
       <Pressable
-        role="button"
-        aria-label={formatRemoveFavoriteLabel(restaurant)}
+        accessibilityRole="button"
+        accessibilityLabel={formatRemoveFavoriteLabel(restaurant)}
         onPress={onPress}
         style={({ pressed }) => [styles.button, pressed && styles.pressed]}
       >

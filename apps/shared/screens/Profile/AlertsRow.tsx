@@ -22,7 +22,7 @@ export function AlertsRow({ user }: { user: User }) {
         <Icon icon={ICONS.bell} size={18} color="accent" />
         <AppText style={styles.label}>Email alerts</AppText>
         <Switch
-          aria-label="Email alerts"
+          accessibilityLabel="Email alerts"
           value={runningChange?.enabled ?? user.alerts}
           onValueChange={setAlerts}
           trackColor={{ true: colors.accentFill, false: colors.secondary }}

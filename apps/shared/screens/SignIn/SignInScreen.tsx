@@ -14,6 +14,7 @@ import { ICONS } from '../../constants';
 import { useServices } from '../../contexts';
 import { useMeta } from '../../hooks';
 import type { StackScreenProps } from '../../types';
+import { AppleSignInButton } from './AppleSignInButton';
 import { PasswordRemovedNotice } from './PasswordRemovedNotice';
 import { SignInHeader } from './SignInHeader';
 import { useAppleSignIn } from './useAppleSignIn';
@@ -50,14 +51,7 @@ export function SignInScreen({ navigation }: StackScreenProps<'SignIn'>) {
   return (
     <FormContainer>
       <SignInHeader prompt={prompt} />
-      {apple.isAvailable && (
-        <Button
-          label="Sign in with Apple"
-          variant="inverse"
-          icon={ICONS.apple}
-          onPress={apple.startSignIn}
-        />
-      )}
+      {apple.isAvailable && <AppleSignInButton onPress={apple.startSignIn} />}
       {apple.hasFailed && (
         <Banner
           tone="error"

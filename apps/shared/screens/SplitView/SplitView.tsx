@@ -6,6 +6,7 @@ import { ICONS, LAYOUT } from '../../constants';
 import { useTheme } from '../../contexts';
 import { useIsSplitView } from '../../hooks';
 import { RestaurantDetail } from '../RestaurantDetail/RestaurantDetail';
+import { useMoveSelectionToStack } from './useMoveSelectionToStack';
 import { useSelection } from './useSelection';
 
 function DetailPane() {
@@ -26,6 +27,7 @@ function DetailPane() {
 /** On a wide screen, shows the selected restaurant beside `children`. */
 export function SplitView({ children }: PropsWithChildren) {
   const isSplitView = useIsSplitView();
+  useMoveSelectionToStack();
   return (
     <View style={styles.container}>
       <View style={isSplitView ? styles.listPane : styles.fullWidth}>{children}</View>

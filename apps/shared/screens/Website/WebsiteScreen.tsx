@@ -31,7 +31,12 @@ export function WebsiteScreen({ route }: StackScreenProps<'Website'>) {
 
   return (
     <View style={[styles.screen, { paddingBottom }]}>
-      <WebView url={url} onProgress={setProgress} onError={() => setHasFailed(true)} />
+      <WebView
+        url={url}
+        onProgress={setProgress}
+        onError={() => setHasFailed(true)}
+        onOpenExternalUrl={openUrl}
+      />
       {progress < 1 && (
         <View style={styles.progress}>
           <ProgressBar label="Loading the website" progress={progress} />

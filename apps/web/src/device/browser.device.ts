@@ -1,10 +1,12 @@
 import {
   buildDirectionsUrl,
+  buildLegacyAppleMapsUrl,
   type Device,
   type PositionResult,
   type ShareContent,
   type TokenStore,
 } from '@placard/shared';
+import { Fragment } from 'react';
 import { version } from '../../package.json';
 import { createAppleRedirect } from './apple.redirect';
 import { Blur } from './Blur';
@@ -54,6 +56,7 @@ export function createBrowserDevice(): Device {
   return {
     appVersion: `${version} (web)`,
     isInstalledApp: false,
+    linkHost: null,
     clock: () => new Date(),
     tokenStore: createTokenStore('placard.session-token'),
     revocationStore: createTokenStore('placard.ended-session-tokens'),
@@ -62,11 +65,18 @@ export function createBrowserDevice(): Device {
     MapView: mapsKey ? createEmbeddedMap(mapsKey) : null,
     WebView: null,
     Blur,
+    WindowOverlay: Fragment,
+    mapApps: navigator.userAgent.includes('Android') ? ['google', 'apple'] : ['apple', 'google'],
     getPosition,
     watchNetwork,
     shareContent,
     async openDirections(app, destination) {
-      window.open(buildDirectionsUrl(app, destination), '_blank', 'noopener,noreferrer');
+      // A browser does not report the iOS version reliably.
+      const url =
+        app === 'apple'
+          ? buildLegacyAppleMapsUrl(destination)
+          : buildDirectionsUrl(app, destination);
+      window.open(url, '_blank', 'noopener,noreferrer');
     },
     setAppearance(appearance) {
       document.documentElement.style.colorScheme = appearance === 'system' ? '' : appearance;

@@ -8,19 +8,24 @@ import { getDestination } from '../../../services';
 import type { MapApp } from '../../../types';
 import { ActionButton } from './ActionButton';
 
+const MAP_APP_TEXTS = {
+  apple: { label: 'Apple Maps', failure: 'Apple Maps did not open.' },
+  google: { label: 'Google Maps', failure: 'Google Maps did not open.' },
+};
+
 export function DirectionsButton({ restaurant }: { restaurant: Listing }) {
   const { device, toasts } = useServices();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const destination = getDestination(restaurant);
   if (!destination) return null;
 
-  const buildAction = (app: MapApp, label: string): ButtonProps => ({
-    label,
+  const buildAction = (app: MapApp): ButtonProps => ({
+    label: MAP_APP_TEXTS[app].label,
     variant: 'outlined',
     onPress() {
       device
         .openDirections(app, destination)
-        .catch(() => toasts.showToast(`${label} did not open.`));
+        .catch(() => toasts.showToast(MAP_APP_TEXTS[app].failure));
     },
   });
 
@@ -35,7 +40,7 @@ export function DirectionsButton({ restaurant }: { restaurant: Listing }) {
         isVisible={isSheetVisible}
         title="Get directions"
         message={fullAddress(restaurant)}
-        actions={[buildAction('apple', 'Apple Maps'), buildAction('google', 'Google Maps')]}
+        actions={device.mapApps.map(buildAction)}
         onClose={() => setIsSheetVisible(false)}
       />
     </>
