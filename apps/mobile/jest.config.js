@@ -17,7 +17,15 @@ const createProject = platform => ({
   testMatch: ['<rootDir>/test/*.test.{ts,tsx}'],
   transformIgnorePatterns: [`node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')})/)`],
   setupFiles: ['react-native-gesture-handler/jestSetup'],
-  setupFilesAfterEnv: ['<rootDir>/test/support/native.mocks.ts'],
+  setupFilesAfterEnv: [
+    '<rootDir>/test/support/native.mocks.ts',
+    '<rootDir>/test/support/network.mock.ts',
+  ],
 });
 
-module.exports = { projects: ['ios', 'android'].map(createProject), testTimeout: 120_000 };
+module.exports = {
+  projects: ['ios', 'android'].map(createProject),
+  testTimeout: 120_000,
+  // Each worker's server opens about 16 of PostgreSQL's 100 connections.
+  maxWorkers: 4,
+};

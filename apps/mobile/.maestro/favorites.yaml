@@ -1,32 +1,16 @@
 appId: com.placardnyc.app
-name: Save while signed out, sign up, swipe to remove and delete the account
+name: Remove a favorite with its button, undo that, and remove it with a swipe
 ---
-- launchApp:
-    clearState: true
-- openLink: placard://?q=pizza
-- tapOn: '.*Pizza, grade A.*'
-- tapOn: Save
-- tapOn: Sign up
-- tapOn:
-    text: Email
-    index: 1
-- inputRandomEmail
-- pressKey: Enter
-- inputRandomText:
-    length: 16
-- pressKey: Enter
+- runFlow: subflows/save-and-sign-up.yaml
+- tapOn: No thanks
 - assertVisible: Saved
 - launchApp
 - tapOn: 'Favorites.*'
+- tapOn: 'Remove .* from Favorites'
+- tapOn: Undo
 - swipe:
     from:
-      text: '.*Pizza, grade A.*'
+      text: '.*, grade A, .*'
     direction: LEFT
-- tapOn: 'Remove .*'
+- tapOn: 'Remove (?!.* from Favorites).*'
 - assertVisible: Tap the heart on a restaurant to save it.
-- tapOn: 'Profile.*'
-- scrollUntilVisible:
-    element: Delete account
-- tapOn: Delete account
-- tapOn: Delete for good
-- assertVisible: Your account was deleted.

@@ -1,8 +1,9 @@
 appId: com.placardnyc.app
 name: List recent closures in Brooklyn
 ---
-- launchApp
+- launchApp:
+    clearState: true
 - tapOn: 'Grade Updates.*'
 - tapOn: Recently Closed
 - tapOn: Brooklyn
-- assertVisible: '.*Closed.*Brooklyn'
+- assertVisible: '.*Closed.*, Brooklyn'

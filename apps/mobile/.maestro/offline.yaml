@@ -16,6 +16,6 @@ onFlowComplete:
 - tapOn: 'Search restaurants|Name, food, area or address'
 - inputText: pizzq
 - extendedWaitUntil:
-    visible: '.*Pizza, grade A.*'
+    visible: '.*, grade A, .*'
     timeout: 30000
 - assertVisible: 'Offline.*'

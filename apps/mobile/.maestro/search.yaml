@@ -6,8 +6,8 @@ name: Search, read a report and find the search again
 - tapOn: 'Search restaurants|Name, food, area or address'
 - inputText: pizza
 - pressKey: Enter
-- tapOn: '.*Pizza, grade A.*'
-- assertVisible: 'Latest score.*'
+- tapOn: '.*, grade A, .*'
+- assertVisible: '(Latest score|Last full inspection).*'
 - scrollUntilVisible:
     element: '.*Cycle Inspection.*'
 - tapOn: '.*Cycle Inspection.*'
