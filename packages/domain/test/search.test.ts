@@ -56,7 +56,7 @@ test.each([
   expect(searchHits({ q })[0].restaurant.name).toBe(expectedName);
 });
 
-test.each(['qzxwvk', '?!...', '川菜馆', 'constructor', '__proto__'])('"%s" matches nothing', q => {
+test.each(['qzxwvk', '?!...', 'constructor', '__proto__'])('"%s" matches nothing', q => {
   expect(searchHits({ q })).toEqual([]);
 });
 

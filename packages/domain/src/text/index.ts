@@ -7,3 +7,4 @@ export * from './numbers.text';
 export * from './phone.text';
 export * from './street.text';
 export * from './synonyms.text';
+export * from './chinese.text';

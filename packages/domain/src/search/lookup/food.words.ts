@@ -1,3 +1,5 @@
+import { listSpanishFoodWords } from './spanish.words';
+
 /**
  * Everyday words for the city's cuisines; model-labelled. A phrase is written without its spaces.
  * The first list stands for the cuisine. The second holds dishes that only some of its
@@ -8,7 +10,7 @@ const FOODS: [cuisines: string, words: string, dishes?: string][] = [
   [
     'Chinese|Chinese/Japanese|Chinese/Cuban',
     'chinese',
-    'dimsum dumpling hotpot szechuan sichuan cantonese shanghainese wonton noodle bao',
+    'dimsum dumpling hotpot szechuan sichuan cantonese shanghainese wonton noodle bao pekingduck',
   ],
   ['Coffee/Tea', 'coffee coffeeshop espresso latte', 'tea bubbletea boba matcha'],
   ['Pizza', 'pizza pizzeria', 'slice'],
@@ -95,6 +97,12 @@ for (const [cuisineList, words, dishes] of FOODS) {
   const cuisines = cuisineList.split('|');
   for (const word of words.split(' ')) FOODS_BY_WORD.set(word, { cuisines, isDish: false });
   for (const dish of dishes?.split(' ') ?? []) FOODS_BY_WORD.set(dish, { cuisines, isDish: true });
+}
+
+for (const [spanish, english] of listSpanishFoodWords()) {
+  for (const prefix of ['', 'comida', 'cocina', 'restaurante', 'restaurantes']) {
+    FOODS_BY_WORD.set(prefix + spanish, FOODS_BY_WORD.get(english)!);
+  }
 }
 
 /** `text` is a word or a phrase without spaces, singular or plural. */

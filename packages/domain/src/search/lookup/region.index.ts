@@ -12,6 +12,7 @@ import type { SearchColumns } from '../search.columns';
 import type { Region, StreetCosts } from '../search.types';
 import { locateCorner } from './corner.locator';
 import { getRowPosition, listRowsWithin } from './position.grid';
+import { SPANISH_PLACE_NAMES } from './spanish.words';
 import { createSpellingCorrector } from './spelling.corrector';
 import { toStreetWord } from './street.aligner';
 
@@ -24,8 +25,8 @@ const BOROUGH_ALIASES: Record<Borough, string[]> = {
   Manhattan: [],
   Brooklyn: ['bklyn', 'bk'],
   Queens: [],
-  Bronx: ['the bronx', 'bx'],
-  'Staten Island': ['staten is'],
+  Bronx: ['the bronx', 'el bronx', 'bx'],
+  'Staten Island': ['staten is', 'isla de staten'],
 };
 
 /** A place's key is its words without spaces, so "bed stuy" and "bedstuy" are equal. */
@@ -107,7 +108,11 @@ export function createRegionIndex(columns: SearchColumns) {
   const places = [...LANDMARKS, ...AREAS];
   const placesByKey = new Map<string, typeof places>();
   for (const place of places) {
-    for (const key of [place.name, ...place.aliases].map(name => toKey(foldWords(name)))) {
+    for (const key of [
+      place.name,
+      ...place.aliases,
+      ...(SPANISH_PLACE_NAMES[place.name] ?? []),
+    ].map(name => toKey(foldWords(name)))) {
       // Within a borough, a landmark takes precedence over an area of the same name.
       const isTaken = placesByKey.get(key)?.some(({ borough }) => borough === place.borough);
       if (!isTaken) appendToGroup(placesByKey, key, place);

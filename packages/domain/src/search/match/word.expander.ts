@@ -9,7 +9,9 @@ import type { Tolerance } from '../search.types';
 
 /** Words that describe the search, not the restaurant: "best thai food". */
 const QUERY_FILLER_WORDS = new Set(
-  'best good great top cheap food foods cuisine place places spot spots eat'.split(' '),
+  'best good great top cheap food foods cuisine place places spot spots eat mejor mejores barato barata'.split(
+    ' ',
+  ),
 );
 
 /** Correcting is the slow part of a search, so only this many words of a query get it. */

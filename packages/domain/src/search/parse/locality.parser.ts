@@ -12,6 +12,7 @@ const CITY_ENDINGS = new Set([
   'us',
   'newyorkcity',
   'newyork',
+  'nuevayork',
   'nyc',
   'ny',
 ]);

@@ -1,4 +1,4 @@
-import { foldWords, splitNearMe } from '../../text';
+import { foldWords, splitNearMe, translateChinese } from '../../text';
 import type { RegionIndex } from '../lookup/region.index';
 import { startsWithDigit } from '../lookup/street.aligner';
 import type { StreetIndex } from '../lookup/street.index';
@@ -26,16 +26,21 @@ function limitWords(allWords: string[]): string[] {
 
 /** The words that join what to where: "tacos near the ...". */
 const CONNECTORS = new Set(
-  'in near by at on around inside off the corner of and close next to'.split(' '),
+  'in near by at on around inside off the corner of and close next to en cerca de del el la'.split(
+    ' ',
+  ),
 );
 
-const FOOD_HALL = /^food (court|hall)$/;
+/** The start of "restaurante de mariscos". */
+const SPANISH_LEAD_IN = /^(restaurantes?|lugar(es)?) de /i;
+
+const ANY_RESTAURANT = /^(food (court|hall)|(mejor(es)? )?(comida|restaurantes?)|(donde )?comer)$/;
 
 function trimWhat(what: string[]): string[] {
   let end = what.length;
   while (end > 0 && CONNECTORS.has(what[end - 1]!)) end--;
   const trimmed = what.slice(0, end);
-  return trimmed.every(isOptionalWord) || FOOD_HALL.test(trimmed.join(' ')) ? [] : trimmed;
+  return trimmed.every(isOptionalWord) || ANY_RESTAURANT.test(trimmed.join(' ')) ? [] : trimmed;
 }
 
 export function createQueryParser(streets: StreetIndex, regions: RegionIndex) {
@@ -55,7 +60,7 @@ export function createQueryParser(streets: StreetIndex, regions: RegionIndex) {
   /** Returns null for a query that asks for nothing in particular, such as "food near me". */
   return function parseQuery(query: string) {
     const nearMe = splitNearMe(extractSearchText(query));
-    const { text, phone } = splitPhone(nearMe.text);
+    const { text, phone } = splitPhone(translateChinese(nearMe.text).replace(SPANISH_LEAD_IN, ''));
     const words = limitWords(foldWords(separateAddressWords(text)));
     if (nearMe.asksForNearMe && !phone && trimWhat(words).length === 0) return null;
 
