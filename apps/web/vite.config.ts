@@ -8,6 +8,11 @@ const PAGE_PATTERNS = Object.values(PAGES).map(
   path => new RegExp(`^${path.replace(/:\w+/g, '[^/?]+')}(\\?|$)`),
 );
 
+function getChunkFileName({ facadeModuleId }: { facadeModuleId?: string | null }): string {
+  const language = /locales\/(\w+)\//.exec(facadeModuleId ?? '')?.[1];
+  return language ? `assets/messages-${language}-[hash].js` : 'assets/[name]-[hash].js';
+}
+
 export default defineConfig({
   plugins: [
     createReactNativePlugins(),
@@ -17,6 +22,7 @@ export default defineConfig({
       injectRegister: 'script-defer',
       workbox: {
         globPatterns: ['**/*.{html,js,css,png,svg}'],
+        globIgnores: ['**/messages-*'],
         navigateFallbackAllowlist: PAGE_PATTERNS,
         clientsClaim: true,
         skipWaiting: true,
@@ -33,5 +39,8 @@ export default defineConfig({
       },
     }),
   ],
-  build: { chunkSizeWarningLimit: 1700 },
+  build: {
+    chunkSizeWarningLimit: 1700,
+    rolldownOptions: { output: { chunkFileNames: getChunkFileName } },
+  },
 });

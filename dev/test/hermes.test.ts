@@ -14,6 +14,8 @@ const SEARCHES = [
   ...[
     'thai astoria',
     'times square',
+    'comida china en el bronx',
+    '法拉盛 火锅',
     'Café Miraboison',
     'pizza near times square',
     'broadway & w 37th st',

@@ -2,7 +2,7 @@ import { spawnSync } from 'node:child_process';
 import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { loadSettings } from '@placard/api/settings/settings.loader';
-import { LINKED_PATH_PATTERNS } from '@placard/domain';
+import { LANGUAGES, LINKED_PATH_PATTERNS } from '@placard/domain';
 import { XMLParser } from 'fast-xml-parser';
 import { parse as parsePlist } from 'plist';
 import { describe, expect, test } from 'vitest';
@@ -86,6 +86,15 @@ describe('the Xcode project', () => {
     expect(source).toContain(`withModuleName: "${MODULE_NAME}"`);
   });
 
+  test.each(LANGUAGES)('has every permission prompt in %s', language => {
+    const path = listBuiltPaths('PBXResourcesBuildPhase').find(name =>
+      name.startsWith(`Placard/${language}`),
+    );
+    expect(readText(`ios/${path}`).match(/NS\w+UsageDescription/g)).toEqual(
+      Object.keys(info).filter(key => key.endsWith('UsageDescription')),
+    );
+  });
+
   test('declares no tracking', () => {
     expect(parsePlist(readText('ios/Placard/PrivacyInfo.xcprivacy')).NSPrivacyTracking).toBe(false);
   });
@@ -162,6 +171,13 @@ describe('the Android manifest', () => {
         path.endsWith('*') ? { pathPrefix: path.slice(0, -1) } : { path },
       ),
     ]);
+  });
+
+  test("lists the app's languages", () => {
+    const { locale } = readXml(`android/app/src/main/res/${application.localeConfig.slice(1)}.xml`)[
+      'locale-config'
+    ];
+    expect(locale.map(({ name }) => name.slice(0, 2))).toEqual(LANGUAGES);
   });
 
   test('has a value for each placeholder', () => {

@@ -1,3 +1,4 @@
 export * from './ServicesContext';
 export * from './ThemeContext';
 export * from './TodayContext';
+export * from './useTranslate';

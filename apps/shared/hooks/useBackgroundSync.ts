@@ -2,7 +2,7 @@ import { focusManager, type Query, useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { useStore } from 'zustand';
-import { useServices } from '../contexts';
+import { useLanguage, useServices } from '../contexts';
 import { hasErrorCode, QUERY_KEYS } from '../services';
 import { useIsOffline } from './useIsOffline';
 import { useUser } from './useSession';
@@ -20,7 +20,7 @@ function shouldRefetchOnReconnect(query: Query): boolean {
 }
 
 function useConnectionRecovery() {
-  const { device, connectionStore, queryClient, member } = useServices();
+  const { device, connectionStore, queryClient, member, mailLanguage } = useServices();
 
   useEffect(
     () =>
@@ -38,24 +38,29 @@ function useConnectionRecovery() {
       connectionStore.subscribe((state, previous) => {
         if (!previous.isOffline || state.isOffline) return;
         void member.syncSession();
+        void mailLanguage.retryFailedSync();
         void queryClient.refetchQueries(
           { type: 'active', predicate: shouldRefetchOnReconnect },
           { cancelRefetch: false },
         );
       }),
-    [connectionStore, queryClient, member],
+    [connectionStore, queryClient, member, mailLanguage],
   );
 }
 
 function useForegroundRefetch() {
-  const { member } = useServices();
+  const { member, language, mailLanguage } = useServices();
   useEffect(() => {
     const subscription = AppState.addEventListener('change', state => {
       focusManager.setFocused(state === 'active');
-      if (state === 'active') void member.syncSession();
+      if (state !== 'active') return;
+      void member.syncSession();
+      void mailLanguage.retryFailedSync();
+      // If the messages cannot be loaded, the current language stays.
+      language.followDevice().catch(() => undefined);
     });
     return () => subscription.remove();
-  }, [member]);
+  }, [member, language, mailLanguage]);
 }
 
 function useSessionSync() {
@@ -64,6 +69,19 @@ function useSessionSync() {
     void member.syncSession();
     return device.appleCredentials?.watchRevocation(() => void member.syncSession());
   }, [member, device]);
+}
+
+/**
+ * Syncs at launch, at sign-in and on a change of language. `user.language` is not a dependency,
+ * because two idle devices with different languages would then overwrite each other.
+ */
+function useMailLanguageSync() {
+  const { mailLanguage } = useServices();
+  const language = useLanguage();
+  const { user, query } = useUser();
+  useEffect(() => {
+    void mailLanguage.syncLanguage();
+  }, [mailLanguage, language, user?.id, query.isFetchedAfterMount]);
 }
 
 /** Each /meta response reports the catalog's version, and retries a failed download. */
@@ -96,5 +114,6 @@ export function useBackgroundSync() {
   useConnectionRecovery();
   useForegroundRefetch();
   useSessionSync();
+  useMailLanguageSync();
   useUser();
 }

@@ -1,6 +1,6 @@
 import { useMutation, useMutationState } from '@tanstack/react-query';
 import { useCallback } from 'react';
-import { useServices } from '../contexts';
+import { useServices, useTranslate } from '../contexts';
 import { executeMemberAction, getErrorMessage, hasErrorCode, type MemberAction } from '../services';
 
 const MUTATION_KEY = ['memberAction'];
@@ -16,6 +16,7 @@ interface ActionRequest {
 
 /** Returns a function that runs an action. Without a valid session, the action waits for Sign In. */
 export function useMemberAction() {
+  const t = useTranslate();
   const services = useServices();
   const { session, member, toasts } = services;
 
@@ -41,11 +42,14 @@ export function useMemberAction() {
       if (action.type !== 'removeFavorite' || !action.canUndo) return;
       const restoreFavorite = () =>
         mutate({ action: { type: 'restoreFavorite', favorite: action.favorite }, generation });
-      toasts.showToast('Removed from Favorites.', { label: 'Undo', onPress: restoreFavorite });
+      toasts.showToast(t('account.favoriteRemoved'), {
+        label: t('account.undo'),
+        onPress: restoreFavorite,
+      });
     },
     onError(error, request): void {
       if (request.generation !== member.getGeneration()) return;
-      if (!hasErrorCode(error, 'UNAUTHORIZED')) return toasts.showToast(getErrorMessage(error));
+      if (!hasErrorCode(error, 'UNAUTHORIZED')) return toasts.showToast(getErrorMessage(t, error));
       // There is a token if the member signed in again before this response arrived.
       if (session.getToken()) mutate(request);
       else deferAction(request.action);

@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { CrashBoundary, IconButton } from '../components';
 import { ICONS } from '../constants';
+import { useTranslate } from '../contexts';
 import { useSideInsetStyle, useStackNavigation } from '../hooks';
 import * as screens from '../screens';
 import type { StackParams } from '../types';
@@ -9,11 +10,15 @@ import { TabNavigator } from './TabNavigator';
 const Stack = createNativeStackNavigator<StackParams>();
 
 function CancelButton() {
+  const t = useTranslate();
   const navigation = useStackNavigation();
-  return <IconButton icon={ICONS.close} label="Cancel" onPress={() => navigation.goBack()} />;
+  return (
+    <IconButton icon={ICONS.close} label={t('common.cancel')} onPress={() => navigation.goBack()} />
+  );
 }
 
 export function StackNavigator() {
+  const t = useTranslate();
   const contentStyle = useSideInsetStyle();
   return (
     <Stack.Navigator
@@ -33,12 +38,15 @@ export function StackNavigator() {
       <Stack.Screen
         name="RestaurantDetail"
         component={screens.RestaurantDetailScreen}
-        options={{ title: 'Restaurant', headerTitle: 'Restaurant' }}
+        options={{
+          title: t('common.titles.restaurant'),
+          headerTitle: t('common.titles.restaurant'),
+        }}
       />
       <Stack.Screen
         name="InspectionReport"
         component={screens.InspectionReportScreen}
-        options={{ title: 'Inspection Report' }}
+        options={{ title: t('common.titles.inspectionReport') }}
       />
       <Stack.Screen
         name="Website"
@@ -48,48 +56,48 @@ export function StackNavigator() {
       <Stack.Screen
         name="About"
         component={screens.AboutScreen}
-        options={{ title: 'About & FAQ' }}
+        options={{ title: t('common.titles.about') }}
       />
       <Stack.Screen
         name="Privacy"
         component={screens.PrivacyScreen}
-        options={{ title: 'Privacy' }}
+        options={{ title: t('common.titles.privacy') }}
       />
       <Stack.Screen
         name="Feedback"
         component={screens.FeedbackScreen}
-        options={{ title: 'Feedback' }}
+        options={{ title: t('common.titles.feedback') }}
       />
       <Stack.Screen
         name="ResetPassword"
         component={screens.ResetPasswordScreen}
-        options={{ title: 'New Password' }}
+        options={{ title: t('common.titles.newPassword') }}
       />
       <Stack.Screen
         name="ConfirmEmail"
         component={screens.ConfirmEmailScreen}
-        options={{ title: 'Alerts' }}
+        options={{ title: t('common.titles.alerts') }}
       />
       <Stack.Screen
         name="Unsubscribe"
         component={screens.UnsubscribeScreen}
-        options={{ title: 'Alerts' }}
+        options={{ title: t('common.titles.alerts') }}
       />
       <Stack.Screen
         name="NotFound"
         component={screens.NotFoundScreen}
-        options={{ title: 'Not Found' }}
+        options={{ title: t('common.titles.notFound') }}
       />
       <Stack.Group screenOptions={{ presentation: 'modal', headerLeft: () => <CancelButton /> }}>
         <Stack.Screen
           name="SignIn"
           component={screens.SignInScreen}
-          options={{ title: 'Sign In' }}
+          options={{ title: t('common.titles.signIn') }}
         />
         <Stack.Screen
           name="ForgotPassword"
           component={screens.ForgotPasswordScreen}
-          options={{ title: 'Reset Password' }}
+          options={{ title: t('common.titles.resetPassword') }}
         />
       </Stack.Group>
     </Stack.Navigator>

@@ -7,7 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { CrashBoundary, Icon, type IconDefinition } from '../components';
 import { ICONS } from '../constants';
-import { useServices, useTheme } from '../contexts';
+import { useServices, useTheme, useTranslate } from '../contexts';
 import { useCatalogDownload, useFavorites, useSideInsetStyle } from '../hooks';
 import { FavoritesScreen, GradeUpdatesScreen, ProfileScreen, SearchScreen } from '../screens';
 import type { TabParams } from '../types';
@@ -39,6 +39,7 @@ function TabBarBackground() {
 }
 
 export function TabNavigator() {
+  const t = useTranslate();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const sceneStyle = useSideInsetStyle();
@@ -47,7 +48,7 @@ export function TabNavigator() {
   const changedCount = useFavorites().favorites.filter(favorite => favorite.changed).length;
   const favoritesBadge = changedCount > 0 && {
     tabBarBadge: changedCount,
-    tabBarAccessibilityLabel: `Favorites, ${changedCount} changed`,
+    tabBarAccessibilityLabel: t('favorites.changedTab', { count: changedCount }),
   };
 
   return (
@@ -71,22 +72,25 @@ export function TabNavigator() {
         <Tab.Screen
           name="Search"
           component={SearchScreen}
-          options={buildTabOptions('Search', ICONS.search)}
+          options={buildTabOptions(t('common.tabs.search'), ICONS.search)}
         />
         <Tab.Screen
           name="GradeUpdates"
           component={GradeUpdatesScreen}
-          options={buildTabOptions('Grade Updates', ICONS.clipboard)}
+          options={buildTabOptions(t('common.tabs.gradeUpdates'), ICONS.clipboard)}
         />
         <Tab.Screen
           name="Favorites"
           component={FavoritesScreen}
-          options={{ ...buildTabOptions('Favorites', ICONS.heart), ...favoritesBadge }}
+          options={{
+            ...buildTabOptions(t('common.tabs.favorites'), ICONS.heart),
+            ...favoritesBadge,
+          }}
         />
         <Tab.Screen
           name="Profile"
           component={ProfileScreen}
-          options={buildTabOptions('Profile', ICONS.user)}
+          options={buildTabOptions(t('common.tabs.profile'), ICONS.user)}
         />
       </Tab.Group>
     </Tab.Navigator>

@@ -1,6 +1,6 @@
 import { type Listing, positionOf } from '@placard/domain';
 import { parseHouseRange } from '@placard/domain/text';
-import { streetAddress } from '@placard/messages';
+import { formatStreetAddress, type Translate } from '@placard/messages';
 import type { MapApp } from '../types';
 
 /** A record without a borough can have a ZIP outside the city, so no city is assumed for it. */
@@ -9,13 +9,13 @@ function formatLocality({ borough, zip }: Listing): string {
 }
 
 /** Returns "lat,lng", else the URL-encoded address, else null if the record has neither. */
-export function getDestination(restaurant: Listing): string | null {
+export function getDestination(t: Translate, restaurant: Listing): string | null {
   const position = positionOf(restaurant);
   if (position) return `${position.lat},${position.lng}`;
   if (!restaurant.street) return null;
   // Map apps find one house number, not a range.
   const building = parseHouseRange(restaurant)?.[0] ?? restaurant.building;
-  const address = streetAddress({ ...restaurant, building });
+  const address = formatStreetAddress(t, { ...restaurant, building });
   return encodeURIComponent(`${address}, ${formatLocality(restaurant)}`);
 }
 

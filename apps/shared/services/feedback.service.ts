@@ -1,3 +1,4 @@
+import type { Translate } from '@placard/messages';
 import { createStore } from 'zustand';
 import type { StateStorage } from 'zustand/middleware';
 import { createPersistedStore } from './storage/persisted.store';
@@ -30,6 +31,7 @@ function generateIdempotencyKey(): string {
 export function createFeedbackService(
   storage: StateStorage,
   toasts: Toasts,
+  getTranslator: () => Translate,
   postDraft: (draft: FeedbackDraft) => Promise<void>,
 ) {
   const draftStore = createPersistedStore(storage, {
@@ -60,19 +62,21 @@ export function createFeedbackService(
   }
 
   function handleSuccess(sentDraft: FeedbackDraft) {
+    const t = getTranslator();
     if (draftStore.getState() !== sentDraft) {
       sendStore.setState({ status: 'outdated' });
-      if (openFormCount === 0) toasts.showToast('Your message was sent without your last change.');
+      if (openFormCount === 0) toasts.showToast(t('account.feedback.toasts.outdated'));
       return;
     }
     clearDraft();
-    if (openFormCount === 0) toasts.showToast('Your message was sent.');
+    if (openFormCount === 0) toasts.showToast(t('account.feedback.toasts.sent'));
     else sendStore.setState({ status: 'sent' });
   }
 
   function handleFailure(error: unknown) {
+    const t = getTranslator();
     sendStore.setState({ status: 'failed', error });
-    if (openFormCount === 0) toasts.showToast('Your message is still a draft. Send it again.');
+    if (openFormCount === 0) toasts.showToast(t('account.feedback.toasts.failed'));
   }
 
   /** Never rejects: the outcome is in `sendStore`. */

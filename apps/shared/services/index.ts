@@ -11,3 +11,4 @@ export * from './queries/query.keys';
 export * from './queries/unique.util';
 export * from './services.factory';
 export * from './timeout.util';
+export { LANGUAGE_CHOICES, type LanguageChoice } from './language.service';

@@ -7,6 +7,8 @@ import { createMemberApi, createSessionApi } from './api/member.api';
 import { createCatalogService } from './catalog/catalog.service';
 import { createCatalogStorage } from './catalog/catalog.storage';
 import { createFeedbackService } from './feedback.service';
+import { createLanguageService } from './language.service';
+import { createMailLanguageService } from './member/mail-language.service';
 import { createMemberService } from './member/member.service';
 import { createSessionService } from './member/session.service';
 import { createAccountQueries } from './queries/account.queries';
@@ -60,14 +62,24 @@ export function createServices(device: Device, apiUrl: string) {
   const session = createSessionService(device.tokenStore, () =>
     queryPersistence.removeMemberQueries(),
   );
+  const language = createLanguageService(userStorage, device);
+  const getTranslator = () => language.store.getState().t;
   const toasts = createToasts();
+  const sessionApi = createSessionApi(httpClient);
+  const mailLanguage = createMailLanguageService({
+    queryClient,
+    getToken: session.getToken,
+    getLanguage: () => language.store.getState().language,
+    putLanguage: sessionApi.setLanguage,
+  });
   const member = createMemberService({
     device,
     storage: userStorage,
     session,
-    sessionApi: createSessionApi(httpClient),
+    sessionApi,
     queryClient,
     toasts,
+    getTranslator,
     clearPersonalData,
     onAccountDeleted: userId => alertOffer.removeOffer(userId),
   });
@@ -80,7 +92,7 @@ export function createServices(device: Device, apiUrl: string) {
     ...createCityQueries(createCitySource(catalog, httpClient), cityApi, device.clock),
   };
   const recentSearches = createRecentSearches(userStorage, device.clock);
-  const feedback = createFeedbackService(userStorage, toasts, draft =>
+  const feedback = createFeedbackService(userStorage, toasts, getTranslator, draft =>
     memberApi.sendFeedback({ ...draft, appVersion: device.appVersion }),
   );
   const appearanceStore = createAppearanceStore(userStorage);
@@ -99,7 +111,7 @@ export function createServices(device: Device, apiUrl: string) {
     await queryPersistence.removeResponses();
   }
 
-  /** Loads what the first screen needs from storage. Never rejects. */
+  /** Loads what the first screen needs from storage. Rejects only if no messages can be loaded. */
   async function restoreState() {
     await migrateStorage({ ...databases, queryClient, queryPersistence }).catch(() => undefined);
     const stores = [
@@ -112,6 +124,7 @@ export function createServices(device: Device, apiUrl: string) {
     ];
     await Promise.all([
       session.restoreSession(),
+      language.restoreLanguage(),
       ...stores.map(async store => store.persist.rehydrate()),
     ]);
   }
@@ -135,6 +148,8 @@ export function createServices(device: Device, apiUrl: string) {
     connectionStore: httpClient.connectionStore,
     toasts,
     sheets: createSheets(),
+    language,
+    mailLanguage,
     restoreState,
   };
 }

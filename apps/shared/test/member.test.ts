@@ -23,6 +23,7 @@ function createTokenStore(storedToken = null) {
 async function startServices(token = null) {
   const device = {
     clock: () => new Date(),
+    locale: { getLanguageTags: () => ['en-US'], loadMessages: async () => ({}) },
     tokenStore: createTokenStore(token),
     revocationStore: createTokenStore(),
   };
@@ -79,7 +80,7 @@ test.each([
   ['UNAUTHORIZED', null],
 ])('after a logout fails with %s, the queued tokens are %s', async (code, expected) => {
   const tokenStore = createTokenStore('first');
-  const queue = createRevocationQueue(tokenStore, () => Promise.reject(new ApiError(code, '')));
+  const queue = createRevocationQueue(tokenStore, () => Promise.reject(new ApiError(code)));
   await queue.enqueueToken('second');
   await queue.revokeTokens();
   expect(await tokenStore.readToken()).toBe(expected);

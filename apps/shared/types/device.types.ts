@@ -1,4 +1,4 @@
-import type { AppleCredential, AppleSetup, Clock, Position } from '@placard/domain';
+import type { AppleCredential, AppleSetup, Clock, Language, Position } from '@placard/domain';
 import type { ComponentType, ReactNode } from 'react';
 
 export const APPEARANCES = ['system', 'light', 'dark'] as const;
@@ -73,6 +73,14 @@ export interface BlurProps {
 
 export type PositionResult = Position | 'denied' | 'unavailable';
 
+export interface DeviceLocale {
+  /** BCP 47 tags, the most preferred first. */
+  getLanguageTags: () => readonly string[];
+  loadMessages: (language: Language) => Promise<object>;
+  /** Browser only. Declares the page's language to screen readers. */
+  applyLanguage?: (language: Language) => void;
+}
+
 /** Everything that differs between platforms. Each entry point builds one and passes it in. */
 export interface Device {
   appVersion: string;
@@ -81,6 +89,7 @@ export interface Device {
   /** The host whose https links open the installed app. Null in a browser and if it is not set. */
   linkHost: string | null;
   clock: Clock;
+  locale: DeviceLocale;
   tokenStore: TokenStore;
   /** Holds the tokens of ended sessions until the server has revoked them. */
   revocationStore: TokenStore;
@@ -101,6 +110,8 @@ export interface Device {
   getPosition: () => Promise<PositionResult>;
   /** Calls `listener` now and on each change. Returns the unsubscribe function. */
   watchNetwork: (listener: (isConnected: boolean) => void) => () => void;
+  /** Browser only. Reports whether an input method is composing. Returns the unsubscribe function. */
+  watchComposition?: (listener: (isComposing: boolean) => void) => () => void;
   /** Resolves to `copied` where there is no share sheet and the clipboard was used. */
   shareContent: (content: ShareContent) => Promise<'shared' | 'copied'>;
   /** `destination` is "lat,lng" or a URL-encoded address. */

@@ -1,9 +1,7 @@
-import AxeBuilder from '@axe-core/playwright';
 import { addDowngrade } from '@placard/dev/support/api.client';
 import { getButton, logIn, openTab, submitSearch } from './support/actions';
+import { listAxeViolations } from './support/axe';
 import { expect, test } from './support/fixtures';
-
-const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 
 /** Each entry is a path, a text that shows it has loaded, and optionally a button to press. */
 const SIGNED_OUT_SCREENS = [
@@ -41,14 +39,7 @@ async function listViolations(page, screens) {
     await page.goto(path);
     await expect(page.getByText(loadedText).filter({ visible: true }).first()).toBeVisible();
     if (buttonName) await getButton(page, buttonName).click();
-    const { violations } = await new AxeBuilder({ page })
-      .options({ iframes: false })
-      .setLegacyMode()
-      .withTags(WCAG_TAGS)
-      .analyze();
-    for (const { id, nodes } of violations) {
-      descriptions.push(`${path} ${id}: ${nodes[0].html.slice(0, 200)} ${nodes[0].failureSummary}`);
-    }
+    descriptions.push(...(await listAxeViolations(page)));
   }
   return descriptions;
 }

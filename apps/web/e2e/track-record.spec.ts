@@ -7,7 +7,7 @@ const getSection = (page, name) => page.getByRole('heading', { name }).locator('
 test('the summary explains an A beside a worse inspection', async ({ page }) => {
   await page.goto('/r/90000006');
   await expect(page.getByTestId('record-summary')).toHaveText(
-    /^Holds an A from .*\. Its last full inspection, on .*, scored in the B range and found signs of mice; a hearing can change the points\.$/,
+    /^Holds an A from .*\. Its last full inspection, on .*, scored in the B range and found signs of mice\. A hearing can change the points\.$/,
   );
 });
 

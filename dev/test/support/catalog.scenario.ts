@@ -1,3 +1,4 @@
+import { TRANSLATORS } from '@placard/api/support/translators';
 import { EVENT_KINDS } from '@placard/domain';
 import {
   applyParts,
@@ -6,7 +7,12 @@ import {
   openCatalog,
   serializeCatalog,
 } from '@placard/domain/catalog';
-import { describeStanding, displayName, fullAddress, listReportNotes } from '@placard/messages';
+import {
+  describeStanding,
+  formatName,
+  formatFullAddress,
+  listReportNotes,
+} from '@placard/messages';
 
 /** Downloads, updates, stores, reopens and queries a catalog as the app does. It runs on any engine. */
 export async function runCatalogScenario({ blocks, changes, searches, ids, today }) {
@@ -23,11 +29,13 @@ export async function runCatalogScenario({ blocks, changes, searches, ids, today
     feeds: EVENT_KINDS.map(kind => catalog.listGradeEvents({ kind, days: 366 }, today)),
     alternatives: ids.map(id => catalog.findAlternatives(id)),
     branches: ids.map(id => catalog.findBranches(id)),
-    texts: details.map(detail => [
-      displayName(detail),
-      fullAddress(detail),
-      describeStanding(detail),
-      detail.inspections.map(listReportNotes),
-    ]),
+    texts: Object.values(TRANSLATORS).flatMap(t =>
+      details.map(detail => [
+        formatName(t, detail),
+        formatFullAddress(t, detail),
+        describeStanding(t, detail),
+        detail.inspections.map(inspection => listReportNotes(t, inspection)),
+      ]),
+    ),
   };
 }

@@ -1,3 +1,4 @@
+import './hermes.intl';
 import { runCatalogScenario } from './catalog.scenario';
 
 runCatalogScenario(JSON.parse(globalThis.readInput('scenario', 0))).then(

@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { cityDate, emailProblem, feedbackProblem, passwordProblem } from '../src';
+import { cityDate, validateEmail, validateFeedback, validatePassword } from '../src';
 
 test("cityDate uses New York's time zone", () => {
   expect(cityDate(new Date('2026-07-21T03:59:00Z'))).toBe('2026-07-20');
@@ -13,7 +13,7 @@ describe('input validation', () => {
     ['a', 73, false],
     ['é', 37, false],
   ])('password of "%s" × %i is valid: %s', (character, count, expected) => {
-    expect(passwordProblem(character.repeat(count)) === undefined).toBe(expected);
+    expect(validatePassword(character.repeat(count)) === undefined).toBe(expected);
   });
 
   test.each([
@@ -23,7 +23,7 @@ describe('input validation', () => {
     ['🍕', 2000, true],
     ['a', 2001, false],
   ])('feedback of "%s" × %i is valid: %s', (character, count, expected) => {
-    expect(feedbackProblem(character.repeat(count)) === undefined).toBe(expected);
+    expect(validateFeedback(character.repeat(count)) === undefined).toBe(expected);
   });
 
   test.each([
@@ -31,6 +31,6 @@ describe('input validation', () => {
     ['name@example', false],
     ['a@b.example\r\nBcc: c@d.example', false],
   ])('email %j is valid: %s', (email, expected) => {
-    expect(emailProblem(email) === undefined).toBe(expected);
+    expect(validateEmail(email) === undefined).toBe(expected);
   });
 });

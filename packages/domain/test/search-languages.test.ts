@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { AREAS, LANDMARKS } from '../src/gazetteer';
-import { findFood } from '../src/search';
+import { findFood } from '../src/search/lookup/food.words';
 import { listSpanishFoodWords, SPANISH_PLACE_NAMES } from '../src/search/lookup/spanish.words';
 import { splitNearMe } from '../src/text';
 import { buildSearch, PLACES } from './support/search.builders';

@@ -8,42 +8,55 @@ import {
 import { describeChange } from './change.messages';
 import { formatDate } from './date.messages';
 import { describeInspectionHighlight } from './highlight.messages';
-import { displayName } from './restaurant.messages';
-import { closureLine, describeDatedGrade } from './standing.messages';
-import { THEME_LABELS } from './theme.messages';
+import { joinSentences, joinWithCommas } from './list.messages';
+import { formatName } from './restaurant.messages';
+import { describeDatedGrade } from './standing.messages';
+import { formatThemeList } from './theme.messages';
+import type { Translate } from './translator';
 
-export const NEW_INSPECTION_LABEL = 'New inspection';
-
-export function formatAlertHeading(restaurant: Listing, { changes }: Alert): string {
-  const fallback = restaurant.status === 'closed' ? 'Still closed' : NEW_INSPECTION_LABEL;
-  return `${displayName(restaurant)}: ${changes.map(describeChange).join(', ') || fallback}`;
+export function formatAlertHeading(t: Translate, restaurant: Listing, { changes }: Alert): string {
+  const news =
+    joinWithCommas(
+      t,
+      changes.map(change => describeChange(t, change)),
+    ) || t(restaurant.status === 'closed' ? 'record.stillClosed' : 'record.newInspection');
+  return t('mail.alert.heading', { name: formatName(t, restaurant), news });
 }
 
-function describeFinding({ date, score, themes }: DaySummary): string {
+function describeFinding(t: Translate, { date, score, themes }: DaySummary): string {
   const pests = PESTS.filter(pest => themes.includes(pest));
-  const labels = themes
-    .filter(theme => !pests.some(pest => pest === theme))
-    .map(theme => THEME_LABELS[theme].toLowerCase());
-  const sentence = describeInspectionHighlight({ kind: 'inspection', date, score, pests });
-  return labels.length > 0 ? `${sentence} It cited: ${labels.join(', ')}.` : sentence;
+  const otherThemes = themes.filter(theme => !pests.some(pest => pest === theme));
+  return joinSentences(t, [
+    describeInspectionHighlight(t, { kind: 'inspection', date, score, pests }),
+    otherThemes.length > 0 &&
+      t('record.finding.themes', { themes: formatThemeList(t, otherThemes) }),
+  ]);
 }
 
-function describeReopening({ closedDate, reopenedDate }: Listing): string | null {
+function describeReopening(t: Translate, { closedDate, reopenedDate }: Listing): string | null {
   if (!reopenedDate) return null;
-  const reopening = `Reopened on ${formatDate(reopenedDate)}.`;
-  return closedDate ? `${closureLine({ closedDate })}. ${reopening}` : reopening;
+  const date = formatDate(t, reopenedDate);
+  return closedDate
+    ? t('record.closedAndReopenedOn', { date, closedDate: formatDate(t, closedDate) })
+    : t('record.reopenedOn', { date });
 }
 
 /** Returns the paragraphs of a mail about `restaurant`. Each is true of its present record. */
-export function describeAlert(restaurant: Listing, { changes, finding }: Alert): string[] {
+export function describeAlert(
+  t: Translate,
+  restaurant: Listing,
+  { changes, finding }: Alert,
+): string[] {
   const hasReopened = changes.some(
     ({ kind }) => kind === 'reopened' || kind === 'closedAndReopened',
   );
   const highlight = restaurant.listed ? getInspectionHighlight(restaurant) : null;
   return [
-    hasReopened ? describeReopening(restaurant) : null,
-    describeDatedGrade(restaurant),
-    finding && describeFinding(finding),
-    highlight && highlight.date !== finding?.date ? describeInspectionHighlight(highlight) : null,
+    hasReopened ? describeReopening(t, restaurant) : null,
+    describeDatedGrade(t, restaurant),
+    finding && describeFinding(t, finding),
+    highlight && highlight.date !== finding?.date
+      ? describeInspectionHighlight(t, highlight)
+      : null,
   ].filter(paragraph => paragraph !== null);
 }

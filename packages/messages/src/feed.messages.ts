@@ -1,123 +1,110 @@
 import {
-  BAND_FLOORS,
   type CalendarDate,
   type DaySummary,
-  type EventKind,
-  FEED_DAYS,
   type GradeEvent,
   isAwarded,
   PESTS,
   type Theme,
 } from '@placard/domain';
-import { countOf } from './count.messages';
 import { formatShortDate } from './date.messages';
 import { formatBandScore } from './highlight.messages';
-import { formatPests, THEME_LABELS } from './theme.messages';
-
-export const FEED_LABELS: Record<EventKind, string> = {
-  graded: 'Recently Graded',
-  closed: 'Recently Closed',
-  reopened: 'Recently Reopened',
-  poorScore: 'Poor Scores',
-};
-
-export const EMPTY_FEED_TITLES: Record<EventKind, string> = {
-  graded: `None graded in the last ${FEED_DAYS} days.`,
-  closed: `None closed in the last ${FEED_DAYS} days.`,
-  reopened: `None reopened in the last ${FEED_DAYS} days.`,
-  poorScore: `No poor scores in the last ${FEED_DAYS} days.`,
-};
-
-export const EMPTY_FILTERED_FEED_TITLE = `None match in the last ${FEED_DAYS} days.`;
-
-export const POOR_SCORES_NOTE = `Last scored ${BAND_FLOORS.C} points or more. The letter in the window may be unchanged.`;
-
-export const formatSectionCount = (count: number) => countOf(count, 'restaurant');
-
-const joinFacts = (facts: (string | null | false)[]) => facts.filter(Boolean).join(' · ');
+import { joinFacts } from './list.messages';
+import { formatPoints } from './quantity.messages';
+import { formatPests, formatTheme, formatThemeList } from './theme.messages';
+import type { Translate } from './translator';
 
 const isPest = (theme: Theme) => PESTS.some(pest => pest === theme);
 
 /** Names sewage and every pest, or else the first of `themes`, and counts the rest: "rats, mice +2". */
-function formatThemes(themes: Theme[]): string {
+function formatThemes(t: Translate, themes: Theme[]): string {
   const worst = themes.filter(theme => theme === 'sewage' || isPest(theme));
   const named = worst.length > 0 ? worst : themes.slice(0, 1);
-  const labels = named.map(theme => THEME_LABELS[theme].toLowerCase()).join(', ');
+  const labels = formatThemeList(t, named);
   return themes.length > named.length ? `${labels} +${themes.length - named.length}` : labels;
 }
 
 /** `themes` on a line of their own: "Signs of mice +2 more". Empty without any. */
-export function describeThemes(themes: Theme[]): string {
+export function describeThemes(t: Translate, themes: Theme[]): string {
   const [firstTheme] = themes;
   if (!firstTheme) return '';
   const pests = PESTS.filter(pest => themes.includes(pest));
   const isFirstNamed = !isPest(firstTheme);
   const named = joinFacts([
-    isFirstNamed && THEME_LABELS[firstTheme],
-    pests.length > 0 && `Signs of ${formatPests(pests)}`,
+    isFirstNamed && formatTheme(t, firstTheme),
+    pests.length > 0 && t('feed.signsOfPests', { pests: formatPests(t, pests) }),
   ]);
-  const otherCount = themes.length - pests.length - Number(isFirstNamed);
-  return otherCount > 0 ? `${named} +${otherCount} more` : named;
+  const count = themes.length - pests.length - Number(isFirstNamed);
+  return count > 0 ? t('feed.moreThemes', { themes: named, count }) : named;
 }
 
 type Finding = Pick<DaySummary, 'score' | 'themes'>;
 
 /** "B range, 21 points · mice", or "21 points · mice" without `hasBand`. */
 export function formatFinding(
+  t: Translate,
   { score, themes }: Finding,
   { hasBand }: { hasBand: boolean },
 ): string {
-  const points = score !== null && (hasBand ? formatBandScore(score) : countOf(score, 'point'));
-  return points ? joinFacts([points, formatThemes(themes)]) : describeThemes(themes);
+  if (score === null) return describeThemes(t, themes);
+  return joinFacts([
+    hasBand ? formatBandScore(t, score) : formatPoints(t, score),
+    formatThemes(t, themes),
+  ]);
 }
 
 /** "Jul 9: C range, 68 points · rats". Empty if the day has no score and no theme. */
 export function formatDatedFinding(
-  finding: DaySummary,
+  t: Translate,
+  day: DaySummary,
   options: { hasBand: boolean },
   today: CalendarDate,
 ): string {
-  const facts = formatFinding(finding, options);
-  return facts && `${formatShortDate(finding.date, today)}: ${facts}`;
+  const finding = formatFinding(t, day, options);
+  return finding && t('feed.datedFinding', { date: formatShortDate(t, day.date, today), finding });
 }
 
 /** What closed a restaurant that has since reopened. Empty if the day has no score and no theme. */
-export function formatClosingFinding(finding: Finding): string {
-  const facts = formatFinding(finding, { hasBand: false });
-  return facts && `At closing: ${facts}`;
+export function formatClosingFinding(t: Translate, day: Finding): string {
+  const finding = formatFinding(t, day, { hasBand: false });
+  return finding && t('feed.closingFinding', { finding });
 }
 
 /** "Closed Jul 11 · Reopened Jul 14" */
 export function formatClosureDates(
+  t: Translate,
   { startDate, endDate }: NonNullable<GradeEvent['closure']>,
   today: CalendarDate,
 ): string {
   return joinFacts([
-    startDate && `Closed ${formatShortDate(startDate, today)}`,
-    endDate && `Reopened ${formatShortDate(endDate, today)}`,
+    startDate && t('feed.closed', { date: formatShortDate(t, startDate, today) }),
+    endDate && t('feed.reopened', { date: formatShortDate(t, endDate, today) }),
   ]);
 }
 
 /** For a `closed` event of a restaurant that is closed now: "Closed Jul 18 · Last grade: A". */
-export function formatOngoingClosure(event: GradeEvent, today: CalendarDate): string {
-  const day = formatShortDate(event.closure?.startDate ?? event.date, today);
-  const { currentGrade } = event.restaurant;
-  if (!isAwarded(currentGrade))
-    return event.stillClosed ? `Still closed since ${day}` : `Closed ${day}`;
-  return event.stillClosed
-    ? `Still closed since ${day} · Last: ${currentGrade}`
-    : `Closed ${day} · Last grade: ${currentGrade}`;
+export function formatOngoingClosure(t: Translate, event: GradeEvent, today: CalendarDate): string {
+  const {
+    stillClosed,
+    restaurant: { currentGrade },
+  } = event;
+  const date = formatShortDate(t, event.closure?.startDate ?? event.date, today);
+  const grade = currentGrade === 'Pending' ? t('feed.pending') : currentGrade;
+  return joinFacts([
+    t(stillClosed ? 'feed.stillClosed' : 'feed.closed', { date }),
+    isAwarded(currentGrade) && t(stillClosed ? 'feed.lastGradeShort' : 'feed.lastGrade', { grade }),
+  ]);
 }
 
 /** For a closure that came after a row's event: "Closed since Jul 18 · rats". */
 export function formatLaterClosure(
+  t: Translate,
   closure: { startDate: CalendarDate; endDate: CalendarDate | null; themes: Theme[] },
   today: CalendarDate,
 ): string {
-  const start = formatShortDate(closure.startDate, today);
-  const end = closure.endDate && formatShortDate(closure.endDate, today);
+  const date = formatShortDate(t, closure.startDate, today);
+  const endDate = closure.endDate && formatShortDate(t, closure.endDate, today);
   return joinFacts([
-    end ? `Closed ${start} to ${end}` : `Closed since ${start}`,
-    formatThemes(closure.themes),
+    endDate ? t('feed.closedBetween', { date, endDate }) : t('feed.closedSince', { date }),
+    formatThemes(t, closure.themes),
   ]);
 }

@@ -4,45 +4,51 @@ import {
   type InspectionHighlight,
   scoreBand,
 } from '@placard/domain';
-import { countOf } from './count.messages';
 import { formatDate, formatShortDate } from './date.messages';
-import { formatPests, THEME_LABELS } from './theme.messages';
-
-export const UNLISTED_LABEL = "No longer in the city's records";
+import { joinFacts } from './list.messages';
+import { formatPoints } from './quantity.messages';
+import { formatPests, formatThemeList } from './theme.messages';
+import type { Translate } from './translator';
 
 /** The band comes first, because a bare high number reads as a good score. */
-export const formatBandScore = (score: number) =>
-  `${scoreBand(score)} range, ${countOf(score, 'point')}`;
+export function formatBandScore(t: Translate, score: number): string {
+  return t('record.bandScore', { band: scoreBand(score), count: score });
+}
 
-function formatInspectionLine({ date, score, pests }: InspectionHighlight, today: CalendarDate) {
-  const day = formatShortDate(date, today);
-  if (score === null) return `${day} inspection: signs of ${formatPests(pests)}`;
-  if (pests.length === 0) return `${day} inspection: ${formatBandScore(score)}`;
-  return `${day} inspection: ${formatBandScore(score)} · ${pests.join(', ')}`;
+function formatInspectionLine(t: Translate, highlight: InspectionHighlight, today: CalendarDate) {
+  const { score, pests } = highlight;
+  const date = formatShortDate(t, highlight.date, today);
+  if (score === null) return t('record.highlight.pests', { date, pests: formatPests(t, pests) });
+  return joinFacts([
+    t('record.highlight.score', { date, score: formatBandScore(t, score) }),
+    formatThemeList(t, pests),
+  ]);
 }
 
 /** The line under a row. */
-export function formatHighlight(highlight: Highlight, today: CalendarDate): string {
+export function formatHighlight(t: Translate, highlight: Highlight, today: CalendarDate): string {
   switch (highlight.kind) {
     case 'unlisted':
-      return UNLISTED_LABEL;
+      return t('record.standings.Unlisted');
     case 'clean':
-      return 'Clean record';
+      return t('record.clean');
     case 'inspection':
-      return formatInspectionLine(highlight, today);
-    case 'closed': {
-      const closure = `Closed by health department ${formatShortDate(highlight.date, today)}`;
-      const themes = highlight.themes.map(theme => THEME_LABELS[theme].toLowerCase());
-      return themes.length > 0 ? `${closure} · ${themes.join(', ')}` : closure;
-    }
+      return formatInspectionLine(t, highlight, today);
+    case 'closed':
+      return joinFacts([
+        t('record.highlight.closed', { date: formatShortDate(t, highlight.date, today) }),
+        formatThemeList(t, highlight.themes),
+      ]);
   }
 }
 
 /** The same fact as a sentence, for a reader who does not know the scoring. */
-export function describeInspectionHighlight({ date, score, pests }: InspectionHighlight): string {
-  const day = formatDate(date);
-  if (score === null) return `An inspection on ${day} found signs of ${formatPests(pests)}.`;
-  const range = `${scoreBand(score)} range (${countOf(score, 'point')}; lower is better)`;
-  if (pests.length === 0) return `An inspection on ${day} scored in the ${range}.`;
-  return `An inspection on ${day} scored in the ${range} and found signs of ${formatPests(pests)}.`;
+export function describeInspectionHighlight(
+  t: Translate,
+  { date, score, pests }: InspectionHighlight,
+): string {
+  const values = { date: formatDate(t, date), pests: formatPests(t, pests) };
+  if (score === null) return t('record.finding.pests', values);
+  const key = pests.length === 0 ? 'record.finding.score' : 'record.finding.scoreAndPests';
+  return t(key, { ...values, band: scoreBand(score), points: formatPoints(t, score) });
 }

@@ -1,9 +1,10 @@
-import type { Listing } from '@placard/domain';
+import type { Borough, Listing } from '@placard/domain';
 import { ordinal, parseHouseRange } from '@placard/domain/text';
 import { setForReading } from './capitals.messages';
+import type { Translate } from './translator';
 
-export function displayName({ name }: Pick<Listing, 'name'>): string {
-  return name ? setForReading(name) : 'Name not on file';
+export function formatName(t: Translate, { name }: Pick<Listing, 'name'>): string {
+  return name ? setForReading(name) : t('record.noName');
 }
 
 const NUMBERED_STREET =
@@ -14,9 +15,16 @@ export function formatStreet(street: string): string {
   return setForReading(street).replace(NUMBERED_STREET, ordinal);
 }
 
+export const formatBorough = (t: Translate, borough: Borough) => t(`record.boroughs.${borough}`);
+
 /** "Astoria, Queens". Empty where the city gives neither. */
-export function formatLocality(place: Pick<Listing, 'neighborhood' | 'borough'>): string {
-  return [place.neighborhood, place.borough].filter(Boolean).join(', ');
+export function formatLocality(
+  t: Translate,
+  place: Pick<Listing, 'neighborhood' | 'borough'>,
+): string {
+  return [place.neighborhood, place.borough && formatBorough(t, place.borough)]
+    .filter(Boolean)
+    .join(', ');
 }
 
 type Address = Pick<Listing, 'building' | 'street' | 'borough'>;
@@ -32,19 +40,20 @@ function formatBuilding(address: Address): string | null {
 }
 
 /** "59 West 37th Street" */
-export function streetAddress(address: Address): string {
-  if (!address.street) return 'Address not on file';
+export function formatStreetAddress(t: Translate, address: Address): string {
+  if (!address.street) return t('record.noAddress');
   const street = formatStreet(address.street);
   const building = formatBuilding(address);
   return building ? `${building} ${street}` : street;
 }
 
-/** "59 West 37th Street, Manhattan 10018" */
-export function fullAddress(
+/** "59 West 37th Street, Manhattan 10018", as published in every language. */
+export function formatFullAddress(
+  t: Translate,
   place: Pick<Listing, 'building' | 'street' | 'borough' | 'zip'>,
 ): string {
   const area = [place.borough, place.zip].filter(Boolean).join(' ');
-  return [streetAddress(place), area].filter(Boolean).join(', ');
+  return [formatStreetAddress(t, place), area].filter(Boolean).join(', ');
 }
 
 export function formatPhone(digits: string): string {
@@ -52,6 +61,6 @@ export function formatPhone(digits: string): string {
 }
 
 /** The link that people share and that alerts carry. */
-export function restaurantLink(publicUrl: string, id: string): string {
+export function buildRestaurantLink(publicUrl: string, id: string): string {
   return `${publicUrl}/r/${encodeURIComponent(id)}`;
 }

@@ -1,12 +1,13 @@
-import type { Borough, Filters, SearchInterpretation } from '@placard/domain';
-import { countOf } from './count.messages';
+import { type Borough, BOROUGHS, type Filters, type SearchInterpretation } from '@placard/domain';
 import { formatRestaurantCount } from './cuisine.messages';
+import { joinFacts } from './list.messages';
 import { formatDistance } from './quantity.messages';
-import { formatStreet } from './restaurant.messages';
+import { formatBorough, formatStreet } from './restaurant.messages';
+import type { Translate } from './translator';
 
 export type SearchPlace = NonNullable<SearchInterpretation['place']>;
 
-const PREPOSITIONS: Record<SearchPlace['kind'], string> = {
+const PREPOSITIONS: Record<SearchPlace['kind'], 'in' | 'on' | 'at' | 'near'> = {
   area: 'in',
   venue: 'at',
   landmark: 'near',
@@ -15,18 +16,11 @@ const PREPOSITIONS: Record<SearchPlace['kind'], string> = {
   address: 'at',
 };
 
-const AREA_WITH_ARTICLE =
-  /^(?!The )(.*Bronx|(East|West) Village|.+ (Side|District|Shore)|Rockaways)$/;
+const AREA_WITH_ARTICLE = /^((East|West) Village|.+ (Side|District|Shore)|Rockaways)$/;
 const LANDMARK_WITH_ARTICLE =
-  /^(?!The )(.*Museum.*|High Line|Oculus|United Nations|World Trade Center|Shops .+|.+ (Building|District|Exchange|Zoo|Botanic(al)? Garden))$/;
+  /^(.*Museum.*|High Line|Oculus|United Nations|World Trade Center|Shops .+|.+ (Building|District|Exchange|Zoo|Botanic(al)? Garden))$/;
 /** New Yorkers eat "on" the Upper West Side and "on" Staten Island, but "in" Coney Island. */
 const AREA_WITH_ON = /^(?!Coney ).+ (Side|Island|Shore)$/;
-
-const ORDER_LABELS = {
-  nearest: 'nearest first',
-  cleanest: 'cleanest first',
-  latest: 'latest inspections first',
-};
 
 /** Formats the street alone, so that "100 AVENUE A" does not become "100th Avenue A". */
 function formatAddress(address: string): string {
@@ -35,16 +29,18 @@ function formatAddress(address: string): string {
 }
 
 /** The name as it reads inside a sentence: "the Bronx", "5th Avenue & West 23rd Street". */
-function formatPlaceName({ kind, name }: SearchPlace): string {
+function formatPlaceName(t: Translate, { kind, name }: SearchPlace): string {
   if (kind === 'address') return formatAddress(name);
   if (kind === 'corner' || kind === 'street') return formatStreet(name);
+  const borough = BOROUGHS.find(value => value === name);
+  if (borough) return borough === 'Bronx' ? t('results.theBronx') : formatBorough(t, borough);
   const pattern = kind === 'area' ? AREA_WITH_ARTICLE : LANDMARK_WITH_ARTICLE;
-  return pattern.test(name) ? `the ${name}` : name.replace(/^The /, 'the ');
+  const hasArticle = pattern.test(name) || name.startsWith('The ');
+  return hasArticle ? t('results.nameWithArticle', { name: name.replace(/^The /, '') }) : name;
 }
 
-function formatPlacePhrase(place: SearchPlace): string {
-  const takesOn = place.kind === 'area' && AREA_WITH_ON.test(place.name);
-  return `${takesOn ? 'on' : PREPOSITIONS[place.kind]} ${formatPlaceName(place)}`;
+function getPreposition({ kind, name }: SearchPlace) {
+  return kind === 'area' && AREA_WITH_ON.test(name) ? 'on' : PREPOSITIONS[kind];
 }
 
 export interface ResultsSummary {
@@ -54,13 +50,13 @@ export interface ResultsSummary {
   areAllSimilar: boolean;
   filters: Filters;
   /** Null when the results are ordered by how well they match. */
-  order: keyof typeof ORDER_LABELS | null;
+  order: 'nearest' | 'cleanest' | 'latest' | null;
 }
 
 /** Says how the query was read: "15 Thai restaurants in Astoria · nearest first". */
-export function formatResultsHeading(summary: ResultsSummary): string {
+export function formatResultsHeading(t: Translate, summary: ResultsSummary): string {
   const { interpretation, total, areAllSimilar, filters, order } = summary;
-  if (areAllSimilar) return `No exact match · ${countOf(total, 'similar restaurant')}`;
+  if (areAllSimilar) return t('results.onlySimilar', { count: total });
 
   const { matchCount, place: queryPlace } = interpretation;
   const areaName = filters.neighborhood ?? filters.borough;
@@ -70,49 +66,45 @@ export function formatResultsHeading(summary: ResultsSummary): string {
   const isNameMissing = matchCount === 0 && interpretation.cuisine === null;
   const cuisine = filters.cuisine ?? interpretation.cuisine;
 
-  const sentence = [
-    isNameMissing ? 'No match' : formatRestaurantCount(matchCount, cuisine),
-    place && formatPlacePhrase(place),
-    hasUnnamedFilter && 'with these filters',
-  ]
-    .filter(Boolean)
-    .join(' ');
-  return order && matchCount > 0 ? `${sentence} · ${ORDER_LABELS[order]}` : sentence;
+  let subject = isNameMissing
+    ? t('results.noMatch')
+    : formatRestaurantCount(t, matchCount, cuisine);
+  if (place)
+    subject = t(`results.located.${getPreposition(place)}`, {
+      subject,
+      place: formatPlaceName(t, place),
+    });
+  if (hasUnnamedFilter) subject = t('results.filtered', { subject });
+  return joinFacts([subject, matchCount > 0 && order && t(`results.orders.${order}`)]);
 }
 
 /** Introduces the results that are not in `place`. */
-export function formatOutsideHeading(place: SearchPlace): string {
-  const name = formatPlaceName(place);
-  if (place.kind === 'area' || place.kind === 'venue') return `Nearest outside ${name}`;
-  if (place.kind === 'street' || place.kind === 'address') return `Nearest to ${name}`;
-  return `Farther from ${name}`;
+export function formatOutsideHeading(t: Translate, place: SearchPlace): string {
+  const values = { place: formatPlaceName(t, place) };
+  if (place.kind === 'area' || place.kind === 'venue') return t('results.nearestOutside', values);
+  if (place.kind === 'street' || place.kind === 'address') return t('results.nearestTo', values);
+  return t('results.fartherFrom', values);
 }
 
 /** "0.3 mi from Times Square". A bare distance would read as the distance from the user. */
-export function formatDistanceFromPlace(meters: number, place: SearchPlace): string {
-  const distance = formatDistance(meters);
-  if (place.kind === 'corner') return `${distance} from that corner`;
-  if (place.kind === 'address') return `${distance} from that address`;
-  return `${distance} from ${formatPlaceName(place)}`;
+export function formatDistanceFromPlace(t: Translate, meters: number, place: SearchPlace): string {
+  const distance = formatDistance(t, meters);
+  if (place.kind === 'corner') return t('results.distanceFromCorner', { distance });
+  if (place.kind === 'address') return t('results.distanceFromAddress', { distance });
+  return t('results.distanceFromPlace', { distance, place: formatPlaceName(t, place) });
 }
 
 /** `restaurantCount` is undefined until the server has reported it. */
-export function formatSearchScope(restaurantCount: number | undefined): string {
-  const scope = restaurantCount ? countOf(restaurantCount, 'restaurant') : 'restaurants';
-  return `Health grades and full reports for ${scope} in New York City.`;
+export function formatSearchScope(t: Translate, restaurantCount: number | undefined): string {
+  return restaurantCount
+    ? t('results.countedScope', { count: restaurantCount })
+    : t('results.scope');
 }
 
 /** "Neighborhoods in the Bronx" */
-export function formatNeighborhoodsTitle(borough: Borough | undefined): string {
-  if (!borough) return 'Neighborhood';
-  return `Neighborhoods ${formatPlacePhrase({ kind: 'area', name: borough })}`;
-}
-
-/** The accessible name of a control that shows its value: "Cuisine: Thai". */
-export function formatSelectionLabel(name: string, value: string | undefined): string {
-  return value === undefined ? name : `${name}: ${value}`;
-}
-
-export function formatRemoveSearchLabel(query: string): string {
-  return `Remove ${query} from recent searches`;
+export function formatNeighborhoodsTitle(t: Translate, borough: Borough | undefined): string {
+  if (!borough) return t('results.neighborhood');
+  const place = { kind: 'area', name: borough } as const;
+  const context = getPreposition(place) === 'on' ? 'on' : undefined;
+  return t('results.neighborhoodsIn', { context, place: formatPlaceName(t, place) });
 }

@@ -6,53 +6,50 @@ import {
   type Standing,
 } from '@placard/domain';
 import { formatDate } from './date.messages';
-import { describeInspectionHighlight, UNLISTED_LABEL } from './highlight.messages';
+import { describeInspectionHighlight } from './highlight.messages';
+import { joinSentences } from './list.messages';
+import type { Translate } from './translator';
 
-export const STANDING_LABELS: Record<Standing, string> = {
-  A: 'Grade A',
-  B: 'Grade B',
-  C: 'Grade C',
-  Pending: 'Grade Pending',
-  NotYetGraded: 'Not Yet Graded',
-  None: 'No grade on record',
-  Closed: 'Closed by health department',
-  Unlisted: UNLISTED_LABEL,
-};
+export const formatStanding = (t: Translate, standing: Standing) =>
+  t(`record.standings.${standing}`);
 
 /** "A", "Grade Pending": how a grade reads inside a change such as "A → B". */
-export function gradeName(grade: Grade): string {
-  return isLetter(grade) ? grade : STANDING_LABELS[grade];
+export function formatGrade(t: Translate, grade: Grade): string {
+  return isLetter(grade) ? grade : formatStanding(t, grade);
 }
 
-/** The standing as a screen reader says it after a name: "grade A". */
-export function speakStanding(standing: Standing): string {
-  const hasLetter = standing !== 'Closed' && standing !== 'Unlisted' && isLetter(standing);
-  return hasLetter ? `grade ${standing}` : STANDING_LABELS[standing];
-}
-
-export function closureLine({ closedDate }: Pick<Listing, 'closedDate'>): string {
-  return STANDING_LABELS.Closed + (closedDate ? ` on ${formatDate(closedDate)}` : '');
+export function formatClosure(t: Translate, { closedDate }: Pick<Listing, 'closedDate'>): string {
+  return closedDate
+    ? t('record.closedOn', { date: formatDate(t, closedDate) })
+    : formatStanding(t, 'Closed');
 }
 
 /** The grade with its date, after any closure. */
-export function describeDatedGrade(restaurant: Listing): string {
-  const { listed, status, currentGrade, gradeDate } = restaurant;
-  if (!listed) return `${UNLISTED_LABEL}.`;
-  const label = STANDING_LABELS[currentGrade];
-  const grade = gradeDate ? `${label} (${formatDate(gradeDate)})` : label;
-  return status === 'closed'
-    ? `${closureLine(restaurant)}. Last on record: ${grade}.`
-    : `${grade}.`;
+export function describeDatedGrade(t: Translate, restaurant: Listing): string {
+  const { listed, status, closedDate, currentGrade, gradeDate } = restaurant;
+  if (!listed) return t('record.gradeSentence', { grade: formatStanding(t, 'Unlisted') });
+  const label = formatStanding(t, currentGrade);
+  const grade = gradeDate
+    ? t('record.datedGrade', { grade: label, date: formatDate(t, gradeDate) })
+    : label;
+  return status === 'closed' && closedDate
+    ? t('record.closedWithGrade', { grade, date: formatDate(t, closedDate) })
+    : t('record.gradeSentence', { grade });
 }
 
 /** The standing in full sentences, for text that travels without the app: shares and previews. */
-export function describeStanding(restaurant: Listing): string {
-  if (!restaurant.listed) return describeDatedGrade(restaurant);
+export function describeStanding(t: Translate, restaurant: Listing): string {
+  if (!restaurant.listed) return describeDatedGrade(t, restaurant);
   const highlight = getInspectionHighlight(restaurant);
-  const sentences = [
-    describeDatedGrade(restaurant),
-    highlight && describeInspectionHighlight(highlight),
-    restaurant.cleanRecord && 'Clean record.',
-  ];
-  return sentences.filter(Boolean).join(' ');
+  return joinSentences(t, [
+    describeDatedGrade(t, restaurant),
+    highlight && describeInspectionHighlight(t, highlight),
+    restaurant.cleanRecord && t('record.cleanSentence'),
+  ]);
+}
+
+/** The standing as a screen reader says it after a name: "grade A". */
+export function speakStanding(t: Translate, standing: Standing): string {
+  const hasLetter = standing !== 'Closed' && standing !== 'Unlisted' && isLetter(standing);
+  return hasLetter ? t('record.spokenGrade', { grade: standing }) : formatStanding(t, standing);
 }

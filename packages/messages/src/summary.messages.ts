@@ -1,85 +1,112 @@
 import {
   type CalendarDate,
   type Inspection,
-  isLetter,
   type Listing,
   listPestSightings,
   type RecordSummary,
 } from '@placard/domain';
-import { countOf } from './count.messages';
 import { formatAge, formatDate, formatShortDate } from './date.messages';
+import { joinSentences } from './list.messages';
+import { formatPoints } from './quantity.messages';
 import { formatInspectionType } from './report.messages';
 import { formatPests } from './theme.messages';
-
-const LETTER_PHRASES = { A: 'an A', B: 'a B', C: 'a C' };
+import type { Translate } from './translator';
 
 /** The first sentence on Detail. Returns null for an unlisted restaurant, which has no current grade. */
-export function describeGrade(restaurant: Listing, today: CalendarDate): string | null {
-  const { listed, status, currentGrade, gradeDate, lastInspectionDate } = restaurant;
+export function describeGrade(
+  t: Translate,
+  restaurant: Listing,
+  today: CalendarDate,
+): string | null {
+  const { listed, status, currentGrade: grade, gradeDate, lastInspectionDate } = restaurant;
   if (!listed) return null;
-  if (!lastInspectionDate) return 'Has no inspection on record yet.';
-  if (!gradeDate) return 'Has no letter grade on record.';
+  if (!lastInspectionDate) return t('record.grade.neverInspected');
+  if (!gradeDate) return t('record.grade.none');
+  return t(status === 'closed' ? 'record.grade.last' : 'record.grade.current', {
+    context: grade === 'A' || grade === 'Pending' ? grade : undefined,
+    grade,
+    date: formatDate(t, gradeDate),
+    age: formatAge(t, gradeDate, today),
+  });
+}
 
-  const grade = isLetter(currentGrade) ? LETTER_PHRASES[currentGrade] : 'Grade Pending';
-  const date = formatDate(gradeDate);
-  if (status === 'closed') return `Its last grade on record is ${grade}, from ${date}.`;
-  const age = formatAge(gradeDate, today);
-  return isLetter(currentGrade)
-    ? `Holds ${grade} from ${date}, ${age}.`
-    : `Was given ${grade} on ${date}, ${age}.`;
+function getSightingValues(
+  t: Translate,
+  { date, pests }: Listing['pestSightings'][number],
+  today: CalendarDate,
+) {
+  return { pestDate: formatShortDate(t, date, today), pests: formatPests(t, pests) };
 }
 
 type LastFullInspection = Extract<RecordSummary, { kind: 'lastFullInspection' }>;
 
-function describeLastFullInspection(summary: LastFullInspection, today: CalendarDate): string {
-  const { date, isGradeInspection, band, sighting } = summary;
-  const subject = isGradeInspection
-    ? 'That inspection'
-    : `Its last full inspection, on ${formatShortDate(date, today)},`;
-  if (!sighting) return `${subject} scored in the ${band} range`;
-  const pests = formatPests(sighting.pests);
-  if (sighting.date === date)
-    return `${subject} scored in the ${band} range and found signs of ${pests}`;
-  const sightingDate = formatShortDate(sighting.date, today);
-  return `${subject} scored in the ${band} range, and a visit on ${sightingDate} found signs of ${pests}`;
+function describeLastFullInspection(
+  t: Translate,
+  summary: LastFullInspection,
+  today: CalendarDate,
+): string {
+  const { date, isGradeInspection, band, sighting, mayHaveHearing } = summary;
+  const pestVariant = sighting?.date === date ? 'pests' : 'laterPests';
+  const variant = sighting ? pestVariant : 'score';
+  const result = t(
+    isGradeInspection ? `record.summary.graded.${variant}` : `record.summary.lastFull.${variant}`,
+    {
+      band,
+      date: formatShortDate(t, date, today),
+      ...(sighting && getSightingValues(t, sighting, today)),
+    },
+  );
+  return joinSentences(t, [result, mayHaveHearing && t('record.summary.hearing')]);
 }
 
 /** The second sentence on Detail. "That inspection" is the one that `describeGrade` dates. */
-export function describeRecord(summary: RecordSummary, today: CalendarDate): string {
-  const formatDay = ({ date }: { date: CalendarDate }) => formatShortDate(date, today);
+export function describeRecord(t: Translate, summary: RecordSummary, today: CalendarDate): string {
   switch (summary.kind) {
     case 'clean':
-      return `Its last ${summary.inspectionCount} full inspections scored in the A range, with no rats, mice or roaches cited.`;
+      return t('record.summary.clean', { inspectionCount: summary.inspectionCount });
     case 'noFullInspection':
       return summary.sighting
-        ? `No full inspection is on record, but a visit on ${formatDay(summary.sighting)} found signs of ${formatPests(summary.sighting.pests)}.`
-        : 'No full inspection is on record.';
+        ? t(
+            'record.summary.noFullInspectionButPests',
+            getSightingValues(t, summary.sighting, today),
+          )
+        : t('record.summary.noFullInspection');
     case 'earlierPests':
-      return `That inspection cited no rats, mice or roaches, but one on ${formatDay(summary.sighting)} found signs of ${formatPests(summary.sighting.pests)}.`;
+      return t('record.summary.earlierPests', getSightingValues(t, summary.sighting, today));
     case 'earlierScore':
-      return `An earlier inspection, on ${formatDay(summary)}, scored in the ${summary.band} range.`;
-    case 'lastFullInspection': {
-      const result = describeLastFullInspection(summary, today);
-      return summary.mayHaveHearing ? `${result}; a hearing can change the points.` : `${result}.`;
-    }
+      return t('record.summary.earlierScore', {
+        date: formatShortDate(t, summary.date, today),
+        band: summary.band,
+      });
+    case 'lastFullInspection':
+      return describeLastFullInspection(t, summary, today);
   }
 }
 
 /** The small line under Detail's score scale. */
-export function describePartialVisit(inspection: Inspection, today: CalendarDate): string {
+export function describePartialVisit(
+  t: Translate,
+  inspection: Inspection,
+  today: CalendarDate,
+): string {
   const [sighting] = listPestSightings([inspection]);
-  const points = countOf(inspection.score ?? 0, 'point');
-  const visit = `${formatShortDate(inspection.date, today)} ${formatInspectionType(inspection).toLowerCase()}`;
-  return sighting
-    ? `Latest score: ${points} at the ${visit}, a partial visit that found signs of ${formatPests(sighting.pests)}.`
-    : `Latest score: ${points} at the ${visit}, a partial visit.`;
+  return t(sighting ? 'record.partialVisit.pests' : 'record.partialVisit.score', {
+    points: formatPoints(t, inspection.score ?? 0),
+    date: formatShortDate(t, inspection.date, today),
+    type: formatInspectionType(t, inspection),
+    pests: formatPests(t, sighting?.pests ?? []),
+  });
 }
 
 export function formatReopening(
+  t: Translate,
   dates: { closedDate: CalendarDate | null; reopenedDate: CalendarDate },
   today: CalendarDate,
 ): string {
-  const reopened = formatShortDate(dates.reopenedDate, today);
-  if (!dates.closedDate) return `Reopened ${reopened} after a closure`;
-  return `Closed ${formatShortDate(dates.closedDate, today)}, reopened ${reopened}`;
+  const date = formatShortDate(t, dates.reopenedDate, today);
+  if (!dates.closedDate) return t('record.reopenedAfterClosure', { date });
+  return t('record.closureDates', {
+    date,
+    closedDate: formatShortDate(t, dates.closedDate, today),
+  });
 }

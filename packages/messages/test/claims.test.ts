@@ -4,6 +4,7 @@ import { expect, test } from 'vitest';
 import { buildDetail, CLOSED, RECLOSED, REOPENED } from '../../domain/test/support/builders';
 import { describeGrade, describeRecord, describeStanding, formatHighlight } from '../src';
 import { CLAIM_COUNT, findFalseClaims } from './support/claim.checker';
+import { t } from './support/translators';
 
 const TODAY = '2026-07-20';
 
@@ -41,18 +42,18 @@ const detail = fc
 
 function formatRow(restaurant) {
   const highlight = getHighlight(restaurant);
-  return highlight ? formatHighlight(highlight, TODAY) : '';
+  return highlight ? formatHighlight(t, highlight, TODAY) : '';
 }
 
 function formatSummary(restaurant) {
   const summary = summarizeRecord(restaurant, TODAY);
-  return `${describeGrade(restaurant, TODAY)} ${summary ? describeRecord(summary, TODAY) : ''}`;
+  return `${describeGrade(t, restaurant, TODAY)} ${summary ? describeRecord(t, summary, TODAY) : ''}`;
 }
 
 const FORMATTERS = [
   ['a row', formatRow],
   ['a summary', formatSummary],
-  ['a share text', describeStanding],
+  ['a share text', restaurant => describeStanding(t, restaurant)],
 ];
 const OPTIONS = { seed: 20260720, numRuns: 3000 };
 

@@ -2,11 +2,12 @@ import { expect, test } from 'vitest';
 import { buildListing } from '../../domain/test/support/builders';
 import {
   describeStanding,
-  displayName,
+  formatName,
   formatDistance,
   formatElapsed,
-  streetAddress,
+  formatStreetAddress,
 } from '../src';
+import { t } from './support/translators';
 
 test.each([
   ["VOLTZ'S DELICATESSEN", "Voltz's Delicatessen"],
@@ -16,7 +17,7 @@ test.each([
   ['moonTern', 'moonTern'],
   [null, 'Name not on file'],
 ])('the name %s is displayed as %s', (name, expected) => {
-  expect(displayName({ name })).toBe(expected);
+  expect(formatName(t, { name })).toBe(expected);
 });
 
 test.each([
@@ -24,7 +25,7 @@ test.each([
   ['1', 'EAST 112 STREET', '1 East 112th Street'],
   ['0', 'JFK AIRPORT', 'JFK Airport'],
 ])('building %s on %s is displayed as %s', (building, street, expected) => {
-  expect(streetAddress({ building, street })).toBe(expected);
+  expect(formatStreetAddress(t, { building, street })).toBe(expected);
 });
 
 test.each([
@@ -33,7 +34,7 @@ test.each([
   [644, '0.4 mi'],
   [20_000, '12 mi'],
 ])('%i meters are displayed as %s', (meters, expected) => {
-  expect(formatDistance(meters)).toBe(expected);
+  expect(formatDistance(t, meters)).toBe(expected);
 });
 
 test.each([
@@ -42,11 +43,11 @@ test.each([
   [185, '3 hours ago'],
   [4320, '3 days ago'],
 ])('%i elapsed minutes are displayed as %s', (minutes, expected) => {
-  expect(formatElapsed(minutes * 60_000)).toBe(expected);
+  expect(formatElapsed(t, minutes * 60_000)).toBe(expected);
 });
 
 test('the shared text of a closed restaurant leads with the closure', () => {
-  expect(describeStanding(buildListing({ status: 'closed', closedDate: '2026-07-18' }))).toBe(
+  expect(describeStanding(t, buildListing({ status: 'closed', closedDate: '2026-07-18' }))).toBe(
     'Closed by health department on Jul 18, 2026. Last on record: Grade A (Jan 5, 2026).',
   );
 });
@@ -60,5 +61,5 @@ test.each([
   ['40-42', 'MAIN STREET', 'Queens', '40-42'],
   ['10810', 'QUEENS BOULEVARD', 'Queens', '108-10'],
 ])('building %s on %s in %s reads %s', (building, street, borough, expected) => {
-  expect(streetAddress({ building, street, borough }).split(' ')[0]).toBe(expected);
+  expect(formatStreetAddress(t, { building, street, borough }).split(' ')[0]).toBe(expected);
 });

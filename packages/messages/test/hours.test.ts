@@ -2,6 +2,7 @@ import { openingAt } from '@placard/domain/places';
 import { describe, expect, test } from 'vitest';
 import { buildListing } from '../../domain/test/support/builders';
 import { describeOpening } from '../src';
+import { t } from './support/translators';
 
 describe('opening status', () => {
   const buildDailyHours = (...ranges) => ({
@@ -27,7 +28,7 @@ describe('opening status', () => {
     ['continuous', '2026-07-20T23:59-04:00', 'Open now · 24 hours'],
     ['holiday', '2026-12-25T12:00-05:00', 'Closed'],
   ])('%s hours at %s read "%s"', (name, instant, expected) => {
-    expect(describeOpening(openingAt(HOURS[name], buildListing(), new Date(instant)))).toBe(
+    expect(describeOpening(t, openingAt(HOURS[name], buildListing(), new Date(instant)))).toBe(
       expected,
     );
   });

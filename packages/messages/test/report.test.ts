@@ -6,6 +6,7 @@ import {
   formatInspectionType,
   getPlainSentence,
 } from '../src';
+import { t } from './support/translators';
 
 const buildInspection = fields => buildHistory(['2026-03-01', fields])[0];
 
@@ -17,7 +18,7 @@ test.each([
   ['Administrative Miscellaneous / Reopening Inspection', 'Administrative check'],
   ['A New Program / Initial Inspection', 'Inspection'],
 ])('the type %s reads "%s"', (type, expected) => {
-  expect(formatInspectionType(buildInspection({ type }))).toBe(expected);
+  expect(formatInspectionType(t, buildInspection({ type }))).toBe(expected);
 });
 
 test.each([
@@ -27,7 +28,7 @@ test.each([
   [{ action: 'No violations were recorded.', codes: ['10F'] }, 'Violations were cited.'],
   [{ action: 'A new kind of action.' }, 'A new kind of action.'],
 ])('the action of %j reads "%s"', (fields, expected) => {
-  expect(describeAction(buildInspection(fields))).toBe(expected);
+  expect(describeAction(t, buildInspection(fields))).toBe(expected);
 });
 
 test.each([
@@ -38,7 +39,7 @@ test.each([
   [{ score: 5, type: 'Cycle Inspection / Compliance Inspection' }, 'does not set a grade'],
   [{}, 'was not scored'],
 ])('the reason for no grade on %j contains "%s"', (fields, expected) => {
-  expect(describeResultingGrade(buildInspection(fields))).toContain(expected);
+  expect(describeResultingGrade(t, buildInspection(fields))).toContain(expected);
 });
 
 test.each([
@@ -46,9 +47,9 @@ test.each([
   ['10H', 'Proper sanitization not provided for utensil ware washing operation.', /^The washing/],
   ['10G', 'Non-food contact surface improperly constructed.', /^A surface or fixture/],
 ])('the plain sentence for %s follows the description "%s"', (code, description, expected) => {
-  expect(getPlainSentence({ code, description })).toMatch(expected);
+  expect(getPlainSentence(t, { code, description })).toMatch(expected);
 });
 
 test('a code with an unknown meaning has no plain sentence', () => {
-  expect(getPlainSentence({ code: '10H', description: 'Lighting inadequate.' })).toBeNull();
+  expect(getPlainSentence(t, { code: '10H', description: 'Lighting inadequate.' })).toBeNull();
 });

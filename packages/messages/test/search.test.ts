@@ -1,6 +1,7 @@
 import { CUISINES } from '@placard/domain';
 import { describe, expect, test } from 'vitest';
 import { formatCuisine, formatResultsHeading, type ResultsSummary, type SearchPlace } from '../src';
+import { t } from './support/translators';
 
 const ASTORIA: SearchPlace = { kind: 'area', name: 'Astoria' };
 
@@ -8,7 +9,7 @@ function formatHeading(
   interpretation: Partial<ResultsSummary['interpretation']>,
   overrides: Partial<ResultsSummary> = {},
 ) {
-  return formatResultsHeading({
+  return formatResultsHeading(t, {
     interpretation: { cuisine: null, place: null, matchCount: 15, ...interpretation },
     total: 35,
     areAllSimilar: false,
@@ -20,7 +21,7 @@ function formatHeading(
 
 describe('formatCuisine', () => {
   test.each(['Other', 'Not Listed/Not Applicable', null])('hides %s', cuisine => {
-    expect(formatCuisine(cuisine)).toBeNull();
+    expect(formatCuisine(t, cuisine)).toBeNull();
   });
 
   test('gives every cuisine a distinct label', () => {

@@ -19,7 +19,7 @@ import { placeRoutes } from './routes/place.routes';
 import type { Api } from './routes/route.helpers';
 import { webRoutes } from './routes/web.routes';
 import type { Context } from './services/context';
-import { notFound } from './support/errors';
+import { createNotFoundError } from './support/errors';
 
 /** Builds the HTTP app without listening. With `webRoot` it also serves the built web app. */
 export async function buildApp(context: Context, webRoot?: string): Promise<Api> {
@@ -38,7 +38,7 @@ export async function buildApp(context: Context, webRoot?: string): Promise<Api>
 
   app.setErrorHandler(sendFailure);
   app.setNotFoundHandler(() => {
-    throw notFound('address');
+    throw createNotFoundError('address');
   });
   // A reply is private unless its route says otherwise.
   app.addHook('onRequest', (_request, reply, done) => {

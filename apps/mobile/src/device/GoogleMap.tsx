@@ -1,4 +1,4 @@
-import type { MapViewProps } from '@placard/shared';
+import { type MapViewProps, useTranslate } from '@placard/shared';
 import { StyleSheet, View } from 'react-native';
 import MapView, { Marker, PROVIDER_GOOGLE } from 'react-native-maps';
 
@@ -6,9 +6,10 @@ import MapView, { Marker, PROVIDER_GOOGLE } from 'react-native-maps';
 const ZOOM_LEVEL = 16;
 
 export function GoogleMap({ position, name }: MapViewProps) {
+  const t = useTranslate();
   const coordinate = { latitude: position.lat, longitude: position.lng };
   return (
-    <View accessible role="img" aria-label={`Map of ${name}`} style={styles.container}>
+    <View accessible role="img" aria-label={t('common.mapOf', { name })} style={styles.container}>
       <MapView
         provider={PROVIDER_GOOGLE}
         // Android shows `initialRegion` at zoom level 10 if the map is ready before its layout.

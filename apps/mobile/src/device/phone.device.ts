@@ -11,6 +11,7 @@ import { InAppBrowser } from './InAppBrowser';
 import { getPosition } from './position.provider';
 import { createRevocationStore, createTokenStore } from './token.store';
 import { WindowOverlay } from './WindowOverlay';
+import { phoneLocale } from './phone.locale';
 
 async function shareContent({ title, text, url }: ShareContent) {
   // Android ignores `url`, so it is appended to the message.
@@ -26,6 +27,7 @@ export function createPhoneDevice(): Device {
     appVersion: `${getVersion()} (${Platform.OS} ${getBuildNumber()})`,
     isInstalledApp: true,
     linkHost: getLinkHost(),
+    locale: phoneLocale,
     clock: () => new Date(),
     tokenStore: createTokenStore(),
     revocationStore: createRevocationStore(),

@@ -1,6 +1,6 @@
-import { formatRemoveSearchLabel } from '@placard/messages';
 import { StyleSheet, View } from 'react-native';
 import { DIMMED_OPACITY, ICONS, SPACING } from '../../constants';
+import { useTranslate } from '../../contexts';
 import { useSearchRemoval } from '../../hooks';
 import { AppText } from '../base/AppText';
 import { Icon } from '../base/Icon';
@@ -13,6 +13,7 @@ interface RecentSearchRowProps {
 }
 
 export function RecentSearchRow({ query, onSelect }: RecentSearchRowProps) {
+  const t = useTranslate();
   const { isRemoving, startRemoval } = useSearchRemoval(query);
   return (
     <View style={[styles.row, isRemoving && styles.dimmed]}>
@@ -24,7 +25,7 @@ export function RecentSearchRow({ query, onSelect }: RecentSearchRowProps) {
       </Touchable>
       <IconButton
         icon={ICONS.close}
-        label={formatRemoveSearchLabel(query)}
+        label={t('common.removeSearch', { query })}
         onPress={startRemoval}
       />
     </View>

@@ -1,7 +1,7 @@
 import { useRef } from 'react';
 import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 import { type ColorName, ICONS, INPUT_FONT_SIZE, LAYOUT, RADIUS, SPACING } from '../../constants';
-import { useTheme } from '../../contexts';
+import { useTheme, useTranslate } from '../../contexts';
 import { Icon } from '../base/Icon';
 import { IconButton } from './IconButton';
 
@@ -16,6 +16,7 @@ interface SearchFieldProps extends Pick<
 }
 
 export function SearchField({ label, fill = 'surface', ...inputProps }: SearchFieldProps) {
+  const t = useTranslate();
   const { colors } = useTheme();
   const inputRef = useRef<TextInput>(null);
 
@@ -43,7 +44,7 @@ export function SearchField({ label, fill = 'surface', ...inputProps }: SearchFi
       </View>
       {inputProps.value !== '' && (
         <View style={styles.clearButton}>
-          <IconButton icon={ICONS.clear} label="Clear search" onPress={clearText} />
+          <IconButton icon={ICONS.clear} label={t('search.clear')} onPress={clearText} />
         </View>
       )}
     </View>

@@ -1,10 +1,11 @@
 import type { Borough } from '@placard/domain';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants';
+import { useTranslate } from '../../contexts';
 import { Chip } from '../controls/Chip';
 import { ChipRow } from '../controls/ChipRow';
 import { isInBorough } from './filter.conflicts';
-import { BOROUGH_OPTIONS } from './filter.options';
+import { listBoroughOptions } from './filter.options';
 import type { SelectionProps } from './option.types';
 
 interface BoroughChipsProps extends SelectionProps<Borough> {
@@ -13,12 +14,13 @@ interface BoroughChipsProps extends SelectionProps<Borough> {
 }
 
 export function BoroughChips({ neighborhood, selected, onSelect }: BoroughChipsProps) {
-  const options = BOROUGH_OPTIONS.filter(
+  const t = useTranslate();
+  const options = listBoroughOptions(t).filter(
     ({ value }) => !value || !neighborhood || isInBorough(neighborhood, value),
   );
   return (
     <ChipRow>
-      <View role="radiogroup" aria-label="Borough" style={styles.group}>
+      <View role="radiogroup" aria-label={t('filters.borough')} style={styles.group}>
         {options.map(option => (
           <Chip
             key={option.label}

@@ -1,11 +1,12 @@
 import type { Borough, FilterValue, Grade } from '@placard/domain';
-import { formatNeighborhoodsTitle, STANDING_LABELS } from '@placard/messages';
+import { formatNeighborhoodsTitle, formatStanding } from '@placard/messages';
 import { useMemo } from 'react';
+import { useTranslate } from '../../contexts';
 import {
-  CUISINE_OPTIONS,
-  GRADE_OPTIONS,
+  listCuisineOptions,
+  listGradeOptions,
   listNeighborhoodOptions,
-  RECORD_OPTIONS,
+  listRecordOptions,
 } from './filter.options';
 import type { SelectionProps } from './option.types';
 import { SelectChip } from './SelectChip';
@@ -16,14 +17,31 @@ interface GradeSelectProps extends SelectionProps<Grade> {
 }
 
 export function GradeSelect({ grades, ...props }: GradeSelectProps) {
-  const options = GRADE_OPTIONS.filter(({ value }) => !value || !grades || grades.includes(value));
-  const selectedLabel = props.selected && STANDING_LABELS[props.selected];
-  return <SelectChip name="Grade" options={options} selectedLabel={selectedLabel} {...props} />;
+  const t = useTranslate();
+  const options = listGradeOptions(t).filter(
+    ({ value }) => !value || !grades || grades.includes(value),
+  );
+  const selectedLabel = props.selected && formatStanding(t, props.selected);
+  return (
+    <SelectChip
+      name={t('filters.grade')}
+      options={options}
+      selectedLabel={selectedLabel}
+      {...props}
+    />
+  );
 }
 
 export function CuisineSelect(props: SelectionProps<string>) {
+  const t = useTranslate();
+  const options = useMemo(() => listCuisineOptions(t), [t]);
   return (
-    <SelectChip name="Cuisine" searchLabel="Search cuisines" options={CUISINE_OPTIONS} {...props} />
+    <SelectChip
+      name={t('filters.cuisine')}
+      searchLabel={t('filters.searchCuisines')}
+      options={options}
+      {...props}
+    />
   );
 }
 
@@ -33,12 +51,13 @@ interface NeighborhoodSelectProps extends SelectionProps<string> {
 }
 
 export function NeighborhoodSelect({ borough, ...props }: NeighborhoodSelectProps) {
-  const options = useMemo(() => listNeighborhoodOptions(borough), [borough]);
+  const t = useTranslate();
+  const options = useMemo(() => listNeighborhoodOptions(t, borough), [t, borough]);
   return (
     <SelectChip
-      name="Neighborhood"
-      title={formatNeighborhoodsTitle(borough)}
-      searchLabel="Search neighborhoods"
+      name={t('results.neighborhood')}
+      title={formatNeighborhoodsTitle(t, borough)}
+      searchLabel={t('filters.searchNeighborhoods')}
       options={options}
       {...props}
     />
@@ -46,5 +65,6 @@ export function NeighborhoodSelect({ borough, ...props }: NeighborhoodSelectProp
 }
 
 export function RecordSelect(props: SelectionProps<FilterValue<'record'>>) {
-  return <SelectChip name="Record" options={RECORD_OPTIONS} {...props} />;
+  const t = useTranslate();
+  return <SelectChip name={t('filters.record')} options={listRecordOptions(t)} {...props} />;
 }

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ICONS, LAYOUT, SPACING } from '../../constants';
-import { useTheme } from '../../contexts';
+import { useTheme, useTranslate } from '../../contexts';
 import { AnnouncedText } from '../base/AnnouncedText';
 import { AppText } from '../base/AppText';
 import { Icon } from '../base/Icon';
@@ -47,6 +47,7 @@ export interface OptionListProps<Value> extends SelectionProps<Value> {
 }
 
 export function OptionList<Value>(props: OptionListProps<Value>) {
+  const t = useTranslate();
   const { title, options, searchLabel, selected, onSelect } = props;
   const insets = useSafeAreaInsets();
   const [query, setQuery] = useState('');
@@ -70,7 +71,7 @@ export function OptionList<Value>(props: OptionListProps<Value>) {
       )}
       {matches.length === 0 && (
         <AnnouncedText color="secondary" style={styles.noMatches}>
-          Nothing in this list matches. Try fewer letters or another name.
+          {t('filters.noOptions')}
         </AnnouncedText>
       )}
       {/* FlashList cannot take its height from its rows, which a short sheet needs. */}

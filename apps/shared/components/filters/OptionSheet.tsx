@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { ICONS, SPACING } from '../../constants';
+import { useTranslate } from '../../contexts';
 import { AppText } from '../base/AppText';
 import { IconButton } from '../controls/IconButton';
 import { Sheet } from '../layout/Sheet';
@@ -11,6 +12,7 @@ interface OptionSheetProps<Value> extends OptionListProps<Value> {
 }
 
 export function OptionSheet<Value>({ isVisible, onClose, ...listProps }: OptionSheetProps<Value>) {
+  const t = useTranslate();
   const { title, searchLabel } = listProps;
   // At full height, the search field stays in place while the list gets shorter.
   const isFullHeight = searchLabel !== undefined;
@@ -20,7 +22,7 @@ export function OptionSheet<Value>({ isVisible, onClose, ...listProps }: OptionS
         <AppText role="heading" variant="section" style={styles.title}>
           {title}
         </AppText>
-        <IconButton icon={ICONS.close} label="Close" onPress={onClose} />
+        <IconButton icon={ICONS.close} label={t('filters.close')} onPress={onClose} />
       </View>
       <OptionList {...listProps} />
     </Sheet>

@@ -1,7 +1,7 @@
-import { formatSelectionLabel } from '@placard/messages';
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
 import { ICONS } from '../../constants';
+import { useTranslate } from '../../contexts';
 import { Chip } from '../controls/Chip';
 import type { Option, SelectionProps } from './option.types';
 import { OptionSheet } from './OptionSheet';
@@ -22,6 +22,7 @@ interface SelectChipProps<Value> extends SelectionProps<Value> {
 
 /** A chip that shows its selection, and opens a sheet to change it. */
 export function SelectChip<Value extends string>(props: SelectChipProps<Value>) {
+  const t = useTranslate();
   const { name, title = name, options, selected, defaultValue, onSelect, searchLabel } = props;
   const [isOpen, setIsOpen] = useState(false);
   const selectedOption = options.find(option => option.value === selected);
@@ -42,7 +43,7 @@ export function SelectChip<Value extends string>(props: SelectChipProps<Value>) 
       <Chip
         role="button"
         label={selectedLabel ?? name}
-        aria-label={formatSelectionLabel(name, selectedLabel)}
+        aria-label={selectedLabel ? t('filters.selection', { name, value: selectedLabel }) : name}
         aria-expanded={isOpen}
         trailingIcon={ICONS.chevronDown}
         isSelected={selected !== undefined}

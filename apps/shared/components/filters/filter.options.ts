@@ -1,76 +1,66 @@
-import { type Borough, BOROUGHS, CUISINES, type FilterValue, type Grade } from '@placard/domain';
+import {
+  type Borough,
+  BOROUGHS,
+  compareText,
+  CUISINES,
+  type FilterValue,
+  type Grade,
+  LETTERS,
+  memoize,
+} from '@placard/domain';
 import { AREAS } from '@placard/domain/gazetteer';
-import { formatCuisine } from '@placard/messages';
+import { listFoodWords } from '@placard/domain/search';
+import { foldWords } from '@placard/domain/text';
+import { formatBorough, formatCuisine, formatStanding, type Translate } from '@placard/messages';
 import type { Option } from './option.types';
 
-/** Avoids `localeCompare`, which is slow on Hermes. */
-function compareLabels(first: Option<string>, second: Option<string>): number {
-  return first.label.toLowerCase() < second.label.toLowerCase() ? -1 : 1;
+/** Avoids `localeCompare`, which is slow on Hermes. Chinese labels have no words, and keep their order. */
+function sortByLabel(options: Option<string>[]): Option<string>[] {
+  return options
+    .map(option => ({ option, key: foldWords(option.label).join(' ') }))
+    .sort((a, b) => compareText(a.key, b.key))
+    .map(({ option }) => option);
 }
 
-export const BOROUGH_OPTIONS: Option<Borough>[] = [
-  { label: 'All' },
-  ...BOROUGHS.map(borough => ({ label: borough, value: borough })),
+export const listBoroughOptions = (t: Translate): Option<Borough>[] => [
+  { label: t('filters.allBoroughs') },
+  ...BOROUGHS.map(borough => ({ label: formatBorough(t, borough), value: borough })),
 ];
 
-export const GRADE_OPTIONS: Option<Grade>[] = [
-  { label: 'Any grade' },
-  { label: 'A', value: 'A' },
-  { label: 'B', value: 'B' },
-  { label: 'C', value: 'C' },
-  { label: 'Pending', value: 'Pending' },
-  { label: 'Not Yet Graded', value: 'NotYetGraded' },
+export const listGradeOptions = (t: Translate): Option<Grade>[] => [
+  { label: t('filters.anyGrade') },
+  ...LETTERS.map(letter => ({ label: letter, value: letter })),
+  { label: t('feed.pending'), value: 'Pending' },
+  { label: formatStanding(t, 'NotYetGraded'), value: 'NotYetGraded' },
 ];
 
-export const RECORD_OPTIONS: Option<FilterValue<'record'>>[] = [
-  { label: 'Any record' },
-  {
-    label: 'Clean record',
-    value: 'clean',
-    description: 'A-range scores, no pests and no closure in recent inspections',
-  },
-  {
-    label: 'No pests',
-    value: 'noPests',
-    description: 'No rats, mice or roaches in recent inspections',
-  },
+export const listRecordOptions = (t: Translate): Option<FilterValue<'record'>>[] => [
+  { label: t('filters.anyRecord') },
+  { label: t('record.clean'), value: 'clean', description: t('filters.cleanDescription') },
+  { label: t('filters.noPests'), value: 'noPests', description: t('filters.noPestsDescription') },
 ];
 
-const CUISINE_ALIASES: Record<string, string[]> = {
-  American: ['diner'],
-  Barbecue: ['BBQ'],
-  Caribbean: ['Jamaican', 'Haitian', 'West Indian'],
-  Chicken: ['wings', 'fried chicken'],
-  Chinese: ['dim sum', 'dumplings', 'Sichuan'],
-  'Coffee/Tea': ['cafe', 'boba', 'bubble tea'],
-  Donuts: ['doughnuts'],
-  'Frozen Desserts': ['ice cream', 'gelato'],
-  Hawaiian: ['poke'],
-  Italian: ['pasta'],
-  Japanese: ['sushi', 'ramen'],
-  'Latin American': ['Dominican', 'Colombian', 'Puerto Rican'],
-  Mexican: ['tacos', 'burritos'],
-  'Middle Eastern': ['falafel', 'shawarma'],
-  'Southeast Asian': ['Vietnamese', 'pho', 'Malaysian'],
-};
-
-export const CUISINE_OPTIONS: Option<string>[] = [
-  { label: 'Any cuisine' },
-  ...CUISINES.map(cuisine => ({
-    label: formatCuisine(cuisine) ?? cuisine,
+export function listCuisineOptions(t: Translate): Option<string>[] {
+  const options = CUISINES.map(cuisine => ({
+    label: formatCuisine(t, cuisine) ?? cuisine,
     value: cuisine,
-    aliases: [cuisine, ...(CUISINE_ALIASES[cuisine] ?? [])],
-  })).sort(compareLabels),
-];
+    aliases: [cuisine, ...listFoodWords(cuisine)],
+  }));
+  return [{ label: t('filters.anyCuisine') }, ...sortByLabel(options)];
+}
 
 /** Without `borough`, lists the whole city. */
-export function listNeighborhoodOptions(borough: Borough | undefined): Option<string>[] {
+export function listNeighborhoodOptions(
+  t: Translate,
+  borough: Borough | undefined,
+): Option<string>[] {
   const areas = borough ? AREAS.filter(area => area.borough === borough) : AREAS;
+  const getBoroughLabel = memoize((name: Borough) => formatBorough(t, name));
   const options = areas.map(area => ({
     label: area.name,
     value: area.name,
-    description: borough ? undefined : area.borough,
+    description: borough ? undefined : getBoroughLabel(area.borough),
     aliases: area.aliases,
   }));
-  return [{ label: 'Any neighborhood' }, ...options.sort(compareLabels)];
+  return [{ label: t('filters.anyNeighborhood') }, ...sortByLabel(options)];
 }

@@ -1,4 +1,4 @@
-import { foldWords } from '@placard/domain/text';
+import { foldWords, hasChinese, translateChinese } from '@placard/domain/text';
 import type { Option } from './option.types';
 
 /** Ignores spaces and punctuation, so that "bedstuy" equals "Bed-Stuy". */
@@ -13,13 +13,18 @@ function hasWordPrefix(name: string, key: string): boolean {
 
 /** Returns the options whose label or alias matches `query` from a word on, exact matches first. */
 export function searchOptions<Value>(options: Option<Value>[], query: string): Option<Value>[] {
-  const key = toSearchKey(query);
-  if (key === '') return options;
+  const text = query.trim();
+  if (text === '') return options;
+  const key = toSearchKey(translateChinese(text));
   const isExact = (option: Option<Value>) =>
-    listNames(option).some(name => toSearchKey(name) === key);
-  const matches = options.filter(
-    option =>
-      option.value !== undefined && listNames(option).some(name => hasWordPrefix(name, key)),
-  );
+    key !== '' &&
+    listNames(option)
+      .map(toSearchKey)
+      .some(name => name === key || `${name}s` === key);
+  const isMatch = (option: Option<Value>) =>
+    (hasChinese(text) && option.label.includes(text)) ||
+    isExact(option) ||
+    (key !== '' && listNames(option).some(name => hasWordPrefix(name, key)));
+  const matches = options.filter(option => option.value !== undefined && isMatch(option));
   return [...matches.filter(isExact), ...matches.filter(option => !isExact(option))];
 }

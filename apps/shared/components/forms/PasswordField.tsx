@@ -1,7 +1,8 @@
-import { passwordProblem } from '@placard/domain';
+import { validatePassword } from '@placard/domain';
 import { useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { ICONS } from '../../constants';
+import { useTranslate } from '../../contexts';
 import { IconButton } from '../controls/IconButton';
 import { FormField, type FormFieldProps } from './FormField';
 
@@ -12,15 +13,21 @@ interface PasswordFieldProps<Values extends FieldValues> extends Omit<
   isNewPassword: boolean;
 }
 
-const validateCurrentPassword = (value: string) => (value ? undefined : 'Enter your password.');
-
 export function PasswordField<Values extends FieldValues>(props: PasswordFieldProps<Values>) {
+  const t = useTranslate();
   const { isNewPassword, ...fieldProps } = props;
   const [isVisible, setIsVisible] = useState(false);
+
+  function getPasswordError(password: string) {
+    if (!isNewPassword) return password ? undefined : t('common.form.passwordRequired');
+    const reason = validatePassword(password);
+    return reason && t(`errors.${reason}`);
+  }
+
   return (
     <FormField
-      validate={isNewPassword ? passwordProblem : validateCurrentPassword}
-      placeholder={isNewPassword ? 'At least 8 characters' : undefined}
+      validate={getPasswordError}
+      placeholder={isNewPassword ? t('common.form.passwordPlaceholder') : undefined}
       autoComplete={isNewPassword ? 'new-password' : 'current-password'}
       autoCapitalize="none"
       autoCorrect={false}
@@ -29,7 +36,7 @@ export function PasswordField<Values extends FieldValues>(props: PasswordFieldPr
       accessory={
         <IconButton
           icon={isVisible ? ICONS.eyeSlash : ICONS.eye}
-          label={isVisible ? 'Hide password' : 'Show password'}
+          label={isVisible ? t('common.form.hidePassword') : t('common.form.showPassword')}
           onPress={() => setIsVisible(!isVisible)}
         />
       }

@@ -2,6 +2,7 @@ import type { PropsWithChildren } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING } from '../../constants';
+import { useTranslate } from '../../contexts';
 import { AppText } from '../base/AppText';
 import { Button, type ButtonProps } from '../controls/Button';
 import { Sheet } from './Sheet';
@@ -16,7 +17,8 @@ interface ActionSheetProps extends PropsWithChildren {
 }
 
 export function ActionSheet(props: ActionSheetProps) {
-  const { isVisible, title, message, actions, closeLabel = 'Cancel', onClose, children } = props;
+  const t = useTranslate();
+  const { isVisible, title, message, actions, closeLabel, onClose, children } = props;
   const insets = useSafeAreaInsets();
 
   function runAction(action: ButtonProps) {
@@ -42,7 +44,7 @@ export function ActionSheet(props: ActionSheetProps) {
         {actions.map(action => (
           <Button key={action.label} {...action} onPress={() => runAction(action)} />
         ))}
-        <Button label={closeLabel} variant="plain" onPress={onClose} />
+        <Button label={closeLabel ?? t('common.cancel')} variant="plain" onPress={onClose} />
       </ScrollView>
     </Sheet>
   );

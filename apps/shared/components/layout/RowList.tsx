@@ -2,7 +2,7 @@ import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flas
 import { type Ref, useEffect, useImperativeHandle, useRef } from 'react';
 import { ActivityIndicator, Platform, StyleSheet, View } from 'react-native';
 import { DIMMED_OPACITY, SPACING } from '../../constants';
-import { useTheme } from '../../contexts';
+import { useTheme, useTranslate } from '../../contexts';
 import { useBottomInset } from '../../hooks';
 
 export interface RowListHandle {
@@ -33,6 +33,7 @@ export function RowList<Item>({
   headerOverlap = 0,
   ...props
 }: RowListProps<Item>) {
+  const t = useTranslate();
   const { colors } = useTheme();
   const listRef = useRef<FlashListRef<Item>>(null);
   const paddingBottom = useBottomInset() + SPACING.lg;
@@ -63,7 +64,7 @@ export function RowList<Item>({
       {isOutdated && (
         <ActivityIndicator
           accessible
-          accessibilityLabel="Loading"
+          accessibilityLabel={t('common.loading')}
           size="large"
           color={colors.accent}
           style={[styles.spinner, { marginTop: headerOverlap }]}

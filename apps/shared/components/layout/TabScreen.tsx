@@ -2,14 +2,29 @@ import type { PropsWithChildren } from 'react';
 import { ActivityIndicator, Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ICONS, LAYOUT, SPACING } from '../../constants';
+import { useTranslate } from '../../contexts';
 import type { ManualRefresh } from '../../hooks';
 import { AppText } from '../base/AppText';
 import { IconButton } from '../controls/IconButton';
 
 function RefreshButton({ refreshing, onRefresh }: ManualRefresh) {
+  const t = useTranslate();
   if (refreshing)
-    return <ActivityIndicator accessible accessibilityLabel="Refreshing" style={styles.spinner} />;
-  return <IconButton icon={ICONS.refresh} label="Refresh" color="accent" onPress={onRefresh} />;
+    return (
+      <ActivityIndicator
+        accessible
+        accessibilityLabel={t('common.refreshing')}
+        style={styles.spinner}
+      />
+    );
+  return (
+    <IconButton
+      icon={ICONS.refresh}
+      label={t('common.refresh')}
+      color="accent"
+      onPress={onRefresh}
+    />
+  );
 }
 
 export interface TabTitleProps {

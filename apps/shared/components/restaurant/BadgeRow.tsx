@@ -1,8 +1,10 @@
-import { getStanding, type Listing } from '@placard/domain';
+import { getStanding, type Listing, type Standing } from '@placard/domain';
+import { formatStanding, joinWithCommas } from '@placard/messages';
 import type { ComponentType, ReactNode } from 'react';
 import { Pressable, type PressableProps, StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants';
-import { useTheme } from '../../contexts';
+import { useLanguage, useTheme, useTranslate } from '../../contexts';
+import { AppText } from '../base/AppText';
 import { GradeBadge } from './GradeBadge';
 
 export interface BadgeRowProps extends Pick<
@@ -19,6 +21,24 @@ export interface BadgeRowProps extends Pick<
   children?: ReactNode;
 }
 
+/** Excludes `Closed` and `Unlisted`, which rows state in a line of their own. */
+const TRANSLATED_STANDINGS: Standing[] = ['Pending', 'NotYetGraded', 'None'];
+
+interface BadgeTranslationProps extends Pick<BadgeRowProps, 'labelParts'> {
+  standing: Standing;
+}
+
+/** Translates the badge's English words, unless a line such as a grade change includes them. */
+function BadgeTranslation({ standing, labelParts }: BadgeTranslationProps) {
+  const t = useTranslate();
+  const language = useLanguage();
+  if (language === 'en' || !TRANSLATED_STANDINGS.includes(standing)) return null;
+  const translation = formatStanding(t, standing);
+  // A part that equals `translation` is the badge's accessibility label, not a visible line.
+  if (labelParts.some(part => part !== translation && part?.includes(translation))) return null;
+  return <AppText variant="captionStrong">{translation}</AppText>;
+}
+
 /** A list row that opens `restaurant`: its badge, with `children` as the lines beside it. */
 export function BadgeRow({
   restaurant,
@@ -29,12 +49,14 @@ export function BadgeRow({
   children,
   ...accessibilityProps
 }: BadgeRowProps) {
+  const t = useTranslate();
   const { colors } = useTheme();
+  const standing = getStanding(restaurant);
   return (
     <PressableComponent
       accessibilityRole="button"
       // Gesture Handler's Pressable does not map `aria-label` to the native prop.
-      accessibilityLabel={labelParts.filter(Boolean).join(', ')}
+      accessibilityLabel={joinWithCommas(t, labelParts)}
       onPress={() => onOpen(restaurant.id)}
       style={({ pressed }) => [
         styles.row,
@@ -45,8 +67,11 @@ export function BadgeRow({
       ]}
       {...accessibilityProps}
     >
-      <GradeBadge standing={getStanding(restaurant)} isDecorative />
-      <View style={styles.lines}>{children}</View>
+      <GradeBadge standing={standing} isDecorative />
+      <View style={styles.lines}>
+        {children}
+        <BadgeTranslation standing={standing} labelParts={labelParts} />
+      </View>
     </PressableComponent>
   );
 }

@@ -1,29 +1,34 @@
 import { type Change, getTrend } from '@placard/domain';
-import { describeChange, speakChange } from '@placard/messages';
+import { describeChange, joinWithCommas, speakChange, type Translate } from '@placard/messages';
 import { StyleSheet, View } from 'react-native';
 import { ICONS, SPACING } from '../../constants';
+import { useTranslate } from '../../contexts';
 import { AppText } from '../base/AppText';
 import { Icon } from '../base/Icon';
 import { InlineGrade } from './InlineGrade';
 
 const TRENDS = {
-  worse: { label: 'Worse', icon: ICONS.arrowDown, color: 'danger' },
-  better: { label: 'Better', icon: ICONS.arrowUp, color: 'success' },
+  worse: { labelKey: 'common.trends.worse', icon: ICONS.arrowDown, color: 'danger' },
+  better: { labelKey: 'common.trends.better', icon: ICONS.arrowUp, color: 'success' },
   neutral: null,
 } as const;
 
-export function getChangeAccessibilityLabel(change: Change): string {
+export function getChangeAccessibilityLabel(t: Translate, change: Change): string {
   const trend = getTrend(change);
   const hasDirection = change.kind === 'graded' && trend !== 'neutral';
-  return hasDirection ? `${speakChange(change)}, ${trend}` : speakChange(change);
+  return joinWithCommas(t, [
+    speakChange(t, change),
+    hasDirection && t(`common.spokenTrends.${trend}`),
+  ]);
 }
 
 export function ChangeLabel({ change }: { change: Change }) {
+  const t = useTranslate();
   const trend = TRENDS[getTrend(change)];
   if (change.kind !== 'graded') {
     return (
       <AppText variant="captionStrong" color={trend?.color} style={styles.text}>
-        {describeChange(change)}
+        {describeChange(t, change)}
       </AppText>
     );
   }
@@ -36,7 +41,7 @@ export function ChangeLabel({ change }: { change: Change }) {
         <View style={[styles.row, styles.trend]}>
           <Icon icon={trend.icon} size={12} color={trend.color} />
           <AppText variant="captionStrong" color={trend.color}>
-            {trend.label}
+            {t(trend.labelKey)}
           </AppText>
         </View>
       )}

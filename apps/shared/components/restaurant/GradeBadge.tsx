@@ -1,8 +1,9 @@
 import { type Letter, type Standing } from '@placard/domain';
-import { STANDING_LABELS } from '@placard/messages';
+import { formatStanding } from '@placard/messages';
 import { memo } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { BADGE_COLORS } from '../../constants';
+import { useTranslate } from '../../contexts';
 
 const SIZES = {
   small: { width: 22, height: 26, borderWidth: 2, letterSize: 14, wordSize: 0 },
@@ -10,6 +11,7 @@ const SIZES = {
   large: { width: 88, height: 108, borderWidth: 5, letterSize: 68, wordSize: 15 },
 };
 
+/** In English in every language, to match the card in the window. */
 const WORDS: Record<Exclude<Standing, Letter>, string> = {
   Pending: 'Grade\nPending',
   NotYetGraded: 'Not\nYet\nGraded',
@@ -39,6 +41,7 @@ export const GradeBadge = memo(function GradeBadge({
   size = 'medium',
   isDecorative,
 }: GradeBadgeProps) {
+  const t = useTranslate();
   const { letterSize, wordSize, ...frameSize } = SIZES[size];
   const frameColor = getFrameColor(standing);
   const isFilled = standing === 'Closed';
@@ -49,7 +52,7 @@ export const GradeBadge = memo(function GradeBadge({
       accessible={!isDecorative}
       aria-hidden={isDecorative}
       role="img"
-      aria-label={STANDING_LABELS[standing]}
+      aria-label={formatStanding(t, standing)}
       style={[
         styles.card,
         {

@@ -1,18 +1,20 @@
 import { getHighlight, getStanding, isAwarded, type Listing } from '@placard/domain';
 import {
-  displayName,
+  formatName,
   formatCuisine,
   formatDistance,
   formatDistanceFromPlace,
   formatHighlight,
   formatLocality,
-  gradeName,
+  formatGrade,
+  formatStreetAddress,
+  joinFacts,
   type SearchPlace,
   speakStanding,
-  streetAddress,
+  type Translate,
 } from '@placard/messages';
 import { memo, type ReactNode } from 'react';
-import { useToday } from '../../contexts';
+import { useToday, useTranslate } from '../../contexts';
 import { AppText } from '../base/AppText';
 import { BadgeRow, type BadgeRowProps } from './BadgeRow';
 import { HighlightLine } from './HighlightLine';
@@ -28,23 +30,25 @@ export interface RestaurantRowProps extends Omit<BadgeRowProps, 'labelParts'> {
   nameMarginRight?: number;
 }
 
-const joinFacts = (facts: (string | null)[]) => facts.filter(Boolean).join(' · ');
-
-function getDistanceLabel(meters?: number | null, origin?: SearchPlace | null): string | null {
+function getDistanceLabel(
+  t: Translate,
+  meters?: number | null,
+  origin?: SearchPlace | null,
+): string | null {
   if (typeof meters !== 'number') return null;
-  return origin ? formatDistanceFromPlace(meters, origin) : formatDistance(meters);
+  return origin ? formatDistanceFromPlace(t, meters, origin) : formatDistance(t, meters);
 }
 
-function getLastGradeLabel(restaurant: Listing): string | null {
+function getLastGradeLabel(t: Translate, restaurant: Listing): string | null {
   if (getStanding(restaurant) !== 'Closed' || !isAwarded(restaurant.currentGrade)) return null;
-  return `Last on record: ${gradeName(restaurant.currentGrade)}`;
+  return t('common.lastGrade', { grade: formatGrade(t, restaurant.currentGrade) });
 }
 
 /** Returns null where the highlight states the standing. */
-function getGradeAccessibilityLabel(restaurant: Listing): string | null {
+function getGradeAccessibilityLabel(t: Translate, restaurant: Listing): string | null {
   const { currentGrade } = restaurant;
   if (getStanding(restaurant) !== currentGrade) return null;
-  return speakStanding(currentGrade);
+  return speakStanding(t, currentGrade);
 }
 
 export const RestaurantRow = memo(function RestaurantRow({
@@ -55,23 +59,24 @@ export const RestaurantRow = memo(function RestaurantRow({
   nameMarginRight,
   ...props
 }: RestaurantRowProps) {
+  const t = useTranslate();
   const today = useToday();
-  const name = displayName(restaurant);
-  const address = streetAddress(restaurant);
-  const locality = formatLocality(restaurant);
-  const distance = getDistanceLabel(restaurant.distanceMeters, distanceOrigin);
-  const lastGrade = getLastGradeLabel(restaurant);
+  const name = formatName(t, restaurant);
+  const address = formatStreetAddress(t, restaurant);
+  const locality = formatLocality(t, restaurant);
+  const distance = getDistanceLabel(t, restaurant.distanceMeters, distanceOrigin);
+  const lastGrade = getLastGradeLabel(t, restaurant);
   const highlight = getHighlight(restaurant);
-  const highlightText = highlight ? formatHighlight(highlight, today) : '';
+  const highlightText = highlight ? formatHighlight(t, highlight, today) : '';
   const captionLines = [
     distanceOrigin ? address : joinFacts([address, distance]),
-    joinFacts([formatCuisine(restaurant.cuisine), locality, lastGrade]),
+    joinFacts([formatCuisine(t, restaurant.cuisine), locality, lastGrade]),
     // On its own line, so that wrapping cannot separate the distance from its origin.
     distanceOrigin && distance,
   ];
   const labelParts = [
     name,
-    getGradeAccessibilityLabel(restaurant),
+    getGradeAccessibilityLabel(t, restaurant),
     highlightText,
     lastGrade,
     accessibilityDetail,

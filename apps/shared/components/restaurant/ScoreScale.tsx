@@ -1,8 +1,8 @@
 import { BAND_RANGES, getBandPosition, LETTERS, scoreBand } from '@placard/domain';
-import { countOf } from '@placard/messages';
+import { formatPoints } from '@placard/messages';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants';
-import { useTheme } from '../../contexts';
+import { useTheme, useTranslate } from '../../contexts';
 import { AppText } from '../base/AppText';
 
 const MARKER_SIZE = 18;
@@ -13,9 +13,10 @@ interface ScoreScaleProps {
 }
 
 export function ScoreScale({ label, score }: ScoreScaleProps) {
+  const t = useTranslate();
   const { colors } = useTheme();
   const band = scoreBand(score);
-  const title = `${label}: ${countOf(score, 'point')}`;
+  const title = t('common.scoreScale.title', { label, points: formatPoints(t, score) });
   const markerStyle = {
     left: `${getBandPosition(score) * 100}%`,
     backgroundColor: colors.text,
@@ -27,10 +28,14 @@ export function ScoreScale({ label, score }: ScoreScaleProps) {
       <View style={styles.heading}>
         <AppText variant="bodyStrong">{title}</AppText>
         <AppText variant="caption" color="secondary">
-          Lower is better
+          {t('common.scoreScale.hint')}
         </AppText>
       </View>
-      <View accessible role="img" aria-label={`In the ${band} range, ${BAND_RANGES[band]} points`}>
+      <View
+        accessible
+        role="img"
+        aria-label={t('common.scoreScale.band', { band, range: BAND_RANGES[band] })}
+      >
         <View style={styles.track}>
           {LETTERS.map(letter => (
             <View

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { type ColorName, ICONS, RADIUS, SPACING } from '../../constants';
-import { useTheme } from '../../contexts';
+import { useTheme, useTranslate } from '../../contexts';
 import { AnnouncedText } from '../base/AnnouncedText';
 import { Icon, type IconDefinition } from '../base/Icon';
 import { IconButton } from '../controls/IconButton';
@@ -32,6 +32,7 @@ export function Banner({
   isRounded,
   onDismiss,
 }: BannerProps) {
+  const t = useTranslate();
   const { colors } = useTheme();
   const { text, fill } = TONES[tone];
   return (
@@ -49,7 +50,12 @@ export function Banner({
       {action && <TextButton {...action} color={tone === 'caution' ? text : 'accent'} />}
       {onDismiss && (
         <View style={styles.dismiss}>
-          <IconButton icon={ICONS.close} label="Dismiss" color={text} onPress={onDismiss} />
+          <IconButton
+            icon={ICONS.close}
+            label={t('common.dismiss')}
+            color={text}
+            onPress={onDismiss}
+          />
         </View>
       )}
     </View>

@@ -2,11 +2,12 @@ import type { PropsWithChildren } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { StyleSheet, View } from 'react-native';
 import { ICONS } from '../../constants';
-import { useServices, useTheme } from '../../contexts';
+import { useServices, useTheme, useTranslate } from '../../contexts';
 import { Button } from '../controls/Button';
 import { EmptyState } from './EmptyState';
 
 function CrashFallback({ resetErrorBoundary }: FallbackProps) {
+  const t = useTranslate();
   const { queryPersistence, queryClient } = useServices();
   const { colors } = useTheme();
 
@@ -21,10 +22,10 @@ function CrashFallback({ resetErrorBoundary }: FallbackProps) {
     <View style={[styles.container, { backgroundColor: colors.background }]}>
       <EmptyState
         icon={ICONS.warning}
-        title="This screen ran into a problem."
-        message="Your favorites and searches are safe."
+        title={t('common.crash.title')}
+        message={t('common.crash.message')}
       >
-        <Button label="Try again" onPress={() => void clearCacheAndRetry()} />
+        <Button label={t('common.tryAgain')} onPress={() => void clearCacheAndRetry()} />
       </EmptyState>
     </View>
   );

@@ -2,7 +2,7 @@ import { daysBetween } from '@placard/domain';
 import { formatAge, formatDate, formatElapsed } from '@placard/messages';
 import { useStore } from 'zustand';
 import { ICONS } from '../../constants';
-import { useNow, useServices, useToday } from '../../contexts';
+import { useNow, useServices, useToday, useTranslate } from '../../contexts';
 import { useIsOffline, useManualRefresh, useMeta } from '../../hooks';
 import { needsDateLabel } from '../../services';
 import { Banner } from './Banner';
@@ -18,13 +18,14 @@ interface DataBannersProps {
 }
 
 function OfflineBanner({ fetchedAt }: DataBannersProps) {
+  const t = useTranslate();
   const hasCatalog = useStore(useServices().catalog.store, state => state.catalog !== null);
   const now = useNow(getSystemTime);
 
   function getMessage(): string {
-    if (hasCatalog) return 'Offline · showing saved records';
-    if (!fetchedAt) return 'Offline';
-    return `Offline · data saved ${formatElapsed(now.getTime() - fetchedAt)}`;
+    if (hasCatalog) return t('common.offline.savedRecords');
+    if (!fetchedAt) return t('common.offline.label');
+    return t('common.offline.savedData', { age: formatElapsed(t, now.getTime() - fetchedAt) });
   }
 
   return (
@@ -32,13 +33,14 @@ function OfflineBanner({ fetchedAt }: DataBannersProps) {
       tone="caution"
       icon={ICONS.offline}
       message={getMessage()}
-      announcement="You are offline."
+      announcement={t('common.offline.announcement')}
     />
   );
 }
 
 /** Dates an unconfirmed or outdated copy, and records that are old on the server too. */
 function RecordDateBanner({ isOffline }: { isOffline: boolean }) {
+  const t = useTranslate();
   const { catalog, device } = useServices();
   const now = useNow(device.clock);
   const today = useToday();
@@ -55,9 +57,16 @@ function RecordDateBanner({ isOffline }: { isOffline: boolean }) {
     <Banner
       tone="caution"
       icon={ICONS.history}
-      message={`These records are from ${formatDate(date)}, ${formatAge(date, today)}.`}
-      announcement={`These records are from ${formatDate(date)}.`}
-      action={copyDate && !isOffline ? { label: 'Update', onPress: onRefresh } : undefined}
+      message={t('common.recordDate.message', {
+        date: formatDate(t, date),
+        age: formatAge(t, date, today),
+      })}
+      announcement={t('common.recordDate.announcement', { date: formatDate(t, date) })}
+      action={
+        copyDate && !isOffline
+          ? { label: t('common.recordDate.update'), onPress: onRefresh }
+          : undefined
+      }
     />
   );
 }

@@ -1,4 +1,5 @@
 import { ICONS } from '../../constants';
+import { useTranslate } from '../../contexts';
 import { getErrorMessage, hasErrorCode } from '../../services';
 import { Button } from '../controls/Button';
 import { EmptyState } from './EmptyState';
@@ -10,13 +11,14 @@ interface ErrorStateProps {
 
 /** Replaces content that failed to load and has no cached copy. */
 export function ErrorState({ error, onRetry }: ErrorStateProps) {
+  const t = useTranslate();
   return (
     <EmptyState
       icon={hasErrorCode(error, 'NETWORK_ERROR') ? ICONS.offline : ICONS.warning}
-      title="That did not load."
-      message={getErrorMessage(error)}
+      title={t('common.loadFailed')}
+      message={getErrorMessage(t, error)}
     >
-      <Button label="Retry" onPress={onRetry} />
+      <Button label={t('common.retry')} onPress={onRetry} />
     </EmptyState>
   );
 }

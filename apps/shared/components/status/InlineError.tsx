@@ -1,4 +1,5 @@
 import { ICONS } from '../../constants';
+import { useTranslate } from '../../contexts';
 import { getErrorMessage } from '../../services';
 import { Banner } from './Banner';
 
@@ -10,13 +11,14 @@ interface InlineErrorProps {
 }
 
 export function InlineError({ error, onRetry, isRounded }: InlineErrorProps) {
+  const t = useTranslate();
   if (!error) return null;
   return (
     <Banner
       tone="error"
       icon={ICONS.warning}
-      message={getErrorMessage(error)}
-      action={onRetry && { label: 'Retry', onPress: onRetry }}
+      message={getErrorMessage(t, error)}
+      action={onRetry && { label: t('common.retry'), onPress: onRetry }}
       isRounded={isRounded}
     />
   );

@@ -1,12 +1,18 @@
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { SPACING } from '../../constants';
+import { useTranslate } from '../../contexts';
 import { InlineError } from './InlineError';
 
 export function NextPageStatus({ query }: { query: UseInfiniteQueryResult }) {
+  const t = useTranslate();
   if (query.isFetchingNextPage) {
     return (
-      <ActivityIndicator accessible accessibilityLabel="Loading more" style={styles.spinner} />
+      <ActivityIndicator
+        accessible
+        accessibilityLabel={t('common.loadingMore')}
+        style={styles.spinner}
+      />
     );
   }
   if (!query.isFetchNextPageError) return null;

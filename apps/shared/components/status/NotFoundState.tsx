@@ -1,4 +1,5 @@
 import { ICONS } from '../../constants';
+import { useTranslate } from '../../contexts';
 import { useStackNavigation } from '../../hooks';
 import { Button } from '../controls/Button';
 import { EmptyState } from './EmptyState';
@@ -8,14 +9,19 @@ interface NotFoundStateProps {
   message?: string;
 }
 
-export function NotFoundState({
-  title,
-  message = 'The link may be mistyped or cut short.',
-}: NotFoundStateProps) {
+export function NotFoundState({ title, message }: NotFoundStateProps) {
+  const t = useTranslate();
   const navigation = useStackNavigation();
   return (
-    <EmptyState icon={ICONS.question} title={title} message={message}>
-      <Button label="Go to Search" onPress={() => navigation.popTo('Tabs', { screen: 'Search' })} />
+    <EmptyState
+      icon={ICONS.question}
+      title={title}
+      message={message ?? t('common.notFound.message')}
+    >
+      <Button
+        label={t('common.notFound.goToSearch')}
+        onPress={() => navigation.popTo('Tabs', { screen: 'Search' })}
+      />
     </EmptyState>
   );
 }

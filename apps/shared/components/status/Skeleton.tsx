@@ -1,11 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 import { RADIUS, SPACING } from '../../constants';
-import { useTheme } from '../../contexts';
+import { useTheme, useTranslate } from '../../contexts';
 
 export function Skeleton({ rowCount = 5 }: { rowCount?: number }) {
+  const t = useTranslate();
   const fillStyle = { backgroundColor: useTheme().colors.surface };
   return (
-    <View accessible role="progressbar" aria-label="Loading">
+    <View accessible role="progressbar" aria-label={t('common.loading')}>
       {Array.from({ length: rowCount }, (_, index) => (
         <View key={index} style={styles.row}>
           <View style={[styles.badge, fillStyle]} />

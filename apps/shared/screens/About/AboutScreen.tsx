@@ -1,16 +1,16 @@
 import { SegmentedTabs } from '../../components';
+import { useTranslate } from '../../contexts';
 import type { StackScreenProps } from '../../types';
 import { AboutTab } from './AboutTab';
 import { FaqTab } from './FaqTab';
 
-const TAB_LABELS = { about: 'About', faq: 'FAQ' };
-
 export function AboutScreen({ navigation, route }: StackScreenProps<'About'>) {
+  const t = useTranslate();
   const tab = route.params?.tab === 'faq' ? 'faq' : 'about';
   return (
     <>
       <SegmentedTabs
-        labels={TAB_LABELS}
+        labels={{ about: t('about.tabs.about'), faq: t('about.tabs.faq') }}
         selected={tab}
         onSelect={value => navigation.setParams({ tab: value })}
       />

@@ -1,22 +1,24 @@
-import { countOf, formatDate, formatInstant } from '@placard/messages';
+import { formatDate, formatInstant, formatRestaurantCount, joinFacts } from '@placard/messages';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Card, MenuRow, ScrollContainer } from '../../components';
 import { ICONS, SPACING } from '../../constants';
-import { useServices } from '../../contexts';
+import { useServices, useTranslate } from '../../contexts';
 import { useMeta, useStackNavigation } from '../../hooks';
 
 function InfoRow({ label, value }: { label: string; value: string | null | undefined }) {
+  const t = useTranslate();
   return (
     <View accessible style={styles.infoRow}>
       <AppText variant="caption" color="secondary">
         {label}
       </AppText>
-      <AppText>{value ?? 'Not available yet'}</AppText>
+      <AppText>{value ?? t('about.unavailable')}</AppText>
     </View>
   );
 }
 
 export function AboutTab() {
+  const t = useTranslate();
   const navigation = useStackNavigation();
   const { appVersion } = useServices().device;
   const meta = useMeta({ refetchOnMount: true });
@@ -27,25 +29,31 @@ export function AboutTab() {
         <AppText role="heading" variant="name">
           Placard
         </AppText>
-        <AppText>
-          The grade card in the window, with the record behind it. Placard shows the health
-          department’s inspection results for restaurants in New York City, refreshed daily.
-        </AppText>
-        <AppText color="secondary">
-          Placard is independent. It is not run or endorsed by the City of New York.
-        </AppText>
+        <AppText>{t('about.introduction')}</AppText>
+        <AppText color="secondary">{t('about.independence')}</AppText>
+        <AppText color="secondary">{t('about.translations')}</AppText>
       </Card>
       <Card variant="grouped" layout="rows">
-        <InfoRow label="Data source" value={meta?.source} />
-        <InfoRow label="Last refreshed" value={lastRefreshedAt && formatInstant(lastRefreshedAt)} />
-        <InfoRow label="Newest record" value={recordDate && formatDate(recordDate)} />
-        <InfoRow label="Coverage" value={meta && countOf(meta.restaurantCount, 'restaurant')} />
+        <InfoRow label={t('about.dataSource')} value={meta?.source} />
+        <InfoRow
+          label={t('about.lastRefreshed')}
+          value={lastRefreshedAt && formatInstant(t, lastRefreshedAt)}
+        />
+        <InfoRow label={t('about.newestRecord')} value={recordDate && formatDate(t, recordDate)} />
+        <InfoRow
+          label={t('about.coverage')}
+          value={meta && formatRestaurantCount(t, meta.restaurantCount)}
+        />
       </Card>
       <Card variant="grouped" layout="rows">
-        <MenuRow icon={ICONS.lock} label="Privacy" onPress={() => navigation.navigate('Privacy')} />
+        <MenuRow
+          icon={ICONS.lock}
+          label={t('about.privacyLink')}
+          onPress={() => navigation.navigate('Privacy')}
+        />
       </Card>
       <AppText variant="caption" color="secondary" style={styles.footer}>
-        Version {appVersion} · Icons by Font Awesome (CC BY 4.0)
+        {joinFacts([t('about.version', { version: appVersion }), t('about.iconCredit')])}
       </AppText>
     </ScrollContainer>
   );

@@ -1,15 +1,16 @@
-import { ALERT_SCOPE } from '@placard/messages';
+import { BAND_FLOORS } from '@placard/domain';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 import { Banner, Button, EmptyState, ScrollContainer, SuccessScreen } from '../../components';
 import { ICONS } from '../../constants';
-import { useServices } from '../../contexts';
+import { useServices, useTranslate } from '../../contexts';
 import { useIsSignedIn, useMemberAction, useRunningActions } from '../../hooks';
 import { getErrorMessage } from '../../services';
 import type { StackScreenProps } from '../../types';
 import { NotFoundScreen } from '../NotFound/NotFoundScreen';
 
 export function ConfirmEmailScreen({ navigation, route }: StackScreenProps<'ConfirmEmail'>) {
+  const t = useTranslate();
   const token = route.params?.token;
   const { emailConfirmation, member } = useServices();
   const { outcome } = useStore(emailConfirmation.store);
@@ -27,37 +28,41 @@ export function ConfirmEmailScreen({ navigation, route }: StackScreenProps<'Conf
   if (outcome?.token === token) {
     return 'user' in outcome ? (
       <SuccessScreen
-        title="Your address is confirmed."
-        message={`Alerts are on, and they go to ${outcome.user.email}.`}
-        action={{ label: 'Done', onPress: openProfile }}
+        title={t('account.confirmEmail.successTitle')}
+        message={t('account.confirmEmail.successMessage', { email: outcome.user.email })}
+        action={{ label: t('account.done'), onPress: openProfile }}
       />
     ) : (
       <ScrollContainer>
         <EmptyState
           icon={ICONS.warning}
-          title={getErrorMessage(outcome.error)}
-          message="Nothing was changed. Profile shows whether your alerts are on, and can send a new link."
+          title={getErrorMessage(t, outcome.error)}
+          message={t('account.confirmEmail.failureMessage')}
         >
-          <Button label="Open Profile" onPress={openProfile} />
-          <Button label="Use another account" variant="plain" onPress={switchAccount} />
+          <Button label={t('account.confirmEmail.openProfile')} onPress={openProfile} />
+          <Button
+            label={t('account.confirmEmail.switchAccount')}
+            variant="plain"
+            onPress={switchAccount}
+          />
         </EmptyState>
       </ScrollContainer>
     );
   }
   return (
     <ScrollContainer>
-      <EmptyState icon={ICONS.envelope} title="Get alerts at this address?" message={ALERT_SCOPE}>
+      <EmptyState
+        icon={ICONS.envelope}
+        title={t('account.confirmEmail.title')}
+        message={t('account.alerts.scope', { points: BAND_FLOORS.B })}
+      >
         <Button
-          label={isSignedIn ? 'Confirm my address' : 'Sign in to confirm'}
+          label={isSignedIn ? t('account.confirmEmail.confirm') : t('account.confirmEmail.signIn')}
           isLoading={isConfirming}
           onPress={confirmEmail}
         />
         {!isSignedIn && (
-          <Banner
-            icon={ICONS.info}
-            message="Use the account that this link was sent to. If you sign in with Apple, you need no link: turn on Email alerts in the app’s Profile."
-            isRounded
-          />
+          <Banner icon={ICONS.info} message={t('account.confirmEmail.accountHint')} isRounded />
         )}
       </EmptyState>
     </ScrollContainer>

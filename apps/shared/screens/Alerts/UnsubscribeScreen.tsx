@@ -1,12 +1,13 @@
 import { Button, EmptyState, InlineError, ScrollContainer, SuccessScreen } from '../../components';
 import { ICONS } from '../../constants';
-import { useServices } from '../../contexts';
+import { useServices, useTranslate } from '../../contexts';
 import { useExclusiveMutation } from '../../hooks';
 import type { StackScreenProps } from '../../types';
 import { NotFoundScreen } from '../NotFound/NotFoundScreen';
 
 /** Requires a press, because mail scanners open links. */
 export function UnsubscribeScreen({ navigation, route }: StackScreenProps<'Unsubscribe'>) {
+  const t = useTranslate();
   const { memberApi, queryClient, queries } = useServices();
   const token = route.params?.token;
   const request = useExclusiveMutation({
@@ -18,18 +19,25 @@ export function UnsubscribeScreen({ navigation, route }: StackScreenProps<'Unsub
   if (request.isSuccess) {
     return (
       <SuccessScreen
-        title="Alerts are off."
-        message="You can turn them on again in Profile."
-        action={{ label: 'Done', onPress: () => navigation.popTo('Tabs', { screen: 'Profile' }) }}
+        title={t('account.unsubscribe.successTitle')}
+        message={t('account.unsubscribe.successMessage')}
+        action={{
+          label: t('account.done'),
+          onPress: () => navigation.popTo('Tabs', { screen: 'Profile' }),
+        }}
       />
     );
   }
   return (
     <ScrollContainer>
-      <EmptyState icon={ICONS.bell} title="Stop email alerts?" message="Your favorites stay saved.">
+      <EmptyState
+        icon={ICONS.bell}
+        title={t('account.unsubscribe.title')}
+        message={t('account.unsubscribe.message')}
+      >
         <InlineError error={request.error} isRounded />
         <Button
-          label="Unsubscribe"
+          label={t('account.unsubscribe.confirm')}
           isLoading={request.isPending}
           onPress={() => request.mutate(token)}
         />

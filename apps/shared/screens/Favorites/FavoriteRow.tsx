@@ -1,5 +1,5 @@
-import { type Favorite, getLastSeenState, listChanges } from '@placard/domain';
-import { displayName, NEW_INSPECTION_LABEL } from '@placard/messages';
+import { type Change, type Favorite, getLastSeenState, listChanges } from '@placard/domain';
+import { formatName, joinWithCommas, type Translate } from '@placard/messages';
 import { memo, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Pressable } from 'react-native-gesture-handler';
@@ -15,17 +15,22 @@ import {
   Touchable,
 } from '../../components';
 import { ICONS, LAYOUT, SPACING } from '../../constants';
-import { useTheme } from '../../contexts';
+import { useTheme, useTranslate } from '../../contexts';
 import { useMemberAction } from '../../hooks';
 import { REMOVE_HEART_WIDTH, RemoveHeart } from './RemoveHeart';
 
-const ACCESSIBILITY_ACTIONS = [{ name: 'remove', label: 'Remove from Favorites' }];
+function speakChanges(t: Translate, changes: Change[]): string {
+  if (changes.length === 0) return t('favorites.spokenChanged');
+  const labels = changes.map(change => getChangeAccessibilityLabel(t, change));
+  return t('favorites.spokenChanges', { changes: labels.join(' ') });
+}
 
 interface FavoriteRowProps extends Pick<RestaurantRowProps, 'onOpen' | 'isSelected'> {
   favorite: Favorite;
 }
 
 export const FavoriteRow = memo(function FavoriteRow({ favorite, ...props }: FavoriteRowProps) {
+  const t = useTranslate();
   const { colors } = useTheme();
   const runAction = useMemberAction();
   const swipeableRef = useRef<SwipeableMethods>(null);
@@ -35,15 +40,15 @@ export const FavoriteRow = memo(function FavoriteRow({ favorite, ...props }: Fav
   const labeledChanges = changes.filter(({ kind }) => kind !== 'closed' && kind !== 'unlisted');
   const hasChanged = changes.length > 0;
   const accessibilityParts = [
-    hasChanged && ['changed', ...labeledChanges.map(getChangeAccessibilityLabel)].join(' '),
-    newInspection && NEW_INSPECTION_LABEL,
+    hasChanged && speakChanges(t, labeledChanges),
+    newInspection && t('record.newInspection'),
   ];
 
   const removeFavorite = () => runAction({ type: 'removeFavorite', favorite, canUndo: true });
 
   const renderRemoveButton = () => (
     <Touchable
-      aria-label={`Remove ${displayName(restaurant)}`}
+      aria-label={t('favorites.removeNamed', { name: formatName(t, restaurant) })}
       onPress={removeFavorite}
       // Reveals the button when it is reached with a keyboard.
       onFocus={() => swipeableRef.current?.openRight()}
@@ -51,7 +56,7 @@ export const FavoriteRow = memo(function FavoriteRow({ favorite, ...props }: Fav
     >
       <Icon icon={ICONS.trash} size={18} color="onFill" />
       <AppText variant="captionStrong" color="onFill" allowFontScaling={false}>
-        Remove
+        {t('favorites.remove')}
       </AppText>
     </Touchable>
   );
@@ -68,15 +73,15 @@ export const FavoriteRow = memo(function FavoriteRow({ favorite, ...props }: Fav
         restaurant={restaurant}
         PressableComponent={Pressable as RestaurantRowProps['PressableComponent']}
         nameMarginRight={REMOVE_HEART_WIDTH - SPACING.lg}
-        accessibilityDetail={accessibilityParts.filter(Boolean).join(', ')}
-        accessibilityActions={ACCESSIBILITY_ACTIONS}
+        accessibilityDetail={joinWithCommas(t, accessibilityParts)}
+        accessibilityActions={[{ name: 'remove', label: t('favorites.removeFromFavorites') }]}
         onAccessibilityAction={removeFavorite}
         {...props}
       >
         {(hasChanged || newInspection) && (
           <View style={styles.changes}>
-            {hasChanged && <Tag label="Changed" fill="accentFill" />}
-            {newInspection && <Tag label={NEW_INSPECTION_LABEL} fill="accentFill" />}
+            {hasChanged && <Tag label={t('favorites.changed')} fill="accentFill" />}
+            {newInspection && <Tag label={t('record.newInspection')} fill="accentFill" />}
             {labeledChanges.map(change => (
               <ChangeLabel key={change.kind} change={change} />
             ))}

@@ -1,5 +1,5 @@
 import { type Favorite, needsAttention } from '@placard/domain';
-import { formatSectionCount } from '@placard/messages';
+import { formatRestaurantCount } from '@placard/messages';
 import { useScrollToTop } from '@react-navigation/native';
 import type { ListRenderItemInfo } from '@shopify/flash-list';
 import { useRef } from 'react';
@@ -16,7 +16,7 @@ import {
   TabScreen,
 } from '../../components';
 import { ICONS } from '../../constants';
-import { useServices } from '../../contexts';
+import { useServices, useTranslate } from '../../contexts';
 import {
   useFavorites,
   useIsSignedIn,
@@ -30,19 +30,21 @@ import { useSelection } from '../SplitView/useSelection';
 import { FavoriteRow } from './FavoriteRow';
 
 function SignInPrompt() {
+  const t = useTranslate();
   const navigation = useStackNavigation();
   return (
     <EmptyState
       icon={ICONS.heart}
-      title="Sign in to save favorites."
-      message="See when one is inspected, regraded or closed, on any of your devices."
+      title={t('favorites.signedOut.title')}
+      message={t('favorites.signedOut.message')}
     >
-      <Button label="Sign in" onPress={() => navigation.navigate('SignIn')} />
+      <Button label={t('common.signIn')} onPress={() => navigation.navigate('SignIn')} />
     </EmptyState>
   );
 }
 
 export function FavoritesScreen({ navigation }: TabScreenProps<'Favorites'>) {
+  const t = useTranslate();
   const isSignedIn = useIsSignedIn();
   const { favorites, query } = useFavorites();
   const manualRefresh = useManualRefresh();
@@ -57,10 +59,17 @@ export function FavoritesScreen({ navigation }: TabScreenProps<'Favorites'>) {
   function renderHeading(index: number) {
     if (attentionCount === 0) return null;
     if (index === 0)
-      return <ListHeading title="Needs attention" detail={formatSectionCount(attentionCount)} />;
+      return (
+        <ListHeading
+          title={t('favorites.needsAttention')}
+          detail={formatRestaurantCount(t, attentionCount)}
+        />
+      );
     if (index !== attentionCount) return null;
     const otherCount = favorites.length - attentionCount;
-    return <ListHeading title="Other favorites" detail={formatSectionCount(otherCount)} />;
+    return (
+      <ListHeading title={t('favorites.others')} detail={formatRestaurantCount(t, otherCount)} />
+    );
   }
 
   function renderFavorite({ item, index }: ListRenderItemInfo<Favorite>) {
@@ -81,9 +90,9 @@ export function FavoritesScreen({ navigation }: TabScreenProps<'Favorites'>) {
     if (query.isLoadingError) return <ErrorState error={query.error} onRetry={query.refetch} />;
     if (!query.data) return <Skeleton rowCount={3} />;
     return (
-      <EmptyState icon={ICONS.heartOutline} title="Tap the heart on a restaurant to save it.">
+      <EmptyState icon={ICONS.heartOutline} title={t('favorites.empty.title')}>
         <Button
-          label="Find a restaurant"
+          label={t('favorites.empty.action')}
           variant="outlined"
           onPress={() => navigation.navigate('Search')}
         />
@@ -93,7 +102,7 @@ export function FavoritesScreen({ navigation }: TabScreenProps<'Favorites'>) {
 
   return (
     <SplitView>
-      <TabScreen title="Favorites" refresh={refresh}>
+      <TabScreen title={t('common.tabs.favorites')} refresh={refresh}>
         <DataBanners fetchedAt={query.dataUpdatedAt} />
         {query.data && <RefetchError query={query} />}
         <RowList

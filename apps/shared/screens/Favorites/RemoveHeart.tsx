@@ -1,9 +1,10 @@
 import type { Listing } from '@placard/domain';
-import { formatRemoveFavoriteLabel } from '@placard/messages';
+import { formatName } from '@placard/messages';
 import { StyleSheet, View } from 'react-native';
 import { Pressable } from 'react-native-gesture-handler';
 import { Icon } from '../../components';
 import { ICONS, LAYOUT, PRESSED_OPACITY, SPACING } from '../../constants';
+import { useTranslate } from '../../contexts';
 
 export const REMOVE_HEART_WIDTH = LAYOUT.touchTarget + SPACING.sm;
 
@@ -14,11 +15,14 @@ interface RemoveHeartProps {
 
 /** Lies over a row's top right corner. Gesture Handler's Pressable ignores a swipe that starts on it. */
 export function RemoveHeart({ restaurant, onPress }: RemoveHeartProps) {
+  const t = useTranslate();
   return (
     <View style={styles.corner}>
       <Pressable
         accessibilityRole="button"
-        accessibilityLabel={formatRemoveFavoriteLabel(restaurant)}
+        accessibilityLabel={t('favorites.removeNamedFromFavorites', {
+          name: formatName(t, restaurant),
+        })}
         onPress={onPress}
         style={({ pressed }) => [styles.button, pressed && styles.pressed]}
       >

@@ -1,5 +1,10 @@
-import { emailProblem, FEEDBACK_LENGTH, feedbackLength, feedbackProblem } from '@placard/domain';
-import { countOf, displayName } from '@placard/messages';
+import {
+  validateEmail,
+  FEEDBACK_LENGTH,
+  getFeedbackLength,
+  validateFeedback,
+} from '@placard/domain';
+import { formatName, type Translate } from '@placard/messages';
 import { StyleSheet } from 'react-native';
 import {
   AppText,
@@ -12,50 +17,63 @@ import {
   SuccessScreen,
 } from '../../components';
 import { ICONS, SPACING } from '../../constants';
+import { useTranslate } from '../../contexts';
 import { useRestaurant } from '../../hooks';
 import type { StackScreenProps } from '../../types';
 import { useFeedbackForm } from './useFeedbackForm';
 
-const validateReplyEmail = (value: string) => (value.trim() ? emailProblem(value) : undefined);
+function validateMessage(t: Translate, message: string): string | undefined {
+  const errorId = validateFeedback(message);
+  return errorId && t(`errors.${errorId}`);
+}
+
+function validateReplyEmail(t: Translate, email: string): string | undefined {
+  const errorId = email.trim() ? validateEmail(email) : undefined;
+  return errorId && t(`errors.${errorId}`);
+}
 
 function SubjectBanner({ restaurantId, onRemove }: { restaurantId: string; onRemove: () => void }) {
+  const t = useTranslate();
   const { restaurant } = useRestaurant(restaurantId, { refetchOnMount: false });
   return (
     <Banner
       icon={ICONS.pin}
-      message={`About ${restaurant ? displayName(restaurant) : 'a restaurant'}`}
-      action={{ label: 'Remove', onPress: onRemove }}
+      message={
+        restaurant
+          ? t('account.feedback.subject', { name: formatName(t, restaurant) })
+          : t('account.feedback.unknownSubject')
+      }
+      action={{ label: t('account.feedback.removeSubject'), onPress: onRemove }}
       isRounded
     />
   );
 }
 
 function SubjectButton({ restaurantId, onPress }: { restaurantId: string; onPress: () => void }) {
+  const t = useTranslate();
   const { restaurant } = useRestaurant(restaurantId, { refetchOnMount: false });
   if (!restaurant) return null;
-  const label = `Make this message about ${displayName(restaurant)}`;
+  const label = t('account.feedback.setSubject', { name: formatName(t, restaurant) });
   return <Button label={label} variant="outlined" onPress={onPress} />;
 }
 
 export function FeedbackScreen({ navigation, route }: StackScreenProps<'Feedback'>) {
+  const t = useTranslate();
   const restaurantId = route.params?.restaurantId;
   const { control, draft, updateDraft, request, submitForm } = useFeedbackForm(restaurantId);
 
   if (request.status === 'sent') {
     return (
       <SuccessScreen
-        title="Thank you. Your message was sent."
-        message="If you left an address, any reply will go there."
-        action={{ label: 'Done', onPress: () => navigation.goBack() }}
+        title={t('account.feedback.successTitle')}
+        message={t('account.feedback.successMessage')}
+        action={{ label: t('account.done'), onPress: () => navigation.goBack() }}
       />
     );
   }
   return (
     <FormContainer>
-      <AppText color="secondary">
-        Questions and corrections reach the Placard team. To report a restaurant to the health
-        department, call 311.
-      </AppText>
+      <AppText color="secondary">{t('account.feedback.introduction')}</AppText>
       {draft.restaurantId !== null && (
         <SubjectBanner
           restaurantId={draft.restaurantId}
@@ -68,32 +86,35 @@ export function FeedbackScreen({ navigation, route }: StackScreenProps<'Feedback
       <FormField
         control={control}
         name="message"
-        label="Message"
-        validate={feedbackProblem}
+        label={t('account.feedback.message')}
+        validate={message => validateMessage(t, message)}
         onChangeText={message => updateDraft({ message })}
         multiline
       />
       <AppText variant="caption" color="secondary" style={styles.counter}>
-        {feedbackLength(draft.message)} of {countOf(FEEDBACK_LENGTH.max, 'character')}
+        {t('account.feedback.characterCount', {
+          length: getFeedbackLength(draft.message),
+          count: FEEDBACK_LENGTH.max,
+        })}
       </AppText>
       <EmailField
         control={control}
         name="replyEmail"
-        label="Reply email (optional)"
-        validate={validateReplyEmail}
+        label={t('account.feedback.replyEmail')}
+        validate={email => validateReplyEmail(t, email)}
         onChangeText={replyEmail => updateDraft({ replyEmail })}
       />
       {request.status === 'outdated' && (
         <Banner
           tone="caution"
           icon={ICONS.info}
-          message="Your message was sent without your last change. Send it again to update it."
+          message={t('account.feedback.outdated')}
           isRounded
         />
       )}
       <InlineError error={request.error} isRounded />
       <Button
-        label={request.status === 'failed' ? 'Retry' : 'Send'}
+        label={request.status === 'failed' ? t('common.retry') : t('account.feedback.send')}
         isLoading={request.status === 'sending'}
         onPress={submitForm}
       />

@@ -1,4 +1,5 @@
 import { BoroughChips, Chip, ChipRow, GradeSelect, NeighborhoodSelect } from '../../components';
+import { useTranslate } from '../../contexts';
 import { type FeedCriteria, listFeedGrades } from './feed.criteria';
 
 interface FeedFiltersProps {
@@ -7,6 +8,7 @@ interface FeedFiltersProps {
 }
 
 export function FeedFilters({ criteria, onChange }: FeedFiltersProps) {
+  const t = useTranslate();
   const isWorseOnly = criteria.trend === 'worse';
   return (
     <>
@@ -24,7 +26,7 @@ export function FeedFilters({ criteria, onChange }: FeedFiltersProps) {
         {criteria.kind === 'graded' && (
           <Chip
             role="checkbox"
-            label="Worse only"
+            label={t('updates.worseOnly')}
             isSelected={isWorseOnly}
             onPress={() => onChange({ trend: isWorseOnly ? undefined : 'worse' })}
           />

@@ -1,5 +1,11 @@
 import { type Change, getStanding, type GradeEvent } from '@placard/domain';
-import { displayName, formatDate, speakStanding, streetAddress } from '@placard/messages';
+import {
+  formatBorough,
+  formatDate,
+  formatName,
+  formatStreetAddress,
+  speakStanding,
+} from '@placard/messages';
 import { memo } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import {
@@ -9,7 +15,7 @@ import {
   ChangeLabel,
   getChangeAccessibilityLabel,
 } from '../../components';
-import { useToday } from '../../contexts';
+import { useToday, useTranslate } from '../../contexts';
 import { listEventLines } from './event.lines';
 
 interface GradeEventRowProps extends Pick<BadgeRowProps, 'onOpen' | 'isSelected'> {
@@ -21,21 +27,23 @@ function getGradeChange({ kind, fromGrade, toGrade }: GradeEvent): Change | null
 }
 
 export const GradeEventRow = memo(function GradeEventRow({ event, ...props }: GradeEventRowProps) {
+  const t = useTranslate();
   const { restaurant } = event;
-  const name = displayName(restaurant);
-  const address = streetAddress(restaurant);
+  const name = formatName(t, restaurant);
+  const address = formatStreetAddress(t, restaurant);
+  const borough = restaurant.borough && formatBorough(t, restaurant.borough);
   const change = getGradeChange(event);
-  const lines = listEventLines(event, useToday());
+  const lines = listEventLines(t, event, useToday());
   // Enlarged text wraps, since truncating it would leave too little to read.
   const numberOfLines = useWindowDimensions().fontScale > 1 ? undefined : 1;
   const labelParts = [
     name,
-    speakStanding(getStanding(restaurant)),
-    formatDate(event.date),
-    change && getChangeAccessibilityLabel(change),
+    speakStanding(t, getStanding(restaurant)),
+    formatDate(t, event.date),
+    change && getChangeAccessibilityLabel(t, change),
     ...lines.map(line => line.text),
     address,
-    restaurant.borough,
+    borough,
   ];
 
   return (
@@ -52,9 +60,7 @@ export const GradeEventRow = memo(function GradeEventRow({ event, ...props }: Gr
         >
           {address}
         </AppText>
-        {restaurant.borough && (
-          <AppText variant="caption" color="secondary">{` · ${restaurant.borough}`}</AppText>
-        )}
+        {borough && <AppText variant="caption" color="secondary">{` · ${borough}`}</AppText>}
       </View>
       {change && <ChangeLabel change={change} />}
       {lines.map(({ text, color }, index) => {

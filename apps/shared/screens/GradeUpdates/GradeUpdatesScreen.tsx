@@ -1,12 +1,5 @@
-import type { EventKind, GradeEvent } from '@placard/domain';
-import {
-  EMPTY_FEED_TITLES,
-  EMPTY_FILTERED_FEED_TITLE,
-  FEED_LABELS,
-  formatDate,
-  formatSectionCount,
-  POOR_SCORES_NOTE,
-} from '@placard/messages';
+import { BAND_FLOORS, type EventKind, FEED_DAYS, type GradeEvent } from '@placard/domain';
+import { formatDate, formatRestaurantCount } from '@placard/messages';
 import { useScrollToTop } from '@react-navigation/native';
 import type { ListRenderItemInfo } from '@shopify/flash-list';
 import { useRef } from 'react';
@@ -28,6 +21,7 @@ import {
   Skeleton,
 } from '../../components';
 import { ICONS, SPACING } from '../../constants';
+import { useTranslate } from '../../contexts';
 import { useHeaderCollapse, useManualRefresh } from '../../hooks';
 import type { TabScreenProps } from '../../types';
 import { SplitView } from '../SplitView/SplitView';
@@ -39,6 +33,7 @@ import { useFeedCriteria } from './useFeedCriteria';
 import { getEventKey, useGradeEvents } from './useGradeEvents';
 
 export function GradeUpdatesScreen(props: TabScreenProps<'GradeUpdates'>) {
+  const t = useTranslate();
   const { criteria, changeCriteria } = useFeedCriteria(props);
   const { query, items: events, status, loadMore, getDayTotal } = useGradeEvents(criteria);
   const refresh = useManualRefresh();
@@ -57,7 +52,10 @@ export function GradeUpdatesScreen(props: TabScreenProps<'GradeUpdates'>) {
     return (
       <>
         {date !== events[index - 1]?.date && (
-          <ListHeading title={formatDate(date)} detail={formatSectionCount(getDayTotal(date))} />
+          <ListHeading
+            title={formatDate(t, date)}
+            detail={formatRestaurantCount(t, getDayTotal(date))}
+          />
         )}
         <GradeEventRow
           event={event}
@@ -72,11 +70,16 @@ export function GradeUpdatesScreen(props: TabScreenProps<'GradeUpdates'>) {
     if (status === 'error') return <ErrorState error={query.error} onRetry={query.refetch} />;
     if (status === 'loading') return <Skeleton />;
     if (!hasFeedFilters(criteria))
-      return <EmptyState icon={ICONS.clipboard} title={EMPTY_FEED_TITLES[criteria.kind]} />;
+      return (
+        <EmptyState
+          icon={ICONS.clipboard}
+          title={t(`updates.empty.${criteria.kind}`, { days: FEED_DAYS })}
+        />
+      );
     const clearFilters = () => changeCriteria(NO_FEED_FILTERS);
     return (
-      <EmptyState icon={ICONS.clipboard} title={EMPTY_FILTERED_FEED_TITLE}>
-        <Button label="Clear filters" variant="outlined" onPress={clearFilters} />
+      <EmptyState icon={ICONS.clipboard} title={t('updates.emptyWithFilters', { days: FEED_DAYS })}>
+        <Button label={t('filters.clear')} variant="outlined" onPress={clearFilters} />
       </EmptyState>
     );
   }
@@ -84,11 +87,15 @@ export function GradeUpdatesScreen(props: TabScreenProps<'GradeUpdates'>) {
   return (
     <SplitView>
       <CollapsingTabScreen
-        title="Grade Updates"
+        title={t('updates.title')}
         refresh={refresh}
         collapse={collapse}
         field={
-          <SegmentedTabs labels={FEED_LABELS} selected={criteria.kind} onSelect={selectKind} />
+          <SegmentedTabs
+            labels={t('updates.lists', { returnObjects: true })}
+            selected={criteria.kind}
+            onSelect={selectKind}
+          />
         }
         filters={<FeedFilters criteria={criteria} onChange={changeCriteria} />}
       >
@@ -117,9 +124,10 @@ export function GradeUpdatesScreen(props: TabScreenProps<'GradeUpdates'>) {
 }
 
 function PoorScoresNote() {
+  const t = useTranslate();
   return (
     <AppText variant="caption" color="secondary" style={styles.note}>
-      {POOR_SCORES_NOTE}
+      {t('updates.poorScoresNote', { points: BAND_FLOORS.C })}
     </AppText>
   );
 }

@@ -1,4 +1,4 @@
-import { countOf, displayName } from '@placard/messages';
+import { formatName } from '@placard/messages';
 import {
   AppText,
   Card,
@@ -11,6 +11,7 @@ import {
   Skeleton,
 } from '../../components';
 import { ICONS } from '../../constants';
+import { useTranslate } from '../../contexts';
 import { useIsOffline, useRestaurant } from '../../hooks';
 import { isNotFoundError } from '../../services';
 import type { StackScreenProps } from '../../types';
@@ -21,6 +22,7 @@ export function InspectionReportScreen({
   navigation,
   route,
 }: StackScreenProps<'InspectionReport'>) {
+  const t = useTranslate();
   const { id, inspectionId } = route.params;
   const { query } = useRestaurant(id, { refetchOnMount: false });
   const isOffline = useIsOffline();
@@ -35,9 +37,9 @@ export function InspectionReportScreen({
         return <ErrorState error={query.error} onRetry={query.refetch} />;
       }
       const message = isOffline
-        ? 'It may be newer than the records saved on this device.'
-        : 'The link may be mistyped, or the city may have removed it.';
-      return <NotFoundState title="We could not find that report." message={message} />;
+        ? t('detail.report.notFoundOffline')
+        : t('detail.report.notFoundOnline');
+      return <NotFoundState title={t('detail.report.notFound')} message={message} />;
     }
 
     const { violations } = inspection;
@@ -45,13 +47,13 @@ export function InspectionReportScreen({
       <>
         <ReportSummary
           inspection={inspection}
-          restaurantName={displayName(detail)}
+          restaurantName={formatName(t, detail)}
           onOpenRestaurant={openRestaurant}
         />
         {violations.length === 0 ? (
-          <EmptyState icon={ICONS.clipboard} title="No violations recorded." />
+          <EmptyState icon={ICONS.clipboard} title={t('detail.report.noViolations')} />
         ) : (
-          <Section title={countOf(violations.length, 'violation')}>
+          <Section title={t('detail.report.violationCount', { count: violations.length })}>
             <Card layout="rows">
               {violations.map(violation => (
                 <ViolationRow key={violation.id} violation={violation} />
@@ -61,7 +63,7 @@ export function InspectionReportScreen({
         )}
         {inspection.type !== null && (
           <AppText variant="caption" color="secondary">
-            The city files this visit as “{inspection.type}”.
+            {t('detail.report.cityType', { type: inspection.type })}
           </AppText>
         )}
       </>

@@ -1,15 +1,16 @@
 import { type Inspection, isAwarded, isClosing, isFullInspection } from '@placard/domain';
 import {
-  countOf,
   describeAction,
   describeResultingGrade,
   formatDate,
   formatInspectionType,
+  formatPoints,
   listReportNotes,
 } from '@placard/messages';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Banner, Card, GradeBadge, ScoreScale, TextButton } from '../../components';
 import { ICONS, SPACING } from '../../constants';
+import { useTranslate } from '../../contexts';
 
 interface ReportSummaryProps {
   inspection: Inspection;
@@ -22,6 +23,7 @@ export function ReportSummary({
   restaurantName,
   onOpenRestaurant,
 }: ReportSummaryProps) {
+  const t = useTranslate();
   const { date, score, grade } = inspection;
   const isClosure = isClosing(inspection);
   const awardedGrade = isAwarded(grade) ? grade : null;
@@ -31,31 +33,35 @@ export function ReportSummary({
       <View style={styles.heading}>
         <View style={styles.lines}>
           <AppText role="heading" variant="name">
-            {formatDate(date)}
+            {formatDate(t, date)}
           </AppText>
-          <AppText color="secondary">{formatInspectionType(inspection)}</AppText>
+          <AppText color="secondary">{formatInspectionType(t, inspection)}</AppText>
           <TextButton label={restaurantName} onPress={onOpenRestaurant} />
         </View>
         {standing && <GradeBadge standing={standing} />}
       </View>
       <View>
         <AppText variant="captionStrong" color="secondary">
-          Grade from this inspection
+          {t('detail.report.grade')}
         </AppText>
-        <AppText>{describeResultingGrade(inspection)}</AppText>
+        <AppText>{describeResultingGrade(t, inspection)}</AppText>
       </View>
       <View>
         <AppText variant="captionStrong" color="secondary">
-          Action taken
+          {t('detail.report.action')}
         </AppText>
-        <AppText color={isClosure ? 'danger' : 'text'}>{describeAction(inspection)}</AppText>
+        <AppText color={isClosure ? 'danger' : 'text'}>{describeAction(t, inspection)}</AppText>
       </View>
       {isFullInspection(inspection) ? (
-        <ScoreScale label="Score" score={inspection.score} />
+        <ScoreScale label={t('detail.report.score')} score={inspection.score} />
       ) : (
-        score !== null && <AppText variant="bodyStrong">Score: {countOf(score, 'point')}</AppText>
+        score !== null && (
+          <AppText variant="bodyStrong">
+            {t('detail.report.partialScore', { points: formatPoints(t, score) })}
+          </AppText>
+        )
       )}
-      {listReportNotes(inspection).map(note => (
+      {listReportNotes(t, inspection).map(note => (
         <Banner key={note} icon={ICONS.info} message={note} isRounded />
       ))}
     </Card>

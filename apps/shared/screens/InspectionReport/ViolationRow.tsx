@@ -1,16 +1,18 @@
 import { getTheme, type Violation } from '@placard/domain';
-import { getPlainSentence, THEME_LABELS } from '@placard/messages';
+import { getPlainSentence, formatTheme } from '@placard/messages';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Icon, Tag, Touchable } from '../../components';
 import { FINDING_ICONS, ICONS, SPACING } from '../../constants';
+import { useTranslate } from '../../contexts';
 
 const CLAMPED_LINE_COUNT = 2;
 
 export function ViolationRow({ violation }: { violation: Violation }) {
+  const t = useTranslate();
   const { code, description, critical } = violation;
   const theme = getTheme(violation);
-  const plainSentence = getPlainSentence(violation);
+  const plainSentence = getPlainSentence(t, violation);
   // Without a plain sentence, the city's description is the only account of the violation.
   const [isExpanded, setIsExpanded] = useState(plainSentence === null);
 
@@ -20,9 +22,11 @@ export function ViolationRow({ violation }: { violation: Violation }) {
         <View style={styles.heading}>
           <Icon icon={FINDING_ICONS[theme]} size={14} />
           <AppText variant="captionStrong" color="secondary" style={styles.text}>
-            {THEME_LABELS[theme]}
+            {formatTheme(t, theme)}
           </AppText>
-          {critical === 'Critical' && <Tag label="Critical" fill="dangerFill" />}
+          {critical === t('detail.report.critical') && (
+            <Tag label={t('detail.report.critical')} fill="dangerFill" />
+          )}
         </View>
         {plainSentence !== null && <AppText variant="bodyStrong">{plainSentence}</AppText>}
       </View>
@@ -37,7 +41,9 @@ export function ViolationRow({ violation }: { violation: Violation }) {
           numberOfLines={isExpanded ? undefined : CLAMPED_LINE_COUNT}
           style={styles.text}
         >
-          Code {code}: {description ?? 'The city gives no description.'}
+          {description === null
+            ? t('detail.report.noDescription', { code })
+            : t('detail.report.description', { code, description })}
         </AppText>
         <Icon icon={isExpanded ? ICONS.chevronUp : ICONS.chevronDown} size={12} color="accent" />
       </Touchable>

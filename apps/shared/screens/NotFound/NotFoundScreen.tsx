@@ -1,9 +1,11 @@
 import { NotFoundState, ScrollContainer } from '../../components';
+import { useTranslate } from '../../contexts';
 
 export function NotFoundScreen() {
+  const t = useTranslate();
   return (
     <ScrollContainer>
-      <NotFoundState title="There is no such page." />
+      <NotFoundState title={t('common.notFound.title')} />
     </ScrollContainer>
   );
 }

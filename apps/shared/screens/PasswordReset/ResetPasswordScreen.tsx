@@ -9,13 +9,14 @@ import {
   SuccessScreen,
 } from '../../components';
 import { ICONS } from '../../constants';
-import { useServices } from '../../contexts';
+import { useServices, useTranslate } from '../../contexts';
 import { useExclusiveMutation } from '../../hooks';
 import { getErrorMessage, hasErrorCode } from '../../services';
 import type { StackScreenProps } from '../../types';
 import { NotFoundScreen } from '../NotFound/NotFoundScreen';
 
 export function ResetPasswordScreen({ navigation, route }: StackScreenProps<'ResetPassword'>) {
+  const t = useTranslate();
   const { memberApi, member } = useServices();
   const token = route.params?.token;
   // The form does not wait for this check, so a slow or failed one cannot block a valid link.
@@ -36,9 +37,9 @@ export function ResetPasswordScreen({ navigation, route }: StackScreenProps<'Res
   if (reset.isSuccess) {
     return (
       <SuccessScreen
-        title="Your password is changed."
-        message="You are signed out on every device. Log in with the new one."
-        action={{ label: 'Log in', onPress: () => navigation.replace('SignIn') }}
+        title={t('account.resetPassword.successTitle')}
+        message={t('account.resetPassword.successMessage')}
+        action={{ label: t('account.signIn.logIn'), onPress: () => navigation.replace('SignIn') }}
       />
     );
   }
@@ -51,10 +52,13 @@ export function ResetPasswordScreen({ navigation, route }: StackScreenProps<'Res
       <FormContainer>
         <EmptyState
           icon={ICONS.warning}
-          title={getErrorMessage(tokenError)}
-          message="A reset link works once, for 30 minutes."
+          title={getErrorMessage(t, tokenError)}
+          message={t('account.resetPassword.linkLifetime')}
         >
-          <Button label="Send a new link" onPress={() => navigation.replace('ForgotPassword')} />
+          <Button
+            label={t('account.resetPassword.sendNewLink')}
+            onPress={() => navigation.replace('ForgotPassword')}
+          />
         </EmptyState>
       </FormContainer>
     );
@@ -66,12 +70,16 @@ export function ResetPasswordScreen({ navigation, route }: StackScreenProps<'Res
       <PasswordField
         control={control}
         name="password"
-        label="New password"
+        label={t('account.resetPassword.newPassword')}
         isNewPassword
         onSubmitEditing={submitForm}
       />
       <InlineError error={reset.error} isRounded />
-      <Button label="Change password" isLoading={reset.isPending} onPress={submitForm} />
+      <Button
+        label={t('account.resetPassword.submit')}
+        isLoading={reset.isPending}
+        onPress={submitForm}
+      />
     </FormContainer>
   );
 }

@@ -1,10 +1,11 @@
 import { useState } from 'react';
 import { ActionSheet, Button, Section } from '../../components';
 import { ICONS } from '../../constants';
-import { useServices } from '../../contexts';
+import { useServices, useTranslate } from '../../contexts';
 import { useMemberAction, useRunningActions } from '../../hooks';
 
 export function AccountActions() {
+  const t = useTranslate();
   const { member } = useServices();
   const runAction = useMemberAction();
   const isDeleting = useRunningActions().some(action => action.type === 'deleteAccount');
@@ -12,24 +13,26 @@ export function AccountActions() {
   const deleteAccount = () => runAction({ type: 'deleteAccount' });
 
   return (
-    <Section title="Account">
+    <Section title={t('account.title')}>
       <Button
-        label="Sign out"
+        label={t('account.signOut')}
         variant="outlined"
         icon={ICONS.signOut}
         onPress={() => void member.signOut()}
       />
       <Button
-        label="Delete account"
+        label={t('account.deletion.button')}
         variant="destructive"
         isLoading={isDeleting}
         onPress={() => setIsConfirming(true)}
       />
       <ActionSheet
         isVisible={isConfirming}
-        title="Delete your account?"
-        message="Your account and favorites are removed for good, and your feedback is no longer linked to you."
-        actions={[{ label: 'Delete for good', variant: 'destructive', onPress: deleteAccount }]}
+        title={t('account.deletion.title')}
+        message={t('account.deletion.message')}
+        actions={[
+          { label: t('account.deletion.confirm'), variant: 'destructive', onPress: deleteAccount },
+        ]}
         onClose={() => setIsConfirming(false)}
       />
     </Section>

@@ -1,10 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 import { AppText, Button, Card, InlineError } from '../../components';
 import { SPACING } from '../../constants';
+import { useTranslate } from '../../contexts';
 import { useMeta, useStackNavigation, useUser } from '../../hooks';
 import { AlertsRow } from './AlertsRow';
 
 export function AccountCard() {
+  const t = useTranslate();
   const navigation = useStackNavigation();
   const { isSignedIn, user, query } = useUser();
   const canSendMail = useMeta()?.features.mail;
@@ -12,11 +14,9 @@ export function AccountCard() {
   if (!isSignedIn) {
     return (
       <Card variant="grouped">
-        <AppText variant="section">Follow your favorites</AppText>
-        <AppText color="secondary">
-          An account keeps them on every device and shows you when a grade changes.
-        </AppText>
-        <Button label="Sign in" onPress={() => navigation.navigate('SignIn')} />
+        <AppText variant="section">{t('account.signIn.title')}</AppText>
+        <AppText color="secondary">{t('account.profile.accountBenefit')}</AppText>
+        <Button label={t('common.signIn')} onPress={() => navigation.navigate('SignIn')} />
       </Card>
     );
   }
@@ -24,9 +24,9 @@ export function AccountCard() {
     <Card variant="grouped" layout="rows">
       <View style={styles.identity}>
         <AppText variant="caption" color="secondary">
-          {user?.usesApple ? 'Signed in with Apple' : 'Signed in'}
+          {user?.usesApple ? t('account.profile.signedInWithApple') : t('account.profile.signedIn')}
         </AppText>
-        {user && <AppText variant="rowTitle">{user.email ?? 'No email address shared'}</AppText>}
+        {user && <AppText variant="rowTitle">{user.email ?? t('account.profile.noEmail')}</AppText>}
         {query.isLoadingError && (
           <InlineError error={query.error} onRetry={query.refetch} isRounded />
         )}

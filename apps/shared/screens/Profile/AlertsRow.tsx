@@ -1,12 +1,12 @@
-import type { User } from '@placard/domain';
-import { ALERT_SCOPE } from '@placard/messages';
+import { BAND_FLOORS, type User } from '@placard/domain';
 import { Platform, StyleSheet, Switch, View } from 'react-native';
 import { AppText, Banner, Icon } from '../../components';
 import { ICONS, SPACING } from '../../constants';
-import { useTheme } from '../../contexts';
+import { useTheme, useTranslate } from '../../contexts';
 import { useMemberAction, useRunningActions } from '../../hooks';
 
 export function AlertsRow({ user }: { user: User }) {
+  const t = useTranslate();
   const { colors } = useTheme();
   const runAction = useMemberAction();
   const runningChange = useRunningActions()
@@ -20,9 +20,9 @@ export function AlertsRow({ user }: { user: User }) {
     <View style={styles.container}>
       <View style={styles.row}>
         <Icon icon={ICONS.bell} size={18} color="accent" />
-        <AppText style={styles.label}>Email alerts</AppText>
+        <AppText style={styles.label}>{t('account.alerts.title')}</AppText>
         <Switch
-          accessibilityLabel="Email alerts"
+          accessibilityLabel={t('account.alerts.title')}
           value={runningChange?.enabled ?? user.alerts}
           onValueChange={setAlerts}
           trackColor={{ true: colors.accentFill, false: colors.secondary }}
@@ -31,14 +31,14 @@ export function AlertsRow({ user }: { user: User }) {
         />
       </View>
       <AppText variant="caption" color="secondary">
-        {ALERT_SCOPE}
+        {t('account.alerts.scope', { points: BAND_FLOORS.B })}
       </AppText>
       {user.alerts && !user.emailConfirmed && (
         <Banner
           tone="caution"
           icon={ICONS.envelope}
-          message={runningChange ? 'Sending…' : 'Open the link we emailed you to start alerts.'}
-          action={{ label: 'Resend', onPress: () => setAlerts(true) }}
+          message={runningChange ? t('account.alerts.sending') : t('account.alerts.unconfirmed')}
+          action={{ label: t('account.alerts.resend'), onPress: () => setAlerts(true) }}
           isRounded
         />
       )}

@@ -1,51 +1,58 @@
-import { countOf, formatDate } from '@placard/messages';
+import { formatDate, joinFacts, type Translate } from '@placard/messages';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { AppText, Card, Icon, ProgressBar, Section, TextButton } from '../../components';
 import { ICONS, SPACING } from '../../constants';
-import { useServices } from '../../contexts';
+import { useServices, useTranslate } from '../../contexts';
 import { useIsOffline, useManualRefresh } from '../../hooks';
 import type { CatalogState } from '../../services';
 
 const BYTES_PER_MEGABYTE = 1e6;
 
-const PROBLEM_MESSAGES: Record<NonNullable<CatalogState['problem']>, string> = {
-  downloadFailed: 'The download stopped. It will pick up where it left off.',
-  storageFailed: 'There is no room on this device to save the newest records.',
-  unknownFormat: 'Update Placard to save the newest records.',
-};
-
-function describeCopy({ catalog, progress, storedByteCount }: CatalogState, isOffline: boolean) {
-  const purpose = 'Once saved, search and every report work with no signal.';
+function describeCopy(
+  t: Translate,
+  { catalog, progress, storedByteCount }: CatalogState,
+  isOffline: boolean,
+) {
+  const purpose = t('account.offlineCopy.purpose');
   if (progress !== null) {
-    return { title: `Downloading… ${Math.round(progress * 100)}%`, detail: purpose };
+    return {
+      title: t('account.offlineCopy.downloading', { percent: Math.round(progress * 100) }),
+      detail: purpose,
+    };
   }
   if (!catalog || storedByteCount === null) {
     return {
-      title: 'Not saved yet',
-      detail: isOffline ? 'The download needs a connection.' : purpose,
+      title: t('account.offlineCopy.notSaved'),
+      detail: isOffline ? t('account.offlineCopy.needsConnection') : purpose,
     };
   }
   const { recordDate } = catalog.header;
   const megabytes = Math.max(0.1, storedByteCount / BYTES_PER_MEGABYTE).toFixed(1);
   return {
-    title: recordDate ? `Records of ${formatDate(recordDate)}` : 'Saved on this device',
-    detail: `${countOf(catalog.restaurantCount, 'restaurant')} with every report · ${megabytes}\u00a0MB`,
+    title: recordDate
+      ? t('account.offlineCopy.recordDate', { date: formatDate(t, recordDate) })
+      : t('account.offlineCopy.saved'),
+    detail: joinFacts([
+      t('account.offlineCopy.contents', { count: catalog.restaurantCount }),
+      t('account.offlineCopy.size', { megabytes }),
+    ]),
   };
 }
 
 export function OfflineCopySection() {
+  const t = useTranslate();
   const state = useStore(useServices().catalog.store);
   const isOffline = useIsOffline();
   const { onRefresh } = useManualRefresh();
   const { progress, problem, storedByteCount } = state;
-  const { title, detail } = describeCopy(state, isOffline);
+  const { title, detail } = describeCopy(t, state, isOffline);
   const isDownloading = progress !== null;
   const isSaved = !isDownloading && storedByteCount !== null;
   const canRetry = !isDownloading && !isOffline && problem === 'downloadFailed';
 
   return (
-    <Section title="Offline copy">
+    <Section title={t('account.offlineCopy.title')}>
       <Card variant="grouped">
         <View style={styles.row}>
           <Icon
@@ -60,13 +67,15 @@ export function OfflineCopySection() {
             </AppText>
             {problem && !isDownloading && (
               <AppText variant="captionStrong" color="caution">
-                {PROBLEM_MESSAGES[problem]}
+                {t(`account.offlineCopy.problems.${problem}`)}
               </AppText>
             )}
           </View>
-          {canRetry && <TextButton label="Retry" onPress={onRefresh} />}
+          {canRetry && <TextButton label={t('common.retry')} onPress={onRefresh} />}
         </View>
-        {isDownloading && <ProgressBar label="Downloading the offline copy" progress={progress} />}
+        {isDownloading && (
+          <ProgressBar label={t('account.offlineCopy.progress')} progress={progress} />
+        )}
       </Card>
     </Section>
   );

@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useStore } from 'zustand';
 import { AppText, Card, RecentSearchRow, Section, TextButton } from '../../components';
-import { useServices } from '../../contexts';
+import { useServices, useTranslate } from '../../contexts';
 import { useClearSearches } from '../../hooks';
 import type { TabScreenProps } from '../../types';
 
 export function RecentSearchesSection() {
+  const t = useTranslate();
   const navigation = useNavigation<TabScreenProps<'Profile'>['navigation']>();
   const { store, addSearch } = useServices().recentSearches;
   const clearSearches = useClearSearches();
@@ -18,19 +19,17 @@ export function RecentSearchesSection() {
 
   if (searches.length === 0) {
     return (
-      <Section title="Recent searches">
+      <Section title={t('account.recentSearches.title')}>
         <Card variant="grouped">
-          <AppText color="secondary">
-            No recent searches. They are kept only on this device.
-          </AppText>
+          <AppText color="secondary">{t('account.recentSearches.empty')}</AppText>
         </Card>
       </Section>
     );
   }
   return (
     <Section
-      title="Recent searches"
-      accessory={<TextButton label="Clear all" onPress={clearSearches} />}
+      title={t('account.recentSearches.title')}
+      accessory={<TextButton label={t('account.recentSearches.clear')} onPress={clearSearches} />}
     >
       <Card variant="grouped" layout="rows">
         {searches.map(({ query }) => (

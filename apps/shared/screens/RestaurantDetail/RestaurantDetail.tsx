@@ -9,6 +9,7 @@ import {
   ScrollContainer,
   Skeleton,
 } from '../../components';
+import { useTranslate } from '../../contexts';
 import { type RestaurantQuery, useManualRefresh, useRestaurant } from '../../hooks';
 import { isNotFoundError } from '../../services';
 import { ActionBar } from './actions/ActionBar';
@@ -64,8 +65,9 @@ function DetailContent({ restaurant, query, onScroll }: DetailContentProps) {
 }
 
 function DetailError({ query }: { query: RestaurantQuery }) {
+  const t = useTranslate();
   const { error, refetch } = query;
-  if (isNotFoundError(error)) return <NotFoundState title="We could not find that restaurant." />;
+  if (isNotFoundError(error)) return <NotFoundState title={t('detail.notFound')} />;
   return <ErrorState error={error} onRetry={refetch} />;
 }
 

@@ -2,20 +2,20 @@ import { BAND_RANGES, type Letter, LETTERS } from '@placard/domain';
 import { StyleSheet, View } from 'react-native';
 import { AppText, GradeBadge } from '../../components';
 import { SPACING } from '../../constants';
-
-const RANKS: Record<Letter, string> = { A: 'Best', B: 'Middle', C: 'Worst' };
+import { useTranslate } from '../../contexts';
 
 export function GradeLegend() {
+  const t = useTranslate();
   return (
     <View style={styles.legend}>
       {LETTERS.map(letter => (
         <View key={letter} accessible style={styles.grade}>
           <View style={styles.rank}>
             <GradeBadge standing={letter} size="small" />
-            <AppText variant="bodyStrong">{RANKS[letter]}</AppText>
+            <AppText variant="bodyStrong">{t(`search.ranks.${letter}`)}</AppText>
           </View>
           <AppText variant="caption" color="secondary">
-            {BAND_RANGES[letter]} points
+            {t('search.pointRange', { range: BAND_RANGES[letter] })}
           </AppText>
         </View>
       ))}

@@ -1,26 +1,30 @@
 import { type Filters, hasFilters } from '@placard/domain';
+import { hasUnknownChinese } from '@placard/domain/text';
 import { Button, EmptyState } from '../../components';
 import { ICONS } from '../../constants';
+import { useTranslate } from '../../contexts';
 
 interface NoMatchesProps {
   filters: Filters;
-  hasQuery: boolean;
+  query: string | undefined;
   onClearFilters: () => void;
 }
 
-const QUERY_ADVICE =
-  'Delivery brands often cook under another restaurant’s name, so try the address or the phone number. Food carts and groceries are not in this data.';
-const FILTER_ADVICE = 'Try fewer filters.';
+function getAdviceKey(query: string | undefined) {
+  if (!query) return 'search.noMatches.filters';
+  return hasUnknownChinese(query) ? 'search.englishNames' : 'search.noMatches.query';
+}
 
-export function NoMatches({ filters, hasQuery, onClearFilters }: NoMatchesProps) {
+export function NoMatches({ filters, query, onClearFilters }: NoMatchesProps) {
+  const t = useTranslate();
   return (
     <EmptyState
       icon={ICONS.search}
-      title="No restaurants match."
-      message={hasQuery ? QUERY_ADVICE : FILTER_ADVICE}
+      title={t('search.noMatches.title')}
+      message={t(getAdviceKey(query))}
     >
       {hasFilters(filters) && (
-        <Button label="Clear filters" variant="outlined" onPress={onClearFilters} />
+        <Button label={t('filters.clear')} variant="outlined" onPress={onClearFilters} />
       )}
     </EmptyState>
   );

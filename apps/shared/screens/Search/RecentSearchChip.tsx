@@ -1,8 +1,7 @@
-import { formatRemoveSearchLabel } from '@placard/messages';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Icon, Touchable } from '../../components';
 import { DIMMED_OPACITY, ICONS, RADIUS, SPACING } from '../../constants';
-import { useTheme } from '../../contexts';
+import { useTheme, useTranslate } from '../../contexts';
 import { useSearchRemoval } from '../../hooks';
 
 interface RecentSearchChipProps {
@@ -11,6 +10,7 @@ interface RecentSearchChipProps {
 }
 
 export function RecentSearchChip({ query, onSelect }: RecentSearchChipProps) {
+  const t = useTranslate();
   const { colors } = useTheme();
   const { isRemoving, startRemoval } = useSearchRemoval(query);
   return (
@@ -23,7 +23,7 @@ export function RecentSearchChip({ query, onSelect }: RecentSearchChipProps) {
         </AppText>
       </Touchable>
       <Touchable
-        aria-label={formatRemoveSearchLabel(query)}
+        aria-label={t('common.removeSearch', { query })}
         onPress={startRemoval}
         style={styles.remove}
       >

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { AppText, ChipRow, RecentSearchRow } from '../../components';
 import { SPACING } from '../../constants';
-import { useServices, useTheme } from '../../contexts';
+import { useServices, useTheme, useTranslate } from '../../contexts';
 import { RecentSearchChip } from './RecentSearchChip';
 
 const MAX_SUGGESTIONS = 10;
@@ -14,6 +14,7 @@ interface RecentSuggestionsProps {
 }
 
 export function RecentSuggestions({ isCompact, onSelect }: RecentSuggestionsProps) {
+  const t = useTranslate();
   const { colors } = useTheme();
   const { searches } = useStore(useServices().recentSearches.store);
   if (searches.length === 0) return null;
@@ -31,7 +32,7 @@ export function RecentSuggestions({ isCompact, onSelect }: RecentSuggestionsProp
   return (
     <View style={[styles.container, { borderColor: colors.border }]}>
       <AppText variant="captionStrong" color="secondary">
-        Recent searches
+        {t('search.recent')}
       </AppText>
       {suggestions.map(({ query }) => (
         <RecentSearchRow key={query} query={query} onSelect={onSelect} />

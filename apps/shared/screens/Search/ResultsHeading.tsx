@@ -3,6 +3,7 @@ import { formatResultsHeading, type ResultsSummary } from '@placard/messages';
 import { StyleSheet, View } from 'react-native';
 import { AnnouncedText, AppText, Touchable } from '../../components';
 import { LAYOUT, SPACING } from '../../constants';
+import { useTranslate } from '../../contexts';
 import type { SearchCriteria } from '../../services';
 
 function getOrder({ q, lat, sort }: SearchCriteria): ResultsSummary['order'] {
@@ -24,7 +25,8 @@ export function ResultsHeading({
   isLoading,
   onClearFilters,
 }: ResultsHeadingProps) {
-  const heading = formatResultsHeading({
+  const t = useTranslate();
+  const heading = formatResultsHeading(t, {
     interpretation: firstPage.interpretation,
     total: firstPage.total,
     areAllSimilar: firstPage.data.every(result => result.similar),
@@ -34,12 +36,12 @@ export function ResultsHeading({
   return (
     <View style={styles.container}>
       <AnnouncedText variant="captionStrong" color="secondary" style={styles.heading}>
-        {isLoading ? 'Searching…' : heading}
+        {isLoading ? t('search.searching') : heading}
       </AnnouncedText>
       {hasFilters(criteria) && (
-        <Touchable aria-label="Clear filters" onPress={onClearFilters} style={styles.clear}>
+        <Touchable aria-label={t('filters.clear')} onPress={onClearFilters} style={styles.clear}>
           <AppText variant="captionStrong" color="accent">
-            Clear
+            {t('filters.clearShort')}
           </AppText>
         </Touchable>
       )}

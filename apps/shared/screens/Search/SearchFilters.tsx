@@ -1,4 +1,4 @@
-import type { Filters, SortOrder } from '@placard/domain';
+import { type Filters, SORT_ORDERS, type SortOrder } from '@placard/domain';
 import { memo } from 'react';
 import {
   BoroughChips,
@@ -7,18 +7,12 @@ import {
   CuisineSelect,
   GradeSelect,
   NeighborhoodSelect,
-  type Option,
   RecordSelect,
   SelectChip,
 } from '../../components';
 import { ICONS } from '../../constants';
+import { useTranslate } from '../../contexts';
 import type { SearchCriteria } from '../../services';
-
-const SORT_OPTIONS: Option<SortOrder>[] = [
-  { label: 'Best match', value: 'best', description: 'Most like what you typed' },
-  { label: 'Nearest', value: 'nearest', description: 'Uses your location' },
-  { label: 'Cleanest', value: 'cleanest', description: 'Best inspection records first' },
-];
 
 interface SearchFiltersProps {
   criteria: SearchCriteria;
@@ -30,7 +24,13 @@ interface SearchFiltersProps {
 
 /** Memoized, so that the chips do not re-render on each keystroke. */
 export const SearchFilters = memo(function SearchFilters(props: SearchFiltersProps) {
+  const t = useTranslate();
   const { criteria, isNearMeOn, onChangeFilters, onChangeSort, onToggleNearMe } = props;
+  const sortOptions = SORT_ORDERS.map(value => ({
+    value,
+    label: t(`search.orders.${value}.label`),
+    description: t(`search.orders.${value}.description`),
+  }));
 
   return (
     <>
@@ -41,7 +41,7 @@ export const SearchFilters = memo(function SearchFilters(props: SearchFiltersPro
       <ChipRow>
         <Chip
           role="checkbox"
-          label="Near me"
+          label={t('search.nearMe.label')}
           icon={ICONS.locationArrow}
           isSelected={isNearMeOn}
           onPress={onToggleNearMe}
@@ -58,8 +58,8 @@ export const SearchFilters = memo(function SearchFilters(props: SearchFiltersPro
         />
         <RecordSelect selected={criteria.record} onSelect={record => onChangeFilters({ record })} />
         <SelectChip
-          name="Sort"
-          options={SORT_OPTIONS}
+          name={t('search.sort')}
+          options={sortOptions}
           selected={criteria.sort}
           defaultValue={isNearMeOn ? 'nearest' : 'best'}
           onSelect={onChangeSort}

@@ -1,16 +1,17 @@
-import { formatCuisine, formatSearchScope } from '@placard/messages';
+import { formatCuisine, formatSearchScope, type Translate } from '@placard/messages';
 import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Chip, Icon, TextButton, Touchable } from '../../components';
 import { ICONS, SPACING } from '../../constants';
+import { useTranslate } from '../../contexts';
 import { useMeta, useOpenFaq } from '../../hooks';
 import { GradeLegend } from './GradeLegend';
 
-const EXAMPLES = [
-  { query: 'thai astoria', icon: ICONS.utensils },
-  { query: 'pizza near times square', icon: ICONS.pin },
-  { query: '5th ave & 23rd', icon: ICONS.signpost },
-  { query: 'chelsea market', icon: ICONS.store },
+const listExamples = (t: Translate) => [
+  { query: t('search.examples.food'), icon: ICONS.utensils },
+  { query: t('search.examples.landmark'), icon: ICONS.pin },
+  { query: t('search.examples.corner'), icon: ICONS.signpost },
+  { query: t('search.examples.venue'), icon: ICONS.store },
 ];
 
 const FEATURED_CUISINES = ['Pizza', 'Chinese', 'Coffee/Tea', 'Mexican', 'Japanese', 'Italian'];
@@ -32,13 +33,14 @@ interface SearchIntroProps {
 }
 
 export function SearchIntro({ onSelectQuery, onSelectCuisine }: SearchIntroProps) {
+  const t = useTranslate();
   const restaurantCount = useMeta()?.restaurantCount;
   const openFaq = useOpenFaq();
   return (
     <View style={styles.container}>
-      <IntroSection title="Search by what and where">
+      <IntroSection title={t('search.intro.examplesTitle')}>
         <View>
-          {EXAMPLES.map(({ query, icon }) => (
+          {listExamples(t).map(({ query, icon }) => (
             <Touchable key={query} onPress={() => onSelectQuery(query)} style={styles.example}>
               <Icon icon={icon} color="accent" />
               <AppText style={styles.exampleText}>{query}</AppText>
@@ -47,23 +49,23 @@ export function SearchIntro({ onSelectQuery, onSelectCuisine }: SearchIntroProps
           ))}
         </View>
       </IntroSection>
-      <IntroSection title="Browse a cuisine">
+      <IntroSection title={t('search.intro.cuisinesTitle')}>
         <View style={styles.cuisines}>
           {FEATURED_CUISINES.map(cuisine => (
             <Chip
               key={cuisine}
               role="button"
-              label={formatCuisine(cuisine) ?? cuisine}
+              label={formatCuisine(t, cuisine) ?? cuisine}
               onPress={() => onSelectCuisine(cuisine)}
             />
           ))}
         </View>
       </IntroSection>
-      <IntroSection title="A is the best grade">
+      <IntroSection title={t('search.intro.gradesTitle')}>
         <GradeLegend />
-        <TextButton label="How grades work" onPress={() => openFaq('scores')} />
+        <TextButton label={t('search.intro.gradesLink')} onPress={() => openFaq('scores')} />
         <AppText variant="caption" color="secondary">
-          {formatSearchScope(restaurantCount)}
+          {formatSearchScope(t, restaurantCount)}
         </AppText>
       </IntroSection>
     </View>

@@ -1,4 +1,5 @@
 import { type Filters, NO_FILTERS, type SearchResult } from '@placard/domain';
+import { hasUnknownChinese } from '@placard/domain/text';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
@@ -13,6 +14,7 @@ import {
   Skeleton,
 } from '../../components';
 import { SPACING } from '../../constants';
+import { useTranslate } from '../../contexts';
 import type { HeaderCollapse, ManualRefresh } from '../../hooks';
 import type { SearchCriteria } from '../../services';
 import { NoMatches } from './NoMatches';
@@ -45,6 +47,7 @@ export const SearchResults = memo(function SearchResults({
   onSubmitQuery,
   onChangeFilters,
 }: SearchResultsProps) {
+  const t = useTranslate();
   const { query, status, results, firstPage, loadMore } = useSearchResults(criteria);
   const hasResults = results.length > 0;
   const place = firstPage?.interpretation.place ?? null;
@@ -59,7 +62,7 @@ export const SearchResults = memo(function SearchResults({
           distanceOrigin={firstPage?.hasPosition ? null : place}
           onOpen={onOpen}
           isSelected={result.id === selectedId}
-          accessibilityDetail={result.similar ? 'similar match' : undefined}
+          accessibilityDetail={result.similar ? t('search.similarMatch') : undefined}
         />
       </>
     );
@@ -74,7 +77,7 @@ export const SearchResults = memo(function SearchResults({
     ),
     loading: <Skeleton />,
     error: <ErrorState error={query.error} onRetry={query.refetch} />,
-    ready: <NoMatches filters={criteria} hasQuery={!!criteria.q} onClearFilters={clearFilters} />,
+    ready: <NoMatches filters={criteria} query={criteria.q} onClearFilters={clearFilters} />,
   };
 
   return (
@@ -96,7 +99,12 @@ export const SearchResults = memo(function SearchResults({
           <View>
             {isQueryTooShort && (
               <AnnouncedText color="secondary" style={styles.hint}>
-                Type one more character to search.
+                {t('search.tooShort')}
+              </AnnouncedText>
+            )}
+            {hasResults && hasUnknownChinese(criteria.q ?? '') && (
+              <AnnouncedText color="secondary" style={styles.hint}>
+                {t('search.englishNames')}
               </AnnouncedText>
             )}
             {areRecentsOpen && (

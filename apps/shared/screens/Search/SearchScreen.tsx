@@ -1,7 +1,7 @@
 import { QUERY_LENGTH } from '@placard/domain';
 import { useCallback, useMemo } from 'react';
 import { CollapsingTabScreen, HeaderBanners, SearchField } from '../../components';
-import { useServices } from '../../contexts';
+import { useServices, useTranslate } from '../../contexts';
 import { type ManualRefresh, useHeaderCollapse, useManualRefresh } from '../../hooks';
 import type { TabScreenProps } from '../../types';
 import { SplitView } from '../SplitView/SplitView';
@@ -28,6 +28,7 @@ function useRefreshWithPosition({ updatePosition }: NearMe): ManualRefresh {
 }
 
 export function SearchScreen(screenProps: TabScreenProps<'Search'>) {
+  const t = useTranslate();
   const { addSearch } = useServices().recentSearches;
   const input = useSearchInput(screenProps);
   const nearMe = useNearMe();
@@ -55,8 +56,8 @@ export function SearchScreen(screenProps: TabScreenProps<'Search'>) {
         collapse={collapse}
         field={
           <SearchField
-            label="Search restaurants"
-            placeholder="Name, food, area or address"
+            label={t('search.label')}
+            placeholder={t('search.placeholder')}
             value={input.text}
             maxLength={QUERY_LENGTH.max}
             onChangeText={input.changeText}

@@ -1,21 +1,23 @@
 import { Button, EmptyState, ScrollContainer } from '../../components';
 import { ICONS } from '../../constants';
+import { useTranslate } from '../../contexts';
 import { useMeta, useStackNavigation } from '../../hooks';
 
 export function PasswordRemovedNotice() {
+  const t = useTranslate();
   const navigation = useStackNavigation();
   const canSendMail = useMeta()?.features.mail;
   const message = canSendMail
-    ? 'You are signed in with Apple. This address had never been confirmed, so we removed its password to protect your account. To set one again, ask for a reset link.'
-    : 'This address had never been confirmed, so we removed its password to protect your account. Sign in with Apple from now on.';
+    ? t('account.passwordRemoved.messageWithReset')
+    : t('account.passwordRemoved.message');
 
   return (
     <ScrollContainer>
-      <EmptyState icon={ICONS.lock} title="Your password was removed." message={message}>
-        <Button label="Done" onPress={() => navigation.goBack()} />
+      <EmptyState icon={ICONS.lock} title={t('account.passwordRemoved.title')} message={message}>
+        <Button label={t('account.done')} onPress={() => navigation.goBack()} />
         {canSendMail && (
           <Button
-            label="Set a new password"
+            label={t('account.passwordRemoved.setPassword')}
             variant="plain"
             onPress={() => navigation.replace('ForgotPassword')}
           />

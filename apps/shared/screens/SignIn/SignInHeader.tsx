@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Path, Rect } from 'react-native-svg';
 import { AppText } from '../../components';
 import { BADGE_COLORS, SPACING } from '../../constants';
-import { useTheme } from '../../contexts';
+import { useTheme, useTranslate } from '../../contexts';
 
 const MARK_SIZE = 56;
 const LETTER_PATH = 'M462 342h100l116 340h-92l-20-66H458l-20 66h-92zM512 436l-34 112h68z';
@@ -32,11 +32,12 @@ function AppMark() {
 }
 
 export function SignInHeader({ prompt }: { prompt: string }) {
+  const t = useTranslate();
   return (
     <View style={styles.header}>
       <AppMark />
       <View style={styles.text}>
-        <AppText variant="section">Follow your favorites</AppText>
+        <AppText variant="section">{t('account.signIn.title')}</AppText>
         <AppText color="secondary">{prompt}</AppText>
       </View>
     </View>

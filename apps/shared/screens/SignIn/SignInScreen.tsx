@@ -11,7 +11,7 @@ import {
   SegmentedTabs,
 } from '../../components';
 import { ICONS } from '../../constants';
-import { useServices } from '../../contexts';
+import { useServices, useTranslate } from '../../contexts';
 import { useMeta } from '../../hooks';
 import type { StackScreenProps } from '../../types';
 import { AppleSignInButton } from './AppleSignInButton';
@@ -20,12 +20,11 @@ import { SignInHeader } from './SignInHeader';
 import { useAppleSignIn } from './useAppleSignIn';
 import { useSignIn } from './useSignIn';
 
-const MODE_LABELS = { logIn: 'Log in', signUp: 'Sign up' };
-
 export function SignInScreen({ navigation }: StackScreenProps<'SignIn'>) {
+  const t = useTranslate();
   const { session } = useServices();
   const features = useMeta()?.features;
-  const [mode, setMode] = useState<keyof typeof MODE_LABELS>('logIn');
+  const [mode, setMode] = useState<'logIn' | 'signUp'>('logIn');
   const { signIn, prompt } = useSignIn();
   const apple = useAppleSignIn(features?.apple ?? null, signIn.mutate);
   const { control, handleSubmit, setFocus, clearErrors, getValues } = useForm<Credentials>({
@@ -56,11 +55,15 @@ export function SignInScreen({ navigation }: StackScreenProps<'SignIn'>) {
         <Banner
           tone="error"
           icon={ICONS.warning}
-          message="Sign in with Apple did not finish. Try again."
+          message={t('account.signIn.appleFailed')}
           isRounded
         />
       )}
-      <SegmentedTabs labels={MODE_LABELS} selected={mode} onSelect={selectMode} />
+      <SegmentedTabs
+        labels={{ logIn: t('account.signIn.logIn'), signUp: t('account.signIn.signUp') }}
+        selected={mode}
+        onSelect={selectMode}
+      />
       <EmailField
         control={control}
         name="email"
@@ -72,18 +75,22 @@ export function SignInScreen({ navigation }: StackScreenProps<'SignIn'>) {
       <PasswordField
         control={control}
         name="password"
-        label="Password"
+        label={t('account.signIn.password')}
         isNewPassword={mode === 'signUp'}
         onSubmitEditing={submitForm}
       />
       <InlineError error={signIn.error} isRounded />
       <Button
-        label={mode === 'logIn' ? 'Log in' : 'Create account'}
+        label={mode === 'logIn' ? t('account.signIn.logIn') : t('account.signIn.createAccount')}
         isLoading={signIn.isPending}
         onPress={submitForm}
       />
       {features?.mail && (
-        <Button label="Forgot your password?" variant="plain" onPress={openForgotPassword} />
+        <Button
+          label={t('account.signIn.forgotPassword')}
+          variant="plain"
+          onPress={openForgotPassword}
+        />
       )}
     </FormContainer>
   );

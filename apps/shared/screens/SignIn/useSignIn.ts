@@ -1,8 +1,8 @@
 import type { Credentials } from '@placard/domain';
-import { displayName } from '@placard/messages';
+import { formatName } from '@placard/messages';
 import { useEffect, useRef } from 'react';
 import { useStore } from 'zustand';
-import { useServices } from '../../contexts';
+import { useServices, useTranslate } from '../../contexts';
 import { useExclusiveMutation, useMemberAction, useStackNavigation } from '../../hooks';
 import type { DeviceAppleCredential } from '../../types';
 
@@ -12,6 +12,7 @@ export type SignInRequest =
 
 /** Starts a session, resumes the pending actions and closes the screen. */
 export function useSignIn() {
+  const t = useTranslate();
   const { memberApi, member, session } = useServices();
   const navigation = useStackNavigation();
   const runAction = useMemberAction();
@@ -45,13 +46,13 @@ export function useSignIn() {
   });
 
   function getPrompt(): string {
-    if (isExpired) return 'Your session has ended. Sign in again to continue.';
+    if (isExpired) return t('account.signIn.prompts.expired');
     const action = pendingActions[0]?.action;
     if (action?.type === 'saveFavorite') {
-      return `Sign in to save ${displayName(action.restaurant)} and follow its grade.`;
+      return t('account.signIn.prompts.saveFavorite', { name: formatName(t, action.restaurant) });
     }
-    if (action?.type === 'confirmEmail') return 'Sign in to the account that the link was sent to.';
-    return 'An account keeps your favorites on every device and shows you when a grade changes.';
+    if (action?.type === 'confirmEmail') return t('account.signIn.prompts.confirmEmail');
+    return t('account.signIn.prompts.default');
   }
 
   return { signIn, prompt: getPrompt() };

@@ -3,13 +3,14 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { EmptyState } from '../../components';
 import { ICONS, LAYOUT } from '../../constants';
-import { useTheme } from '../../contexts';
+import { useTheme, useTranslate } from '../../contexts';
 import { useIsSplitView } from '../../hooks';
 import { RestaurantDetail } from '../RestaurantDetail/RestaurantDetail';
 import { useMoveSelectionToStack } from './useMoveSelectionToStack';
 import { useSelection } from './useSelection';
 
 function DetailPane() {
+  const t = useTranslate();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const { selectedId } = useSelection();
@@ -18,7 +19,7 @@ function DetailPane() {
       {selectedId ? (
         <RestaurantDetail key={selectedId} id={selectedId} />
       ) : (
-        <EmptyState icon={ICONS.clipboard} title="Pick a restaurant to read its record." />
+        <EmptyState icon={ICONS.clipboard} title={t('common.noSelection')} />
       )}
     </View>
   );

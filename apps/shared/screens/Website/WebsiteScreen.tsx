@@ -2,11 +2,12 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button, EmptyState, ProgressBar, ScrollContainer } from '../../components';
 import { ICONS } from '../../constants';
-import { useServices } from '../../contexts';
+import { useServices, useTranslate } from '../../contexts';
 import { useBottomInset, useOpenUrl } from '../../hooks';
 import type { StackScreenProps } from '../../types';
 
 export function WebsiteScreen({ route }: StackScreenProps<'Website'>) {
+  const t = useTranslate();
   const { url } = route.params;
   const { WebView } = useServices().device;
   const openUrl = useOpenUrl();
@@ -15,14 +16,18 @@ export function WebsiteScreen({ route }: StackScreenProps<'Website'>) {
   const [hasFailed, setHasFailed] = useState(false);
 
   const browserButton = (
-    <Button label="Open in browser" variant="plain" onPress={() => openUrl(url)} />
+    <Button
+      label={t('common.website.openInBrowser')}
+      variant="plain"
+      onPress={() => openUrl(url)}
+    />
   );
 
   if (hasFailed || !WebView) {
     return (
       <ScrollContainer>
-        <EmptyState icon={ICONS.globe} title="The website did not load.">
-          <Button label="Retry" onPress={() => setHasFailed(false)} />
+        <EmptyState icon={ICONS.globe} title={t('common.website.loadFailed')}>
+          <Button label={t('common.retry')} onPress={() => setHasFailed(false)} />
           {browserButton}
         </EmptyState>
       </ScrollContainer>
@@ -39,7 +44,7 @@ export function WebsiteScreen({ route }: StackScreenProps<'Website'>) {
       />
       {progress < 1 && (
         <View style={styles.progress}>
-          <ProgressBar label="Loading the website" progress={progress} />
+          <ProgressBar label={t('common.website.loading')} progress={progress} />
         </View>
       )}
       {browserButton}

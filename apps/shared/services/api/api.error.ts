@@ -1,24 +1,22 @@
 import type { Failure } from '@placard/domain';
+import type { Translate } from '@placard/messages';
 import type { AxiosError } from 'axios';
 
-const NETWORK_ERROR_MESSAGE = 'Placard is out of reach. Check your connection and try again.';
-const UNKNOWN_ERROR_MESSAGE = 'Something went wrong. Try again.';
-
-/** A failed request. `message` is user-facing; `code` is the API's error code or NETWORK_ERROR. */
+/** A failed request. `code` is the API's error code or NETWORK_ERROR. */
 export class ApiError extends Error {
   constructor(
     readonly code: string,
-    message: string,
+    readonly details: Partial<Failure['error']> = {},
   ) {
-    super(message);
+    super(`The request failed with code ${code}`);
   }
 }
 
 export function toApiError({ response }: AxiosError<Partial<Failure> | null>): ApiError {
-  if (!response) return new ApiError('NETWORK_ERROR', NETWORK_ERROR_MESSAGE);
+  if (!response) return new ApiError('NETWORK_ERROR', { reason: 'network' });
   // A proxy's error page has no error envelope.
   const failure = response.data?.error;
-  return new ApiError(failure?.code ?? 'UNKNOWN', failure?.message ?? UNKNOWN_ERROR_MESSAGE);
+  return new ApiError(failure?.code ?? 'UNKNOWN', failure);
 }
 
 export function hasErrorCode(error: unknown, code: string): boolean {
@@ -30,6 +28,9 @@ export function isNotFoundError(error: unknown): boolean {
   return hasErrorCode(error, 'NOT_FOUND') || hasErrorCode(error, 'INVALID_REQUEST');
 }
 
-export function getErrorMessage(error: unknown): string {
-  return error instanceof ApiError ? error.message : UNKNOWN_ERROR_MESSAGE;
+/** Falls back on the server's English where it sent no reason, or one that this version lacks. */
+export function getErrorMessage(t: Translate, error: unknown): string {
+  const { reason, values, message } = error instanceof ApiError ? error.details : {};
+  const translation = reason && t(`errors.${reason}`, { ...values, defaultValue: '' });
+  return translation || (message ? t('errors.untranslated', { message }) : t('errors.unknown'));
 }

@@ -3,6 +3,7 @@ import type {
   Credentials,
   Favorite,
   Feedback,
+  Language,
   NewPassword,
   Reply,
   Seen,
@@ -20,7 +21,7 @@ interface SessionAccess {
 const buildAuthHeaders = (token: string | null) =>
   token ? { Authorization: `Bearer ${token}` } : {};
 
-/** The routes that end or check the session of `token`, which need not be the current one. */
+/** These routes take any `token`, and a 401 from them does not expire the current session. */
 export function createSessionApi({ sendRequest }: HttpClient) {
   async function callRoute(token: string, method: string, url: string, data?: unknown) {
     await sendRequest({ method, url, data, headers: buildAuthHeaders(token) });
@@ -29,6 +30,8 @@ export function createSessionApi({ sendRequest }: HttpClient) {
   return {
     logOut: (token: string) => callRoute(token, 'POST', '/auth/logout', {}),
     deleteAccount: (token: string) => callRoute(token, 'DELETE', '/me'),
+    setLanguage: (token: string, language: Language) =>
+      callRoute(token, 'PUT', '/me/language', { language }),
     async isTokenValid(token: string) {
       try {
         await callRoute(token, 'GET', '/me');
@@ -64,7 +67,8 @@ export function createMemberApi(
     logIn: (credentials: Credentials) => callRoute<Session>('POST', '/auth/login', credentials),
     signInWithApple: ({ identityToken, nonce, authorizationCode }: AppleCredential) =>
       callRoute<Session>('POST', '/auth/apple', { identityToken, nonce, authorizationCode }),
-    requestReset: (email: string) => callRoute('POST', '/auth/reset', { email }),
+    requestReset: (body: { email: string; language: Language }) =>
+      callRoute('POST', '/auth/reset', body),
     checkResetToken: (token: string) => callRoute('POST', '/auth/reset/check', { token }),
     confirmReset: (body: NewPassword) => callRoute('POST', '/auth/reset/confirm', body),
 

@@ -21,7 +21,8 @@ async function setAlerts(services: Services, enabled: boolean) {
   if (user.id !== member.getUserId()) return;
   alertOffer.recordOffer(user.id);
   if (wasEnabled && user.alerts && !user.emailConfirmed) {
-    toasts.showToast(`A new link is on its way to ${user.email}.`);
+    const { t } = services.language.store.getState();
+    toasts.showToast(t('account.alerts.resent', { email: user.email }));
   }
   await queryClient.invalidateQueries({ queryKey: queries.user.queryKey });
 }
@@ -39,10 +40,13 @@ async function confirmEmail(services: Services, token: string) {
 
 /** Sends `action` to the API and updates the query cache with the result. */
 export async function executeMemberAction(services: Services, action: MemberAction): Promise<void> {
-  const { memberApi, member } = services;
+  const { memberApi, member, mailLanguage } = services;
   const generation = member.getGeneration();
   switch (action.type) {
     case 'setAlerts':
+      // Enabling alerts can send a confirmation mail.
+      if (action.enabled) await mailLanguage.syncLanguage();
+      if (generation !== member.getGeneration()) return;
       return setAlerts(services, action.enabled);
     case 'confirmEmail':
       return confirmEmail(services, action.token);

@@ -1,4 +1,5 @@
 import type { Session, User } from '@placard/domain';
+import type { Translate } from '@placard/messages';
 import type { QueryClient } from '@tanstack/react-query';
 import { createStore } from 'zustand';
 import type { StateStorage } from 'zustand/middleware';
@@ -29,6 +30,7 @@ interface MemberDependencies {
   sessionApi: SessionApi;
   queryClient: QueryClient;
   toasts: Toasts;
+  getTranslator: () => Translate;
   /** Removes everything that a member typed or opened. */
   clearPersonalData: () => Promise<void>;
   onAccountDeleted: (userId: string) => void;
@@ -94,7 +96,8 @@ export function createMemberService(dependencies: MemberDependencies) {
     const userId = getUserId();
     if (userId) dependencies.onAccountDeleted(userId);
     await Promise.all([endSession(), removeMember()]);
-    toasts.showToast('Your account was deleted.');
+    const t = dependencies.getTranslator();
+    toasts.showToast(t('account.deletion.success'));
   }
 
   /** Handles a 401 for `token`. Rejects, and keeps the token, if a deletion's outcome is unknown. */

@@ -11,6 +11,8 @@ import { version } from '../../package.json';
 import { createAppleRedirect } from './apple.redirect';
 import { Blur } from './Blur';
 import { createEmbeddedMap } from './EmbeddedMap';
+import { browserLocale } from './browser.locale';
+import { watchComposition } from './composition.watcher';
 
 function createTokenStore(key: string): TokenStore {
   return {
@@ -57,6 +59,8 @@ export function createBrowserDevice(): Device {
     appVersion: `${version} (web)`,
     isInstalledApp: false,
     linkHost: null,
+    locale: browserLocale,
+    watchComposition,
     clock: () => new Date(),
     tokenStore: createTokenStore('placard.session-token'),
     revocationStore: createTokenStore('placard.ended-session-tokens'),

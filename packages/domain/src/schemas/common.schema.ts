@@ -61,7 +61,13 @@ export const filterParameters = mapValues(FILTERS, ({ values, isOpenSet }) =>
 export const FailureSchema = Type.Object({
   error: Type.Object({
     code: Type.String(),
-    message: Type.String({ description: 'Fit to show to the user' }),
+    message: Type.String({ description: 'In English, and fit to show to the user' }),
+    reason: Type.Optional(
+      Type.String({ description: "The message's id, for showing it in another language" }),
+    ),
+    values: Type.Optional(
+      Type.Object({ count: Type.Integer() }, { description: 'What that message quotes' }),
+    ),
   }),
 });
 export type Failure = Static<typeof FailureSchema>;

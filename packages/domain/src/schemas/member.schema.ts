@@ -1,7 +1,8 @@
 import Type, { type Static } from 'typebox';
-import { InstantSchema, Nullable } from './common.schema';
+import { LANGUAGES } from '../core';
+import { InstantSchema, Nullable, OneOf } from './common.schema';
 
-// These bound the size only. The rules that forms share, with their sentences, are in input.rules.ts.
+// These bound the size only. The rules that forms share are in input.rules.ts.
 const Email = Type.String({ maxLength: 1000 });
 const Password = Type.String({ maxLength: 1000, description: '8 characters to 72 bytes' });
 const Token = Type.String({ minLength: 1, maxLength: 200 });
@@ -12,6 +13,7 @@ export const UserSchema = Type.Object({
   emailConfirmed: Type.Boolean(),
   alerts: Type.Boolean({ description: 'Asked for; they are sent once the address is confirmed' }),
   usesApple: Type.Boolean(),
+  language: OneOf(LANGUAGES),
   createdAt: InstantSchema,
 });
 export type User = Static<typeof UserSchema>;
@@ -39,7 +41,13 @@ export type AppleCredential = Static<typeof AppleCredentialSchema>;
 
 export const AppleNotificationSchema = Type.Object({ payload: Type.String({ maxLength: 8000 }) });
 
-export const ResetRequestSchema = Type.Object({ email: Email });
+export const ResetRequestSchema = Type.Object({
+  email: Email,
+  language: Type.Optional(OneOf(LANGUAGES)),
+});
+export type ResetRequest = Static<typeof ResetRequestSchema>;
+
+export const LanguageChoiceSchema = Type.Object({ language: OneOf(LANGUAGES) });
 
 export const NewPasswordSchema = Type.Object({ token: Token, password: Password });
 export type NewPassword = Static<typeof NewPasswordSchema>;

@@ -3,4 +3,4 @@ export * from './search.engine';
 export type { SearchMatch } from './search.types';
 export { createRowFilter, getFilterKey } from './row.filter';
 export { getRowDistance } from './lookup/position.grid';
-export { findFood } from './lookup/food.words';
+export { listFoodWords } from './lookup/food.words';

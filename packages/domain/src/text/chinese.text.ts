@@ -78,3 +78,6 @@ export const dropNearAfterPlace = (text: string) => text.replace(NEAR_PLACE, '$1
 export function translateChinese(text: string): string {
   return hasChinese(text) ? text.replace(TERM, term => ` ${ENGLISH_BY_TERM.get(term)} `) : text;
 }
+
+/** True if `text` has Chinese that the search cannot read, such as a restaurant's name. */
+export const hasUnknownChinese = (text: string) => hasChinese(translateChinese(text));

@@ -83,7 +83,7 @@ function isLastFullResult(facts, band, findings, laterDate, laterFindings, heari
 const isCitedOn = ({ listOn, citesAll }, date, findings) => citesAll(listOn(date), findings);
 const isCurrentGrade = (facts, grade, date) => facts.isCurrentGrade(grade, date);
 
-const RESULT = String.raw`scored in the BAND(?: and found signs of FINDINGS|, and a visit on DATE found signs of FINDINGS)?(; a hearing can change the points)?\.`;
+const RESULT = String.raw`scored in the BAND(?: and found signs of FINDINGS|, and a visit on DATE found signs of FINDINGS)?(\. A hearing can change the points)?\.`;
 
 /** Each claim is a pattern and a predicate over the facts and the pattern's groups. */
 const CLAIMS = [

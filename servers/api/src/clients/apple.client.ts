@@ -2,7 +2,7 @@ import { createPrivateKey } from 'node:crypto';
 import { type AppleSetup, type Clock, DAY_MS } from '@placard/domain';
 import { createRemoteJWKSet, errors, jwtVerify, type JWTVerifyGetKey, SignJWT } from 'jose';
 import type { Settings } from '../settings/settings.schema';
-import { HttpError, SetupError } from '../support/errors';
+import { createError, HttpError, SetupError } from '../support/errors';
 import { sha256 } from '../support/secrets';
 
 export const APPLE_RETURN_PATH = '/auth/apple/return';
@@ -10,9 +10,6 @@ export const APPLE_RETURN_PATH = '/auth/apple/return';
 const MAX_NOTIFICATION_AGE_MS = 7 * DAY_MS;
 /** Apple has documented both spellings of the deletion. */
 const REVOCATION_TYPES = ['consent-revoked', 'account-delete', 'account-deleted'];
-
-export const appleRefused = () =>
-  new HttpError(401, 'INVALID_APPLE_TOKEN', 'Apple did not confirm that sign-in. Try again.');
 
 function readKey(pem: string) {
   try {
@@ -37,9 +34,7 @@ export function createAppleClient(settings: Settings['apple'], publicUrl: string
       const isTokensFault =
         error instanceof errors.JWKSNoMatchingKey ||
         error instanceof errors.JWKSMultipleMatchingKeys;
-      throw isTokensFault
-        ? error
-        : new HttpError(502, 'APPLE_UNAVAILABLE', 'Apple is not answering. Try again in a moment.');
+      throw isTokensFault ? error : createError('appleUnavailable');
     });
 
   const verifyToken = async (token: string, maxTokenAge?: number) => {
@@ -50,7 +45,7 @@ export function createAppleClient(settings: Settings['apple'], publicUrl: string
       currentDate: clock(),
       maxTokenAge,
     }).catch((error: unknown) => {
-      throw error instanceof HttpError ? error : appleRefused();
+      throw error instanceof HttpError ? error : createError('appleRejected');
     });
     return payload;
   };
@@ -89,7 +84,8 @@ export function createAppleClient(settings: Settings['apple'], publicUrl: string
     async verify(identityToken: string, rawNonce: string) {
       const payload = await verifyToken(identityToken);
       const nonce = sha256(rawNonce);
-      if (payload.nonce !== nonce || !payload.sub || !payload.exp) throw appleRefused();
+      if (payload.nonce !== nonce || !payload.sub || !payload.exp)
+        throw createError('appleRejected');
 
       // Apple sends this claim as a boolean or as a string.
       const isVerified = payload.email_verified === true || payload.email_verified === 'true';
@@ -107,7 +103,7 @@ export function createAppleClient(settings: Settings['apple'], publicUrl: string
       // Apple's documentation shows an object, and its servers send that object as a JSON string.
       const event = (typeof events === 'string' ? JSON.parse(events) : events) as
         { type: string; sub: string } | undefined;
-      if (!event) throw appleRefused();
+      if (!event) throw createError('appleRejected');
       return {
         id: sha256(token.split('.')[1]!),
         expiresAt: new Date(clock().getTime() + MAX_NOTIFICATION_AGE_MS),

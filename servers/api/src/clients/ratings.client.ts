@@ -1,11 +1,12 @@
 import { type Listing } from '@placard/domain';
-import { streetAddress } from '@placard/messages';
+import { formatStreetAddress } from '@placard/messages';
 import { splitJointName } from '@placard/domain/places';
 import { getFirstHouseNumber, isDialablePhone } from '@placard/domain/text';
 import type { TSchema } from 'typebox';
 import { Check } from 'typebox/schema';
 import type { Settings } from '../settings/settings.schema';
 import { BusinessSchema, MatchesSchema, readBusiness } from './ratings.wire';
+import { TRANSLATORS } from '../support/translators';
 
 export class ProviderError extends Error {
   /** Set when a quota or rate limit requires a pause. */
@@ -35,7 +36,7 @@ function buildMatchQuery(restaurant: Listing): URLSearchParams {
   // The provider advises against sending a joint name whole.
   const [name = ''] = splitJointName(restaurant.name ?? '');
   const building = getFirstHouseNumber(restaurant).toUpperCase();
-  const address = streetAddress({ ...restaurant, building }).replace('-', '');
+  const address = formatStreetAddress(TRANSLATORS.en, { ...restaurant, building }).replace('-', '');
   return new URLSearchParams({
     name: sanitizeText(name, /[^a-z\d!$%&+,.:?']+/gi),
     address1: sanitizeText(address, /[^a-z\d'/#&,.:]+/gi),

@@ -1,6 +1,11 @@
 import type { Failure } from '@placard/domain';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
-import { databaseDown, invalid, isDatabaseOutage, HttpError } from '../support/errors';
+import {
+  createError,
+  createInvalidRequestError,
+  HttpError,
+  isDatabaseOutage,
+} from '../support/errors';
 
 function describeInvalid({ validation, validationContext }: FastifyError): string {
   const [first] = validation ?? [];
@@ -12,7 +17,7 @@ function describeInvalid({ validation, validationContext }: FastifyError): strin
 
 function toHttpError(error: FastifyError, request: FastifyRequest): HttpError {
   if (error instanceof HttpError) return error;
-  if (error.validation) return invalid(describeInvalid(error));
+  if (error.validation) return createInvalidRequestError(describeInvalid(error));
   if (error.statusCode === 413) {
     const limit = request.routeOptions.bodyLimit / 1024;
     return new HttpError(413, 'TOO_LARGE', `The request is over the limit of ${limit} kB.`);
@@ -23,15 +28,16 @@ function toHttpError(error: FastifyError, request: FastifyRequest): HttpError {
       : 'That request cannot be read.';
     return new HttpError(error.statusCode, 'INVALID_REQUEST', message);
   }
-  if (isDatabaseOutage(error)) return databaseDown();
+  if (isDatabaseOutage(error)) return createError('databaseUnavailable');
   request.log.error({ err: error, route: request.routeOptions.url }, 'A request failed');
-  return new HttpError(500, 'INTERNAL', 'Something went wrong on our side. Try again.');
+  return createError('internal');
 }
 
 /** Shapes every failure. Nothing of an unexpected error reaches the caller. */
 export function sendFailure(error: FastifyError, request: FastifyRequest, reply: FastifyReply) {
-  const { statusCode, code, message, retryAfterSeconds } = toHttpError(error, request);
+  const { statusCode, code, message, details } = toHttpError(error, request);
+  const { retryAfterSeconds, reason, values } = details;
   if (retryAfterSeconds) reply.header('retry-after', retryAfterSeconds);
   reply.removeHeader('etag').header('cache-control', 'no-store');
-  reply.code(statusCode).send({ error: { code, message } } satisfies Failure);
+  reply.code(statusCode).send({ error: { code, message, reason, values } } satisfies Failure);
 }

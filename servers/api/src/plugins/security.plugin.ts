@@ -4,7 +4,7 @@ import rateLimit from '@fastify/rate-limit';
 import type { FastifyInstance } from 'fastify';
 import { getPublicUrl } from '../settings/settings.loader';
 import type { Settings } from '../settings/settings.schema';
-import { tooMany } from '../support/errors';
+import { createRateLimitError } from '../support/errors';
 
 function buildHelmetOptions(settings: Settings): FastifyHelmetOptions {
   const isHttps = getPublicUrl(settings).startsWith('https:');
@@ -55,6 +55,6 @@ export async function addSecurity(app: FastifyInstance, settings: Settings) {
       'x-ratelimit-remaining': false,
       'x-ratelimit-reset': false,
     },
-    errorResponseBuilder: (_request, { ttl }) => tooMany(ttl),
+    errorResponseBuilder: (_request, { ttl }) => createRateLimitError(ttl),
   });
 }

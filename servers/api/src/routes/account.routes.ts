@@ -1,6 +1,17 @@
-import { AlertsSchema, MailedTokenSchema, Reply, UserSchema } from '@placard/domain/schemas';
+import {
+  AlertsSchema,
+  LanguageChoiceSchema,
+  MailedTokenSchema,
+  Reply,
+  UserSchema,
+} from '@placard/domain/schemas';
 import type { Context } from '../services/context';
-import { confirmEmail, deleteAccount, setAlerts } from '../services/members/account.service';
+import {
+  confirmEmail,
+  deleteAccount,
+  setAlerts,
+  setLanguage,
+} from '../services/members/account.service';
 import {
   buildResponseSchemas,
   type Api,
@@ -35,6 +46,25 @@ export function accountRoutes(api: Api, context: Context) {
         data: await setAlerts(context, getClientKey(request), member, request.body.enabled),
       };
     },
+  );
+
+  api.put(
+    '/me/language',
+    {
+      schema: {
+        ...group,
+        summary: "Set the language of the member's mail",
+        body: LanguageChoiceSchema,
+        response,
+      },
+    },
+    async request => ({
+      data: await setLanguage(
+        context,
+        await requireMember(context, request),
+        request.body.language,
+      ),
+    }),
   );
 
   api.post(

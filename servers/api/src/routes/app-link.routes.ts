@@ -1,6 +1,6 @@
 import { LINKED_PATH_PATTERNS } from '@placard/domain';
 import type { Settings } from '../settings/settings.schema';
-import { notSetUp } from '../support/errors';
+import { createNotFoundError } from '../support/errors';
 import type { Api } from './route.helpers';
 
 const OPTIONS = { schema: { hide: true } };
@@ -10,13 +10,13 @@ export function addAppLinkRoutes(api: Api, { appLinks }: Settings) {
   const { iosAppId, androidPackage, androidFingerprints } = appLinks;
 
   api.get('/.well-known/apple-app-site-association', OPTIONS, () => {
-    if (!iosAppId) throw notSetUp('The iOS app');
+    if (!iosAppId) throw createNotFoundError('address');
     const components = LINKED_PATH_PATTERNS.map(pattern => ({ '/': pattern }));
     return { applinks: { details: [{ appIDs: [iosAppId], components }] } };
   });
 
   api.get('/.well-known/assetlinks.json', OPTIONS, () => {
-    if (!androidFingerprints) throw notSetUp('The Android app');
+    if (!androidFingerprints) throw createNotFoundError('address');
     const target = {
       namespace: 'android_app',
       package_name: androidPackage,

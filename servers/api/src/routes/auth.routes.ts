@@ -72,7 +72,7 @@ export function authRoutes(api: Api, context: Context) {
       },
     },
     async (request, reply) =>
-      reply.code(204).send(await requestReset(context, getClientKey(request), request.body.email)),
+      reply.code(204).send(await requestReset(context, getClientKey(request), request.body)),
   );
 
   api.post(

@@ -1,6 +1,6 @@
 import Type from 'typebox';
 import type { Context } from '../services/context';
-import { HttpError } from '../support/errors';
+import { createError } from '../support/errors';
 import { buildResponseSchemas, type Api } from './route.helpers';
 
 const check = (summary: string) => ({
@@ -17,8 +17,7 @@ export function healthRoutes(api: Api, { catalog }: Context) {
 
   api.get('/health/ready', check('Searches can be answered'), () => {
     // Searches are answered from memory, so a database outage leaves a replica ready.
-    if (catalog.snapshot.runId === 0)
-      throw new HttpError(503, 'UNAVAILABLE', "The city's records have not been imported yet.", 5);
+    if (catalog.snapshot.runId === 0) throw createError('recordsLoading');
     return { status: 'ok' };
   });
 }

@@ -13,7 +13,8 @@ import type {
 } from 'fastify';
 import Type, { type TSchema } from 'typebox';
 import type { Context } from '../services/context';
-import { findMember, signInNeeded } from '../services/members/session.service';
+import { findMember } from '../services/members/session.service';
+import { createError } from '../support/errors';
 
 export type Api = FastifyInstance<
   RawServerDefault,
@@ -41,7 +42,7 @@ export function getSessionToken(request: FastifyRequest): string | null {
 /** The caller's identity comes from the token and from nowhere else. */
 export async function requireMember(context: Context, request: FastifyRequest): Promise<User> {
   const member = await findMember(context, getSessionToken(request));
-  if (!member) throw signInNeeded();
+  if (!member) throw createError('signInRequired');
   return member;
 }
 

@@ -6,7 +6,7 @@ import type { FastifyReply } from 'fastify';
 import { withPreview } from '../services/catalog/preview.service';
 import type { Context } from '../services/context';
 import { getPublicUrl } from '../settings/settings.loader';
-import { notFound, SetupError } from '../support/errors';
+import { createNotFoundError, SetupError } from '../support/errors';
 import type { Api } from './route.helpers';
 
 const sendPage = (reply: FastifyReply, html: string) =>
@@ -42,7 +42,7 @@ export async function webRoutes(api: Api, context: Context, root: string) {
 
   // The app has its own page for a bad link.
   api.get('/*', { schema: { hide: true } }, (request, reply) => {
-    if (!request.headers.accept?.includes('text/html')) throw notFound('address');
+    if (!request.headers.accept?.includes('text/html')) throw createNotFoundError('address');
     return sendPage(reply.code(404), page);
   });
 }

@@ -6,14 +6,10 @@ import { describeWeek, formatTime } from '@placard/messages';
 import { ProviderError, type RatingsClient } from '../clients/ratings.client';
 import type { ListedBusiness } from '../clients/ratings.wire';
 import * as places from '../db/repositories/place.repository';
-import { explain, HttpError } from '../support/errors';
+import { createError, explain } from '../support/errors';
 import type { Context } from './context';
 import { ClientShareError, createRatingsBudget } from './ratings-budget.service';
-
-const createNoMatchError = () =>
-  new HttpError(404, 'NOT_FOUND', 'We have no ratings for that restaurant.');
-const createUnavailableError = () =>
-  new HttpError(502, 'PROVIDER_UNAVAILABLE', 'Ratings are not available right now.');
+import { TRANSLATORS } from '../support/translators';
 
 /** A new name or address needs a new match, so both are part of the key. */
 function getCacheKey({ id, name, building, street }: Restaurant): string {
@@ -50,7 +46,7 @@ export function createPlaceService(context: Context) {
     const match = await places.findMatch(db, cacheKey, clock());
     if (match?.businessId === null) return null;
 
-    if (await budget.isPaused()) throw createUnavailableError();
+    if (await budget.isPaused()) throw createError('ratingsUnavailable');
     const callCount = match ? 1 : 2;
     await budget.consumeClientShare(clientKey, callCount);
     try {
@@ -64,7 +60,7 @@ export function createPlaceService(context: Context) {
       if (!(error instanceof ProviderError)) throw error;
       log.warn(explain(error));
       await budget.recordFailure(restaurant.id, error);
-      throw createUnavailableError();
+      throw createError('ratingsUnavailable');
     }
   }
 
@@ -96,7 +92,7 @@ export function createPlaceService(context: Context) {
   ): PlaceInfo {
     const { url, temporarilyClosed = false, ...content } = cached.content;
     const { hours, rating } = content;
-    const week = hours ? describeWeek(hours, cityDate(clock())) : [];
+    const week = hours ? describeWeek(TRANSLATORS.en, hours, cityDate(clock())) : [];
     const opening = hours && openingAt(hours, restaurant, clock());
     const stars =
       rating && settings.starsUrl?.replace('{rating}', String(Math.round(rating * 2) / 2));
@@ -104,9 +100,9 @@ export function createPlaceService(context: Context) {
       ...content,
       temporarilyClosed,
       openNow: temporarilyClosed ? false : (opening?.openNow ?? null),
-      closesAt: opening?.closingMinute ? formatTime(opening.closingMinute) : null,
+      closesAt: opening?.closingMinute ? formatTime(TRANSLATORS.en, opening.closingMinute) : null,
       placeId,
-      weekdayHours: week.map(({ day, times }) => `${day}: ${times}`),
+      weekdayHours: week.map(({ day, times }) => `${day}: ${times.join(', ')}`),
       source: {
         name: settings.name ?? '',
         url,
@@ -119,12 +115,12 @@ export function createPlaceService(context: Context) {
 
   return async function getPlace(placeId: string, clientKey: string): Promise<PlaceInfo> {
     const restaurant = catalog.snapshot.findRestaurant(placeId);
-    if (!ratings || !restaurant) throw createNoMatchError();
+    if (!ratings || !restaurant) throw createError('noRatings');
     if (!restaurant.listed || !restaurant.name || !addressKey(restaurant))
-      throw createNoMatchError();
+      throw createError('noRatings');
 
     const cached = await loadPlaceOnce(ratings, restaurant, clientKey);
-    if (!cached) throw createNoMatchError();
+    if (!cached) throw createError('noRatings');
     return buildPlaceInfo(restaurant, placeId, cached);
   };
 }

@@ -2,6 +2,7 @@ import { DAY_MS } from '@placard/domain';
 import { ProviderError } from '../clients/ratings.client';
 import { openCounters } from '../db/repositories/counter.repository';
 import { HttpError } from '../support/errors';
+import { TRANSLATORS } from '../support/translators';
 import type { Context } from './context';
 
 const HOUR_MS = 3_600_000;
@@ -11,7 +12,10 @@ const MAX_PAUSE_SECONDS = 1800;
 
 export class ClientShareError extends HttpError {
   constructor(retryAfterSeconds: number) {
-    super(429, 'RATE_LIMITED', 'Ratings are not available right now.', retryAfterSeconds);
+    super(429, 'RATE_LIMITED', TRANSLATORS.en('errors.ratingsUnavailable'), {
+      reason: 'ratingsUnavailable',
+      retryAfterSeconds,
+    });
   }
 }
 

@@ -1,10 +1,18 @@
-/** A request that we turn down on purpose. The message is shown to the user as it is. */
+import type { Failure } from '@placard/domain';
+import type { ErrorReason } from '@placard/messages';
+import { TRANSLATORS } from './translators';
+
+interface ErrorDetails extends Pick<Failure['error'], 'reason' | 'values'> {
+  retryAfterSeconds?: number;
+}
+
+/** A request that is rejected on purpose. Only errors that a user of the app can meet have a `reason`. */
 export class HttpError extends Error {
   constructor(
     readonly statusCode: number,
     readonly code: string,
     message: string,
-    readonly retryAfterSeconds?: number,
+    readonly details: ErrorDetails = {},
   ) {
     super(message);
   }
@@ -13,27 +21,65 @@ export class HttpError extends Error {
 /** A fault that whoever runs a command can fix. It is printed as one sentence, without a stack. */
 export class SetupError extends Error {}
 
-export const notFound = (what: string) =>
-  new HttpError(404, 'NOT_FOUND', `We could not find that ${what}.`);
+/** Any other reason is an invalid request. */
+const RESPONSES: Partial<
+  Record<ErrorReason, [statusCode: number, code: string, retryAfterSeconds?: number]>
+> = {
+  expiredLink: [400, 'INVALID_TOKEN'],
+  otherAccountLink: [400, 'INVALID_TOKEN'],
+  signInRequired: [401, 'UNAUTHORIZED'],
+  wrongPassword: [401, 'INVALID_CREDENTIALS'],
+  appleRejected: [401, 'INVALID_APPLE_TOKEN'],
+  accountDeleted: [401, 'ACCOUNT_DELETED'],
+  restaurantNotFound: [404, 'NOT_FOUND'],
+  inspectionNotFound: [404, 'NOT_FOUND'],
+  noRatings: [404, 'NOT_FOUND'],
+  appleNotConfigured: [404, 'NOT_CONFIGURED'],
+  mailNotConfigured: [404, 'NOT_CONFIGURED'],
+  emailTaken: [409, 'EMAIL_TAKEN'],
+  tooManyFavorites: [409, 'TOO_MANY_FAVORITES'],
+  rateLimited: [429, 'RATE_LIMITED'],
+  busy: [429, 'RATE_LIMITED', 5],
+  internal: [500, 'INTERNAL'],
+  appleUnavailable: [502, 'APPLE_UNAVAILABLE'],
+  ratingsUnavailable: [502, 'PROVIDER_UNAVAILABLE'],
+  databaseUnavailable: [503, 'UNAVAILABLE', 5],
+  recordsLoading: [503, 'UNAVAILABLE', 5],
+};
 
-/** Returns `value`, or throws a 404 that names `resourceName` if it is undefined. */
-export function requireFound<Value>(value: Value | undefined, resourceName: string): Value {
-  if (value === undefined) throw notFound(resourceName);
+export function createError(reason: ErrorReason, details: ErrorDetails = {}): HttpError {
+  const [statusCode, code, retryAfterSeconds] = RESPONSES[reason] ?? [400, 'INVALID_REQUEST'];
+  const message = TRANSLATORS.en(`errors.${reason}`, { ...details.values });
+  return new HttpError(statusCode, code, message, { reason, retryAfterSeconds, ...details });
+}
+
+export const createNotFoundError = (resourceName: string) =>
+  new HttpError(404, 'NOT_FOUND', `We could not find that ${resourceName}.`);
+
+export const createInvalidRequestError = (message: string) =>
+  new HttpError(400, 'INVALID_REQUEST', message);
+
+export function createRateLimitError(waitMs: number): HttpError {
+  const retryAfterSeconds = Math.max(1, Math.ceil(waitMs / 1000));
+  return createError('rateLimited', {
+    retryAfterSeconds,
+    values: { count: Math.ceil(retryAfterSeconds / 60) },
+  });
+}
+
+/** Returns `value`, or throws a 404 that names `resource` if it is undefined. */
+export function requireFound<Value>(
+  value: Value | undefined,
+  resource: 'restaurant' | 'inspection',
+): Value {
+  if (value === undefined) throw createError(`${resource}NotFound`);
   return value;
 }
 
-export const invalid = (message: string) => new HttpError(400, 'INVALID_REQUEST', message);
-
-/** Refuses with the first sentence that one of the shared input rules gave. */
-export function requireValid(...problems: (string | undefined)[]): void {
-  const problem = problems.find(Boolean);
-  if (problem) throw invalid(problem);
-}
-
-export function tooMany(waitMs: number): HttpError {
-  const seconds = Math.max(1, Math.ceil(waitMs / 1000));
-  const wait = seconds > 60 ? `${Math.ceil(seconds / 60)} minutes` : 'a minute';
-  return new HttpError(429, 'RATE_LIMITED', `Too many tries. Try again in ${wait}.`, seconds);
+/** Throws the first error that one of the shared input rules returned. */
+export function requireValid(...reasons: (ErrorReason | '' | undefined)[]): void {
+  const reason = reasons.find(Boolean);
+  if (reason) throw createError(reason);
 }
 
 /** An error in a few words, with its cause: fetch says only "fetch failed" by itself. */
@@ -54,12 +100,3 @@ export function isDatabaseOutage(error: unknown): boolean {
   const { code = '', message = '' } = error as { code?: string; message?: string };
   return OUTAGE_CODES.test(code) || OUTAGE_MESSAGES.test(message);
 }
-
-export const deadLink = () =>
-  new HttpError(400, 'INVALID_TOKEN', 'That link has expired or was already used.');
-
-export const notSetUp = (feature: string) =>
-  new HttpError(404, 'NOT_CONFIGURED', `${feature} is not set up on this server.`);
-
-export const databaseDown = () =>
-  new HttpError(503, 'UNAVAILABLE', 'Placard cannot reach its database. Try again in a moment.', 5);

@@ -1,5 +1,5 @@
 import pLimit from 'p-limit';
-import { HttpError } from './errors';
+import { createError } from './errors';
 
 interface FairQueueLimits {
   concurrency: number;
@@ -17,8 +17,7 @@ export function createFairQueue({ concurrency, maxTasksPerKey, maxKeys }: FairQu
     const isFull = queuesByKey.has(key)
       ? queue.taskCount >= maxTasksPerKey
       : queuesByKey.size >= maxKeys;
-    if (isFull)
-      throw new HttpError(429, 'RATE_LIMITED', 'Placard is busy. Try again in a moment.', 5);
+    if (isFull) throw createError('busy');
 
     queuesByKey.set(key, queue);
     queue.taskCount++;

@@ -1,9 +1,14 @@
 import { type Restaurant } from '@placard/domain';
-import { describeStanding, displayName, fullAddress, restaurantLink } from '@placard/messages';
+import {
+  describeStanding,
+  formatName,
+  formatFullAddress,
+  buildRestaurantLink,
+} from '@placard/messages';
 import { StyleSheet, View } from 'react-native';
 import { useThrottledCallback } from 'use-debounce';
 import { ICONS, SPACING } from '../../../constants';
-import { useServices } from '../../../contexts';
+import { useServices, useTranslate } from '../../../contexts';
 import { useFavorites, useMemberAction, useMeta } from '../../../hooks';
 import { ActionButton } from './ActionButton';
 import { DirectionsButton } from './DirectionsButton';
@@ -16,6 +21,7 @@ interface ActionProps {
 }
 
 function SaveButton({ restaurant }: ActionProps) {
+  const t = useTranslate();
   const runAction = useMemberAction();
   const favorite = useFavorites().favorites.find(saved => saved.restaurantId === restaurant.id);
   const toggleFavorite = useThrottledCallback(
@@ -27,28 +33,52 @@ function SaveButton({ restaurant }: ActionProps) {
     { trailing: false },
   );
   if (!favorite) {
-    return <ActionButton icon={ICONS.heartOutline} label="Save" onPress={toggleFavorite} />;
+    return (
+      <ActionButton
+        icon={ICONS.heartOutline}
+        label={t('detail.actions.save')}
+        onPress={toggleFavorite}
+      />
+    );
   }
-  return <ActionButton icon={ICONS.heart} label="Saved" color="danger" onPress={toggleFavorite} />;
+  return (
+    <ActionButton
+      icon={ICONS.heart}
+      label={t('detail.actions.saved')}
+      color="danger"
+      onPress={toggleFavorite}
+    />
+  );
 }
 
 function ShareButton({ restaurant }: ActionProps) {
+  const t = useTranslate();
   const { device, toasts, apiUrl } = useServices();
   const publicUrl = useMeta()?.publicUrl ?? apiUrl;
 
   async function shareRestaurant() {
-    const title = displayName(restaurant);
-    const text = `${title}, ${fullAddress(restaurant)}. ${describeStanding(restaurant)}`;
-    const url = restaurantLink(publicUrl, restaurant.id);
+    const title = formatName(t, restaurant);
+    const text = t('detail.share.text', {
+      name: title,
+      address: formatFullAddress(t, restaurant),
+      standing: describeStanding(t, restaurant),
+    });
+    const url = buildRestaurantLink(publicUrl, restaurant.id);
     try {
       const result = await device.shareContent({ title, text, url });
-      if (result === 'copied') toasts.showToast('Copied, with a link to this page.');
+      if (result === 'copied') toasts.showToast(t('detail.share.copied'));
     } catch {
-      toasts.showToast(`Sharing did not work. The link is ${url}`);
+      toasts.showToast(t('detail.share.failed', { url }));
     }
   }
 
-  return <ActionButton icon={ICONS.share} label="Share" onPress={() => void shareRestaurant()} />;
+  return (
+    <ActionButton
+      icon={ICONS.share}
+      label={t('detail.actions.share')}
+      onPress={() => void shareRestaurant()}
+    />
+  );
 }
 
 export function ActionBar({ restaurant }: ActionProps) {

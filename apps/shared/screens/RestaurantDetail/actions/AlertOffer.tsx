@@ -1,11 +1,10 @@
-import type { User } from '@placard/domain';
-import { ALERT_SCOPE, formatAlertsEnabled } from '@placard/messages';
+import { BAND_FLOORS, type User } from '@placard/domain';
 import { type PropsWithChildren, useEffect, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { AnnouncedText, AppText, Banner, Button, Icon, TextButton } from '../../../components';
 import { CARD_SHADOW, ICONS, SPACING } from '../../../constants';
-import { useServices, useTheme } from '../../../contexts';
+import { useServices, useTheme, useTranslate } from '../../../contexts';
 import {
   useBottomInset,
   useFavorites,
@@ -31,6 +30,7 @@ function BottomPanel({ children }: PropsWithChildren) {
 }
 
 function OfferPanel({ user, email }: { user: User; email: string }) {
+  const t = useTranslate();
   const { alertOffer } = useServices();
   const runAction = useMemberAction();
   const isEnabling = useRunningActions().some(action => action.type === 'setAlerts');
@@ -41,7 +41,9 @@ function OfferPanel({ user, email }: { user: User; email: string }) {
   if (!isOpen) return null;
   if (user.alerts) {
     if (!isAccepted) return null;
-    const message = formatAlertsEnabled(email, user.emailConfirmed);
+    const message = user.emailConfirmed
+      ? t('detail.alertOffer.enabled', { email })
+      : t('detail.alertOffer.unconfirmed', { email });
     return (
       <BottomPanel>
         <Banner
@@ -64,15 +66,19 @@ function OfferPanel({ user, email }: { user: User; email: string }) {
       <View style={styles.heading}>
         <Icon icon={ICONS.bell} size={18} color="accent" />
         <AnnouncedText variant="rowTitle" style={styles.title}>
-          Get alerts about your favorites?
+          {t('detail.alertOffer.title')}
         </AnnouncedText>
       </View>
       <AppText variant="caption" color="secondary">
-        {ALERT_SCOPE}
+        {t('account.alerts.scope', { points: BAND_FLOORS.B })}
       </AppText>
       <View style={styles.buttons}>
-        <Button label="Turn on alerts" isLoading={isEnabling} onPress={acceptOffer} />
-        <TextButton label="No thanks" onPress={() => setIsOpen(false)} />
+        <Button
+          label={t('detail.alertOffer.accept')}
+          isLoading={isEnabling}
+          onPress={acceptOffer}
+        />
+        <TextButton label={t('detail.alertOffer.decline')} onPress={() => setIsOpen(false)} />
       </View>
     </BottomPanel>
   );

@@ -1,9 +1,9 @@
 import { type Finding, getThemeTier } from '@placard/domain';
-import { countOf, formatShortDate, THEME_LABELS } from '@placard/messages';
+import { formatShortDate, formatTheme } from '@placard/messages';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Icon, Touchable } from '../../../components';
 import { type ColorName, FINDING_ICONS, SPACING } from '../../../constants';
-import { useToday } from '../../../contexts';
+import { useToday, useTranslate } from '../../../contexts';
 import { useOpenReport } from '../history/useOpenReport';
 import { VisitDot } from './VisitDot';
 
@@ -14,23 +14,29 @@ function getColor({ theme, isRecent }: Finding): ColorName {
 }
 
 export function FindingRow({ finding }: { finding: Finding }) {
+  const t = useTranslate();
   const openReport = useOpenReport();
   const { theme, marks, lastCitedIn } = finding;
   const color = getColor(finding);
-  const date = formatShortDate(lastCitedIn.date, useToday());
+  const date = formatShortDate(t, lastCitedIn.date, useToday());
   const citedCount = marks.filter(mark => mark === 'cited').length;
 
   return (
     <Touchable
-      aria-label={`${THEME_LABELS[theme]}: cited at ${citedCount} of ${countOf(marks.length, 'visit')}, last on ${date}`}
+      aria-label={t('detail.findings.rowLabel', {
+        theme: formatTheme(t, theme),
+        citedCount,
+        count: marks.length,
+        date,
+      })}
       onPress={() => openReport(lastCitedIn)}
       style={styles.row}
     >
       <Icon icon={FINDING_ICONS[theme]} size={18} color={color} />
       <View style={styles.lines}>
-        <AppText variant="bodyStrong">{THEME_LABELS[theme]}</AppText>
+        <AppText variant="bodyStrong">{formatTheme(t, theme)}</AppText>
         <AppText variant="caption" color={color}>
-          Last cited {date}
+          {t('detail.findings.lastCited', { date })}
         </AppText>
       </View>
       <View style={styles.dots}>

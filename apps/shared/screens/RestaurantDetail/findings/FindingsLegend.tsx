@@ -3,13 +3,10 @@ import { formatDate } from '@placard/messages';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components';
 import { SPACING } from '../../../constants';
+import { useTranslate } from '../../../contexts';
 import { VisitDot } from './VisitDot';
 
-const MARK_LABELS: [VisitMark, string][] = [
-  ['cited', 'Cited'],
-  ['notCited', 'Not cited'],
-  ['partial', 'Partial visit, not cited'],
-];
+const MARKS: VisitMark[] = ['cited', 'notCited', 'partial'];
 
 interface FindingsLegendProps {
   /** Oldest first, and not empty. */
@@ -18,23 +15,22 @@ interface FindingsLegendProps {
 }
 
 export function FindingsLegend({ visitDates, findings }: FindingsLegendProps) {
-  const firstDate = formatDate(visitDates[0]!);
-  const usedLabels = MARK_LABELS.filter(([mark]) =>
-    findings.some(({ marks }) => marks.includes(mark)),
-  );
+  const t = useTranslate();
+  const firstDate = formatDate(t, visitDates[0]!);
+  const usedMarks = MARKS.filter(mark => findings.some(({ marks }) => marks.includes(mark)));
   return (
     <View>
       <AppText variant="caption" color="secondary">
         {findings.length > 0
-          ? `One mark for each visit from ${firstDate} on, oldest first.`
-          : `Covers every visit from ${firstDate} on.`}
+          ? t('detail.findings.legend', { date: firstDate })
+          : t('detail.findings.coverage', { date: firstDate })}
       </AppText>
       <View aria-hidden style={styles.keys}>
-        {usedLabels.map(([mark, label]) => (
+        {usedMarks.map(mark => (
           <View key={mark} style={styles.key}>
             <VisitDot mark={mark} />
             <AppText variant="caption" color="secondary">
-              {label}
+              {t(`detail.findings.marks.${mark}`)}
             </AppText>
           </View>
         ))}

@@ -3,6 +3,7 @@ import { memo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText, Card, Section, TextButton } from '../../../components';
 import { SPACING } from '../../../constants';
+import { useTranslate } from '../../../contexts';
 import { FindingRow } from './FindingRow';
 import { FindingsLegend } from './FindingsLegend';
 
@@ -15,6 +16,7 @@ function isLeading({ theme, isRecent }: Finding, index: number): boolean {
 }
 
 export const FindingsSection = memo(function FindingsSection(props: { inspections: Inspection[] }) {
+  const t = useTranslate();
   const [isExpanded, setIsExpanded] = useState(false);
   const { visitDates, findings } = summarizeFindings(props.inspections);
   if (findings.length === 0) return null;
@@ -22,17 +24,21 @@ export const FindingsSection = memo(function FindingsSection(props: { inspection
   const visibleFindings = isExpanded ? findings : findings.filter(isLeading);
   const hiddenCount = findings.length - visibleFindings.length;
   return (
-    <Section title="What inspectors found">
+    <Section title={t('detail.findings.title')}>
       <Card layout="rows">
         {visibleFindings.length === 0 && (
-          <AppText style={styles.note}>Only matters of upkeep or paperwork.</AppText>
+          <AppText style={styles.note}>{t('detail.findings.onlyUpkeep')}</AppText>
         )}
         {visibleFindings.map(finding => (
           <FindingRow key={finding.theme} finding={finding} />
         ))}
         {hiddenCount > 0 && (
           <TextButton
-            label={visibleFindings.length > 0 ? `Show ${hiddenCount} more` : 'Show them'}
+            label={
+              visibleFindings.length > 0
+                ? t('detail.findings.showMore', { count: hiddenCount })
+                : t('detail.findings.showHidden')
+            }
             onPress={() => setIsExpanded(true)}
           />
         )}

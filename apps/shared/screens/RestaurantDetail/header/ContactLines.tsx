@@ -1,13 +1,14 @@
 import { type Listing } from '@placard/domain';
 import { isDialablePhone } from '@placard/domain/text';
-import { formatPhone, fullAddress } from '@placard/messages';
+import { formatPhone, formatFullAddress } from '@placard/messages';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Icon, Touchable } from '../../../components';
 import { ICONS, SPACING } from '../../../constants';
-import { useTheme } from '../../../contexts';
+import { useTheme, useTranslate } from '../../../contexts';
 import { useOpenUrl } from '../../../hooks';
 
 export function ContactLines({ restaurant }: { restaurant: Listing }) {
+  const t = useTranslate();
   const { colors } = useTheme();
   const openUrl = useOpenUrl();
   const { phone } = restaurant;
@@ -16,13 +17,13 @@ export function ContactLines({ restaurant }: { restaurant: Listing }) {
       <View style={styles.line}>
         <Icon icon={ICONS.pin} />
         <AppText selectable style={styles.text}>
-          {fullAddress(restaurant)}
+          {formatFullAddress(t, restaurant)}
         </AppText>
       </View>
       {phone !== null && isDialablePhone(phone) && (
         <Touchable
           role="link"
-          aria-label={`Call ${formatPhone(phone)}`}
+          aria-label={t('detail.header.call', { phone: formatPhone(phone) })}
           onPress={() => openUrl(`tel:+1${phone}`)}
           style={[styles.line, styles.phone]}
         >

@@ -1,13 +1,15 @@
 import {
   getStanding,
+  LETTERS,
   type Restaurant,
   type RestaurantDetail,
   type Standing,
 } from '@placard/domain';
-import { displayName, formatCuisine, STANDING_LABELS } from '@placard/messages';
+import { formatCuisine, formatName, formatStanding, joinFacts } from '@placard/messages';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Card, GradeBadge, Touchable } from '../../../components';
 import { type FaqId, SPACING } from '../../../constants';
+import { useLanguage, useTranslate } from '../../../contexts';
 import { useOpenFaq } from '../../../hooks';
 import { RatingsSlot } from '../ratings/RatingsSlot';
 import { ContactLines } from './ContactLines';
@@ -33,32 +35,37 @@ interface HeaderCardProps {
 }
 
 export function HeaderCard({ restaurant, detail }: HeaderCardProps) {
+  const t = useTranslate();
+  const language = useLanguage();
   const openFaq = useOpenFaq();
   const standing = getStanding(restaurant);
   const standingFaqId = FAQ_BY_STANDING[standing];
   const faqId = standingFaqId === 'scores' && restaurant.caution ? 'newerScore' : standingFaqId;
-  const subtitle = [formatCuisine(restaurant.cuisine), restaurant.neighborhood]
-    .filter(Boolean)
-    .join(' · ');
+  const subtitle = joinFacts([formatCuisine(t, restaurant.cuisine), restaurant.neighborhood]);
+  // A badge without a letter keeps the English words of the card in the window.
+  const needsBadgeTranslation = language !== 'en' && !LETTERS.some(letter => letter === standing);
 
   return (
     <Card>
       <View style={styles.identity}>
         <Touchable
           role="link"
-          aria-label={`${STANDING_LABELS[standing]}. What it means`}
+          aria-label={t('detail.header.explainLabel', { standing: formatStanding(t, standing) })}
           onPress={() => openFaq(faqId)}
           style={styles.badge}
         >
           <GradeBadge standing={standing} size="large" />
           <AppText variant="caption" color="accent">
-            What it means
+            {t('detail.header.explain')}
           </AppText>
         </Touchable>
         <View style={styles.lines}>
           <AppText role="heading" variant="name" selectable>
-            {displayName(restaurant)}
+            {formatName(t, restaurant)}
           </AppText>
+          {needsBadgeTranslation && (
+            <AppText variant="bodyStrong">{formatStanding(t, standing)}</AppText>
+          )}
           {subtitle !== '' && <AppText color="secondary">{subtitle}</AppText>}
           <RatingsSlot restaurant={restaurant} />
         </View>

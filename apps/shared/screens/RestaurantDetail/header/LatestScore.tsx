@@ -1,7 +1,7 @@
 import { findLaterPartialVisit, type Inspection, type Listing } from '@placard/domain';
 import { describePartialVisit } from '@placard/messages';
 import { AppText, ScoreScale } from '../../../components';
-import { useToday } from '../../../contexts';
+import { useToday, useTranslate } from '../../../contexts';
 
 interface LatestScoreProps {
   restaurant: Listing;
@@ -10,6 +10,7 @@ interface LatestScoreProps {
 
 /** The scale shows the last full inspection. A later partial visit is a line beneath it. */
 export function LatestScore({ restaurant, inspections = [] }: LatestScoreProps) {
+  const t = useTranslate();
   const today = useToday();
   const { lastFullInspection, latestScore } = restaurant;
   const partialVisit = findLaterPartialVisit(inspections);
@@ -18,13 +19,13 @@ export function LatestScore({ restaurant, inspections = [] }: LatestScoreProps) 
     <>
       {lastFullInspection && (
         <ScoreScale
-          label={isLatest ? 'Latest score' : 'Last full inspection'}
+          label={isLatest ? t('detail.header.latestScore') : t('detail.header.lastFullInspection')}
           score={lastFullInspection.score}
         />
       )}
       {partialVisit && (
         <AppText variant="caption" color="secondary">
-          {describePartialVisit(partialVisit, today)}
+          {describePartialVisit(t, partialVisit, today)}
         </AppText>
       )}
     </>

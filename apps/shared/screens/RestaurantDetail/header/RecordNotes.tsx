@@ -3,7 +3,7 @@ import { formatDate, formatReopening } from '@placard/messages';
 import { StyleSheet } from 'react-native';
 import { AppText, Icon, Touchable } from '../../../components';
 import { type FaqId, ICONS, RADIUS, SPACING } from '../../../constants';
-import { useTheme, useToday } from '../../../contexts';
+import { useTheme, useToday, useTranslate } from '../../../contexts';
 import { useOpenFaq } from '../../../hooks';
 
 const TONES = {
@@ -38,14 +38,15 @@ function Note({ text, tone, faqId }: NoteProps) {
 
 /** The facts that the summary's sentences leave out. Each opens its FAQ answer. */
 export function RecordNotes({ restaurant }: { restaurant: Listing }) {
+  const t = useTranslate();
   const today = useToday();
   const { cleanRecord, closedDate, reopenedDate, gradeDate, lastInspectionDate } = restaurant;
   return (
     <>
-      {cleanRecord && <Note text="Clean record" tone="success" faqId="cleanRecord" />}
+      {cleanRecord && <Note text={t('record.clean')} tone="success" faqId="cleanRecord" />}
       {reopenedDate !== null && reopenedDate >= (gradeDate ?? '') && (
         <Note
-          text={formatReopening({ closedDate, reopenedDate }, today)}
+          text={formatReopening(t, { closedDate, reopenedDate }, today)}
           tone="caution"
           faqId="closures"
         />
@@ -53,7 +54,7 @@ export function RecordNotes({ restaurant }: { restaurant: Listing }) {
       {lastInspectionDate !== null &&
         daysBetween(lastInspectionDate, today) > MAX_INSPECTION_AGE_DAYS && (
           <Note
-            text={`No inspection since ${formatDate(lastInspectionDate)}`}
+            text={t('detail.header.noInspectionSince', { date: formatDate(t, lastInspectionDate) })}
             tone="caution"
             faqId="checks"
           />

@@ -1,7 +1,7 @@
 import { type Listing, type RestaurantDetail, summarizeRecord } from '@placard/domain';
 import { describeGrade, describeRecord } from '@placard/messages';
 import { AppText } from '../../../components';
-import { useToday } from '../../../contexts';
+import { useToday, useTranslate } from '../../../contexts';
 
 interface RecordSentencesProps {
   restaurant: Listing;
@@ -9,18 +9,20 @@ interface RecordSentencesProps {
 }
 
 export function RecordSentences({ restaurant, detail }: RecordSentencesProps) {
+  const t = useTranslate();
   const today = useToday();
-  const gradeSentence = describeGrade(restaurant, today);
+  const gradeSentence = describeGrade(t, restaurant, today);
   const summary = detail && summarizeRecord(detail, today);
   if (!gradeSentence && !summary) return null;
 
   const isWarning = restaurant.caution !== null || restaurant.pestSightings.length > 0;
   return (
     <AppText testID="record-summary">
-      {gradeSentence && `${gradeSentence} `}
+      {/* `item` is empty because the second sentence is a separately styled element. */}
+      {gradeSentence && t('format.list.sentences', { head: gradeSentence, item: '' })}
       {summary && (
         <AppText variant={isWarning ? 'bodyStrong' : 'body'}>
-          {describeRecord(summary, today)}
+          {describeRecord(t, summary, today)}
         </AppText>
       )}
     </AppText>

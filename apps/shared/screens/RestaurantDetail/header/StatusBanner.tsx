@@ -1,15 +1,13 @@
 import { type Listing } from '@placard/domain';
-import { closureLine, formatAge, STANDING_LABELS } from '@placard/messages';
+import { formatClosure, formatAge, formatStanding } from '@placard/messages';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components';
 import { RADIUS, SPACING } from '../../../constants';
-import { useTheme, useToday } from '../../../contexts';
-
-const UNLISTED_EXPLANATION =
-  'It may have shut for good or changed owners. Its past inspections are below.';
+import { useTheme, useToday, useTranslate } from '../../../contexts';
 
 /** Shown for a restaurant that is closed or no longer listed. */
 export function StatusBanner({ restaurant }: { restaurant: Listing }) {
+  const t = useTranslate();
   const { colors } = useTheme();
   const today = useToday();
   const { listed, status, closedDate } = restaurant;
@@ -17,14 +15,14 @@ export function StatusBanner({ restaurant }: { restaurant: Listing }) {
 
   const textColor = listed ? 'onFill' : 'text';
   const closureAge =
-    closedDate && `That was ${formatAge(closedDate, today)}. No reopening is on record.`;
+    closedDate && t('detail.header.closureAge', { age: formatAge(t, closedDate, today) });
   return (
     <View style={[styles.banner, { backgroundColor: listed ? colors.dangerFill : colors.surface }]}>
       <AppText variant="bodyStrong" color={textColor}>
-        {listed ? closureLine(restaurant) : STANDING_LABELS.Unlisted}
+        {listed ? formatClosure(t, restaurant) : formatStanding(t, 'Unlisted')}
       </AppText>
       <AppText variant="caption" color={textColor}>
-        {listed ? closureAge : UNLISTED_EXPLANATION}
+        {listed ? closureAge : t('detail.header.unlisted')}
       </AppText>
     </View>
   );

@@ -1,6 +1,7 @@
 import type { PropsWithChildren } from 'react';
 import { Banner, Card, InlineError, Section, Skeleton } from '../../../components';
 import { ICONS } from '../../../constants';
+import { useTranslate } from '../../../contexts';
 import { type RestaurantQuery, useIsOffline } from '../../../hooks';
 import { FindingsSection } from '../findings/FindingsSection';
 import { InspectionRow } from './InspectionRow';
@@ -11,11 +12,10 @@ interface HistorySectionsProps {
 }
 
 function HistoryPlaceholder({ query }: HistorySectionsProps) {
+  const t = useTranslate();
   const isOffline = useIsOffline();
   if (isOffline) {
-    return (
-      <Banner icon={ICONS.offline} message="Inspection reports need a connection." isRounded />
-    );
+    return <Banner icon={ICONS.offline} message={t('detail.history.offline')} isRounded />;
   }
   if (query.error) return <InlineError error={query.error} onRetry={query.refetch} isRounded />;
   return <Skeleton rowCount={2} />;
@@ -23,10 +23,11 @@ function HistoryPlaceholder({ query }: HistorySectionsProps) {
 
 /** `children` are rendered between the findings and the scores. */
 export function HistorySections({ query, children }: PropsWithChildren<HistorySectionsProps>) {
+  const t = useTranslate();
   const detail = query.data;
   if (!detail) {
     return (
-      <Section title="Inspection history">
+      <Section title={t('detail.history.title')}>
         <HistoryPlaceholder query={query} />
       </Section>
     );
@@ -39,7 +40,7 @@ export function HistorySections({ query, children }: PropsWithChildren<HistorySe
       <FindingsSection inspections={inspections} />
       {children}
       <ScoreChartSection detail={detail} />
-      <Section title="Inspection history">
+      <Section title={t('detail.history.title')}>
         <Card layout="rows">
           {inspections.map(inspection => (
             <InspectionRow key={inspection.id} inspection={inspection} />

@@ -1,9 +1,17 @@
 import { type Inspection, isClosing, isPartialVisit, isReopening } from '@placard/domain';
-import { countOf, formatDate, formatInspectionType, STANDING_LABELS } from '@placard/messages';
+import {
+  formatDate,
+  formatInspectionType,
+  formatPoints,
+  formatStanding,
+  joinFacts,
+  joinWithCommas,
+} from '@placard/messages';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Icon, InlineGrade, Tag, Touchable } from '../../../components';
 import { ICONS, SPACING } from '../../../constants';
+import { useTranslate } from '../../../contexts';
 import { useOpenReport } from './useOpenReport';
 
 export const InspectionRow = memo(function InspectionRow({
@@ -11,32 +19,38 @@ export const InspectionRow = memo(function InspectionRow({
 }: {
   inspection: Inspection;
 }) {
+  const t = useTranslate();
   const openReport = useOpenReport();
   const { date, score, grade, violations } = inspection;
-  const type = formatInspectionType(inspection);
-  const typeLabel = isPartialVisit(inspection) ? `${type} · partial visit` : type;
-  const criticalCount = violations.filter(({ critical }) => critical === 'Critical').length;
-  const criticalLabel = `${criticalCount} critical`;
-  const scoreLabel = score === null ? 'No score' : countOf(score, 'point');
+  const type = formatInspectionType(t, inspection);
+  const typeLabel = joinFacts([
+    type,
+    isPartialVisit(inspection) && t('detail.history.partialVisit'),
+  ]);
+  const criticalCount = violations.filter(
+    ({ critical }) => critical === t('detail.report.critical'),
+  ).length;
+  const criticalLabel = t('detail.history.criticalCount', { count: criticalCount });
+  const scoreLabel = score === null ? t('detail.history.noScore') : formatPoints(t, score);
   const labelParts = [
-    formatDate(date),
+    formatDate(t, date),
     typeLabel,
     scoreLabel,
-    grade && STANDING_LABELS[grade],
+    grade && formatStanding(t, grade),
     criticalCount > 0 && criticalLabel,
-    isClosing(inspection) && 'Closed',
-    isReopening(inspection) && 'Reopened',
+    isClosing(inspection) && t('record.changes.closed'),
+    isReopening(inspection) && t('record.changes.reopened'),
   ];
 
   return (
     <Touchable
-      aria-label={labelParts.filter(Boolean).join(', ')}
+      aria-label={joinWithCommas(t, labelParts)}
       onPress={() => openReport(inspection)}
       style={styles.row}
     >
       <View style={styles.lines}>
         <View style={[styles.line, styles.heading]}>
-          <AppText variant="rowTitle">{formatDate(date)}</AppText>
+          <AppText variant="rowTitle">{formatDate(t, date)}</AppText>
           <View style={styles.line}>
             <AppText color={score === null ? 'secondary' : 'text'}>{scoreLabel}</AppText>
             {grade && <InlineGrade grade={grade} />}
@@ -46,8 +60,10 @@ export const InspectionRow = memo(function InspectionRow({
           {typeLabel}
         </AppText>
         <View style={styles.line}>
-          {isClosing(inspection) && <Tag label="Closed" fill="dangerFill" />}
-          {isReopening(inspection) && <Tag label="Reopened" fill="accentFill" />}
+          {isClosing(inspection) && <Tag label={t('record.changes.closed')} fill="dangerFill" />}
+          {isReopening(inspection) && (
+            <Tag label={t('record.changes.reopened')} fill="accentFill" />
+          )}
           {criticalCount > 0 && (
             <AppText variant="captionStrong" color="danger">
               ● {criticalLabel}

@@ -1,20 +1,26 @@
 import { BAND_RANGES, LETTERS, type RestaurantDetail } from '@placard/domain';
-import { countOf, formatDate } from '@placard/messages';
+import { formatDate, formatPoints, joinWithCommas, type Translate } from '@placard/messages';
 import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Card, Section } from '../../../components';
 import { SPACING } from '../../../constants';
+import { useTranslate } from '../../../contexts';
 import { buildChartPoints, type ChartPoint } from './chart.points';
 import { ScoreComparison } from './ScoreComparison';
 import { PLOT_PADDING, ScorePlot } from './ScorePlot';
 
-function describePoint({ date, score, isFull, isClosure }: ChartPoint): string {
+/** Uses non-breaking spaces, so that `symbol` stays on the line of its `label`. */
+function formatLegendKey(symbol: string, label: string): string {
+  return `${symbol} ${label}`.replace(/ /g, '\u00a0');
+}
+
+function describePoint(t: Translate, { date, score, isFull, isClosure }: ChartPoint): string {
   const parts = [
-    score !== null && countOf(score, 'point'),
-    !isFull && 'partial visit',
-    isClosure && 'closed',
+    score !== null && formatPoints(t, score),
+    !isFull && t('detail.history.partialVisit'),
+    isClosure && t('detail.chart.closed'),
   ];
-  return `${formatDate(date)}: ${parts.filter(Boolean).join(', ')}`;
+  return t('detail.chart.point', { date: formatDate(t, date), facts: joinWithCommas(t, parts) });
 }
 
 export const ScoreChartSection = memo(function ScoreChartSection({
@@ -22,6 +28,7 @@ export const ScoreChartSection = memo(function ScoreChartSection({
 }: {
   detail: RestaurantDetail;
 }) {
+  const t = useTranslate();
   const [width, setWidth] = useState(0);
   const { inspections, comparison, cuisine } = detail;
   const points = buildChartPoints(inspections);
@@ -29,13 +36,13 @@ export const ScoreChartSection = memo(function ScoreChartSection({
   if (!first || !last || first === last) return null;
 
   return (
-    <Section title="Scores over time">
+    <Section title={t('detail.chart.title')}>
       <Card>
         {comparison && <ScoreComparison comparison={comparison} cuisine={cuisine} />}
         <View
           accessible
           role="img"
-          aria-label={points.map(describePoint).join('; ')}
+          aria-label={points.map(point => describePoint(t, point)).join('; ')}
           style={styles.chart}
         >
           <View style={styles.axis}>
@@ -55,11 +62,15 @@ export const ScoreChartSection = memo(function ScoreChartSection({
           </View>
         </View>
         <AppText variant="caption" color="secondary">
-          {formatDate(first.date)} to {formatDate(last.date)}. Lower is better.
-          {points.some(point => !point.isFull && !point.isClosure) && ' ○\u00a0Partial\u00a0visit'}
+          {t('detail.chart.caption', {
+            startDate: formatDate(t, first.date),
+            endDate: formatDate(t, last.date),
+          })}
+          {points.some(point => !point.isFull && !point.isClosure) &&
+            ` ${formatLegendKey('○', t('detail.chart.partialVisit'))}`}
           {points.some(point => point.isClosure) && (
             <AppText variant="caption" color="danger">
-              {' ◆\u00a0Closure'}
+              {` ${formatLegendKey('◆', t('detail.chart.closure'))}`}
             </AppText>
           )}
         </AppText>

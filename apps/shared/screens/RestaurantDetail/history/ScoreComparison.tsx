@@ -3,6 +3,7 @@ import { formatCuisine } from '@placard/messages';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components';
 import { SPACING } from '../../../constants';
+import { useTranslate } from '../../../contexts';
 
 interface ScoreComparisonProps {
   comparison: Comparison;
@@ -21,19 +22,20 @@ function Average({ label, score }: { label: string; score: number }) {
 }
 
 export function ScoreComparison({ comparison, cuisine }: ScoreComparisonProps) {
+  const t = useTranslate();
   const { inspectionCount, average, cuisineAverage, cityAverage } = comparison;
-  const cuisineLabel = formatCuisine(cuisine);
+  const cuisineLabel = formatCuisine(t, cuisine);
   return (
     <View testID="score-comparison" style={styles.container}>
       <AppText variant="captionStrong">
-        Average points over its last {inspectionCount} full inspections
+        {t('detail.comparison.title', { count: inspectionCount })}
       </AppText>
       <View style={styles.averages}>
-        <Average label="Here" score={average} />
+        <Average label={t('detail.comparison.restaurant')} score={average} />
         {cuisineLabel !== null && cuisineAverage !== null && (
           <Average label={cuisineLabel} score={cuisineAverage} />
         )}
-        <Average label="Whole city" score={cityAverage} />
+        <Average label={t('detail.comparison.city')} score={cityAverage} />
       </View>
     </View>
   );

@@ -1,8 +1,8 @@
 import type { PlaceInfo } from '@placard/domain';
-import { countOf } from '@placard/messages';
 import { Image, StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components';
 import { SPACING } from '../../../constants';
+import { useTranslate } from '../../../contexts';
 import { Stars } from './Stars';
 
 interface RatingLinesProps {
@@ -12,11 +12,12 @@ interface RatingLinesProps {
 }
 
 export function RatingLines({ place, isNarrow }: RatingLinesProps) {
+  const t = useTranslate();
   const { rating, reviewCount, priceLevel, source } = place;
   const figures = [rating?.toFixed(1), '$'.repeat(priceLevel ?? 0)].filter(Boolean);
   const credit = reviewCount
-    ? `${countOf(reviewCount, 'review')} on ${source.name}`
-    : `From ${source.name}`;
+    ? t('detail.ratings.reviewCount', { count: reviewCount, source: source.name })
+    : t('detail.ratings.source', { source: source.name });
   return (
     <>
       <View style={styles.line}>

@@ -3,7 +3,7 @@ import { describeWeek } from '@placard/messages';
 import { StyleSheet, View } from 'react-native';
 import { ActionSheet, AppText, type ButtonProps } from '../../../components';
 import { SPACING } from '../../../constants';
-import { useToday } from '../../../contexts';
+import { useToday, useTranslate } from '../../../contexts';
 import { useOpenUrl } from '../../../hooks';
 
 interface RatingsSheetProps {
@@ -13,31 +13,38 @@ interface RatingsSheetProps {
 }
 
 export function RatingsSheet({ place, ...sheetProps }: RatingsSheetProps) {
+  const t = useTranslate();
   const openUrl = useOpenUrl();
   const today = useToday();
   const { hours } = place;
   const { name, url } = place.source;
   const actions: ButtonProps[] = url
-    ? [{ label: `Open in ${name}`, variant: 'outlined', onPress: () => openUrl(url) }]
+    ? [
+        {
+          label: t('detail.ratings.openSource', { source: name }),
+          variant: 'outlined',
+          onPress: () => openUrl(url),
+        },
+      ]
     : [];
 
   return (
     <ActionSheet
-      title={hours ? 'Opening hours' : 'Ratings'}
-      message={`From ${name}, not the health department.`}
+      title={hours ? t('detail.ratings.hoursTitle') : t('detail.ratings.title')}
+      message={t('detail.ratings.sourceNote', { source: name })}
       actions={actions}
-      closeLabel="Close"
+      closeLabel={t('detail.ratings.close')}
       {...sheetProps}
     >
       {hours && (
         <View>
-          {describeWeek(hours, today).map(({ day, times, isToday }) => {
+          {describeWeek(t, hours, today).map(({ day, times, isToday }) => {
             const variant = isToday ? 'bodyStrong' : 'body';
             return (
               <View key={day} accessible style={styles.day}>
                 <AppText variant={variant}>{day}</AppText>
                 <AppText variant={variant} style={styles.times}>
-                  {times.replace(/, /g, '\n')}
+                  {times.join('\n')}
                 </AppText>
               </View>
             );

@@ -1,6 +1,7 @@
 import { Image, StyleSheet, View } from 'react-native';
 import { Icon } from '../../../components';
 import { ICONS } from '../../../constants';
+import { useTranslate } from '../../../contexts';
 
 const STAR_NUMBERS = [1, 2, 3, 4, 5];
 
@@ -17,8 +18,14 @@ interface StarsProps {
 }
 
 export function Stars({ rating, imageUrl }: StarsProps) {
+  const t = useTranslate();
   return (
-    <View accessible role="img" aria-label={`${rating} out of 5 stars`} style={styles.row}>
+    <View
+      accessible
+      role="img"
+      aria-label={t('detail.ratings.stars', { rating })}
+      style={styles.row}
+    >
       {imageUrl ? (
         <Image source={{ uri: imageUrl }} resizeMode="contain" style={styles.image} />
       ) : (

@@ -1,18 +1,11 @@
 import { useQuery } from '@tanstack/react-query';
 import { memo, useState } from 'react';
 import { Card, InlineError, RestaurantRow, Section, TextButton } from '../../../components';
-import { useServices } from '../../../contexts';
+import { useServices, useTranslate } from '../../../contexts';
 import { useStackNavigation } from '../../../hooks';
 import { hasErrorCode, type Relation } from '../../../services';
 
 const COLLAPSED_COUNT = 3;
-
-const TITLES: Record<Relation, string> = {
-  alternatives: 'Clean records nearby',
-  // The record has names, not owners, so it cannot show that two restaurants are one business.
-  branches: 'Other locations with this name',
-  neighbors: 'Also at this address',
-};
 
 interface RelatedSectionProps {
   relation: Relation;
@@ -24,6 +17,7 @@ export const RelatedSection = memo(function RelatedSection({
   relation,
   restaurantId,
 }: RelatedSectionProps) {
+  const t = useTranslate();
   const navigation = useStackNavigation();
   const query = useQuery(useServices().queries.getRelatedOptions(restaurantId, relation));
   const [isExpanded, setIsExpanded] = useState(false);
@@ -34,7 +28,7 @@ export const RelatedSection = memo(function RelatedSection({
   const visibleRestaurants = isExpanded ? restaurants : restaurants.slice(0, COLLAPSED_COUNT);
   const openRestaurant = (id: string) => navigation.push('RestaurantDetail', { id });
   return (
-    <Section title={TITLES[relation]}>
+    <Section title={t(`detail.related.titles.${relation}`)}>
       <Card layout="flush">
         {isRefused && <InlineError error={query.error} onRetry={query.refetch} />}
         {visibleRestaurants.map(restaurant => (
@@ -42,7 +36,10 @@ export const RelatedSection = memo(function RelatedSection({
         ))}
       </Card>
       {visibleRestaurants.length < restaurants.length && (
-        <TextButton label={`Show all ${restaurants.length}`} onPress={() => setIsExpanded(true)} />
+        <TextButton
+          label={t('detail.related.showAll', { total: restaurants.length })}
+          onPress={() => setIsExpanded(true)}
+        />
       )}
     </Section>
   );

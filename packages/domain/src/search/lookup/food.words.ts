@@ -1,3 +1,4 @@
+import { appendToGroup } from '../../core';
 import { listSpanishFoodWords } from './spanish.words';
 
 /**
@@ -83,6 +84,8 @@ const OTHER_CUISINES = `Bangladeshi Turkish Tapas Continental Russian Filipino P
   German Australian Californian Ethiopian Afghan Portuguese Egyptian Moroccan Armenian Scandinavian
   Indonesian Lebanese Southwestern Czech Basque Chilean Polynesian Fusion`.split(/\s+/);
 
+const SPANISH_PREFIXES = ['comida', 'cocina', 'restaurante', 'restaurantes'];
+
 export interface Food {
   /** The main cuisine is first. */
   cuisines: string[];
@@ -100,7 +103,7 @@ for (const [cuisineList, words, dishes] of FOODS) {
 }
 
 for (const [spanish, english] of listSpanishFoodWords()) {
-  for (const prefix of ['', 'comida', 'cocina', 'restaurante', 'restaurantes']) {
+  for (const prefix of ['', ...SPANISH_PREFIXES]) {
     FOODS_BY_WORD.set(prefix + spanish, FOODS_BY_WORD.get(english)!);
   }
 }
@@ -112,3 +115,12 @@ export function findFood(text: string): Food | undefined {
     (text.endsWith('s') ? FOODS_BY_WORD.get(text.slice(0, -1)) : undefined)
   );
 }
+
+const WORDS_BY_CUISINE = new Map<string, string[]>();
+FOODS_BY_WORD.forEach(({ cuisines }, word) => {
+  if (!SPANISH_PREFIXES.some(prefix => word.startsWith(prefix)))
+    appendToGroup(WORDS_BY_CUISINE, cuisines[0]!, word);
+});
+
+/** Returns the words, without spaces, whose main cuisine is `cuisine`. */
+export const listFoodWords = (cuisine: string) => WORDS_BY_CUISINE.get(cuisine) ?? [];

@@ -1,3 +1,4 @@
+import type { ResetRequest } from '@placard/domain';
 import type { Queryable } from '../database';
 
 /** Each job's name and payload. */
@@ -7,7 +8,7 @@ export interface Jobs {
   tidy: Record<string, never>;
   unlock: Record<string, never>;
   mailAlert: { userId: string };
-  mailReset: { email: string };
+  mailReset: ResetRequest;
   mailConfirmation: { userId: string };
   mailPasswordRemoved: { userId: string };
   appleExchange: { userId: string; clientId: string; code: string };

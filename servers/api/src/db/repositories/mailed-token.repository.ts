@@ -1,13 +1,9 @@
 import { newToken, sha256 } from '../../support/secrets';
 import { firstRow, type Queryable } from '../database';
 
-export const TOKEN_LIFETIMES = {
-  reset: '30 minutes',
-  confirm: '24 hours',
-  unsubscribe: '365 days',
-};
+export const TOKEN_LIFETIME_MINUTES = { reset: 30, confirm: 24 * 60, unsubscribe: 365 * 24 * 60 };
 
-export type TokenPurpose = keyof typeof TOKEN_LIFETIMES;
+export type TokenPurpose = keyof typeof TOKEN_LIFETIME_MINUTES;
 
 /** Gives the token. Only its digest is kept. */
 export async function issueToken(db: Queryable, userId: string, purpose: TokenPurpose, now: Date) {
@@ -17,7 +13,7 @@ export async function issueToken(db: Queryable, userId: string, purpose: TokenPu
     userId,
     purpose,
     now,
-    TOKEN_LIFETIMES[purpose],
+    `${TOKEN_LIFETIME_MINUTES[purpose]} minutes`,
   ]);
   return token;
 }

@@ -1,7 +1,7 @@
-import type { User } from '@placard/domain';
+import type { Language, User } from '@placard/domain';
 import { firstRow, isoInstant, type Queryable } from '../database';
 
-export const USER_FIELDS = `users.id, email, email_confirmed AS "emailConfirmed", alerts,
+export const USER_FIELDS = `users.id, email, email_confirmed AS "emailConfirmed", alerts, language,
   apple_subject IS NOT NULL AS "usesApple", ${isoInstant('created_at')} AS "createdAt"`;
 
 type NewUser = Partial<Record<'email' | 'passwordHash' | 'appleSubject', string | null>>;
@@ -67,6 +67,11 @@ export function setUserFlag(
 ) {
   const sql = `UPDATE users SET ${flag} = $2 WHERE id = $1 RETURNING ${USER_FIELDS}`;
   return firstRow<User>(db, sql, [id, value]);
+}
+
+export function updateLanguage(db: Queryable, id: string, language: Language) {
+  const sql = `UPDATE users SET language = $2 WHERE id = $1 RETURNING ${USER_FIELDS}`;
+  return firstRow<User>(db, sql, [id, language]);
 }
 
 export async function deleteUser(db: Queryable, id: string) {

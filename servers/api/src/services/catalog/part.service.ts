@@ -10,7 +10,7 @@ import {
 } from '@placard/domain';
 import { BLOCK_COUNT, type CatalogEntry, encodePart } from '@placard/domain/catalog';
 import { findRunIdByVersion } from '../../db/repositories/import-run.repository';
-import { notFound, HttpError } from '../../support/errors';
+import { createError, createNotFoundError, HttpError } from '../../support/errors';
 import { memoizeWeakly } from '../../support/memoize';
 import type { Context } from '../context';
 import { getRunVersion, selectDescriptions, type Snapshot } from './snapshot.loader';
@@ -71,7 +71,7 @@ const getChangesEncoder = memoizeWeakly((snapshot: Snapshot) =>
 );
 
 export function getCatalogBlock(snapshot: Snapshot, blockIndex: number): Promise<EncodedBody> {
-  if (snapshot.runId === 0) throw notFound('catalog');
+  if (snapshot.runId === 0) throw createNotFoundError('catalog');
   return getBlockEncoder(snapshot)(blockIndex);
 }
 
@@ -88,7 +88,7 @@ export async function getCatalogChanges(
 
   // For a few seconds after an import, another replica can be ahead of this one.
   if (!run && ((await findRunIdByVersion(db, runVersion)) ?? 0) > snapshot.runId) {
-    throw new HttpError(503, 'UNAVAILABLE', 'New records are loading. Try again in a moment.', 5);
+    throw createError('recordsLoading');
   }
   throw new HttpError(410, 'VERSION_GONE', 'That version cannot be updated. Download every block.');
 }

@@ -6,7 +6,7 @@ import {
   type SearchQuery,
 } from '@placard/domain';
 import type { Catalog, SearchHit } from '@placard/domain/catalog';
-import { invalid } from '../../support/errors';
+import { createInvalidRequestError } from '../../support/errors';
 import { memoizeWeakly } from '../../support/memoize';
 import { writePage } from './page.writer';
 
@@ -37,11 +37,13 @@ export function warmSearchCache({ data, reader }: Catalog): Promise<void> {
 export function searchRestaurants(catalog: Catalog, query: SearchQuery): Buffer {
   const { q, lat, lng } = query;
   if ((lat === undefined) !== (lng === undefined))
-    throw invalid('Give both lat and lng, or neither.');
+    throw createInvalidRequestError('Give both lat and lng, or neither.');
   if (!q && lat === undefined && !query.sort && !hasFilters(query)) {
-    throw invalid(`Type at least ${QUERY_LENGTH.min} characters, or give a filter or a position.`);
+    throw createInvalidRequestError(
+      `Type at least ${QUERY_LENGTH.min} characters, or give a filter or a position.`,
+    );
   }
   if (query.sort === 'nearest' && lat === undefined)
-    throw invalid('sort=nearest needs lat and lng.');
+    throw createInvalidRequestError('sort=nearest needs lat and lng.');
   return writePage(catalog.searchRestaurants(query), serializeHit);
 }

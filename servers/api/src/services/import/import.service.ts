@@ -1,5 +1,4 @@
 import { cityDate, type Clock } from '@placard/domain';
-import { countOf } from '@placard/messages';
 import type { CitySource } from '../../clients/city.source';
 import { type Database, transact, withLock } from '../../db/database';
 import { queueAlerts } from '../../db/repositories/alert.repository';
@@ -56,11 +55,14 @@ export async function importCity({
   });
 }
 
+const formatCount = (count: number, noun: string) =>
+  `${count.toLocaleString('en-US')} ${noun}${count === 1 ? '' : 's'}`;
+
 export function summarizeImport(counts: runs.ImportStats): string {
   return (
-    `Imported ${countOf(counts.restaurants, 'restaurant')}, ${countOf(counts.inspections, 'inspection')} ` +
-    `and ${countOf(counts.violations, 'violation')} from ${countOf(counts.rowsRead, 'row')} ` +
+    `Imported ${formatCount(counts.restaurants, 'restaurant')}, ${formatCount(counts.inspections, 'inspection')} ` +
+    `and ${formatCount(counts.violations, 'violation')} from ${formatCount(counts.rowsRead, 'row')} ` +
     `(${counts.rowsSkipped} skipped), dated ${counts.recordDate}: ${counts.added} added, ` +
-    `${counts.changed} changed, ${counts.unlisted} unlisted, ${countOf(counts.events, 'event')}.`
+    `${counts.changed} changed, ${counts.unlisted} unlisted, ${formatCount(counts.events, 'event')}.`
   );
 }

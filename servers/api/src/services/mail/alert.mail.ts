@@ -5,8 +5,14 @@ import {
   type Listing,
   type User,
 } from '@placard/domain';
-import { describeAlert, formatAlertHeading, fullAddress, restaurantLink } from '@placard/messages';
+import {
+  describeAlert,
+  formatAlertHeading,
+  formatFullAddress,
+  buildRestaurantLink,
+} from '@placard/messages';
 import { getPublicUrl } from '../../settings/settings.loader';
+import { TRANSLATORS } from '../../support/translators';
 import type { Context } from '../context';
 import { renderMail } from './mail.layout';
 import { sendWithToken } from './mail.sender';
@@ -16,6 +22,7 @@ export function sendAlertMail(
   user: User,
   news: (Alert & { restaurant: Listing })[],
 ) {
+  const t = TRANSLATORS[user.language];
   const sections = news
     .toSorted(
       (a, b) =>
@@ -23,22 +30,25 @@ export function sendAlertMail(
     )
     .map(({ restaurant, ...alert }) => ({
       standing: getStanding(restaurant),
-      heading: formatAlertHeading(restaurant, alert),
-      caption: fullAddress(restaurant),
-      lines: describeAlert(restaurant, alert),
+      heading: formatAlertHeading(t, restaurant, alert),
+      caption: formatFullAddress(t, restaurant),
+      lines: describeAlert(t, restaurant, alert),
       link: {
-        label: 'See the reports',
-        url: restaurantLink(getPublicUrl(context.settings), restaurant.id),
+        label: t('mail.alert.link'),
+        url: buildRestaurantLink(getPublicUrl(context.settings), restaurant.id),
       },
     }));
   const { heading } = sections[0]!;
 
   return sendWithToken(context, user, 'unsubscribe', unsubscribeUrl => ({
-    subject: sections.length > 1 ? `${heading}, and ${sections.length - 1} more` : heading,
+    subject:
+      sections.length > 1
+        ? t('mail.alert.subjectWithMore', { heading, count: sections.length - 1 })
+        : heading,
     unsubscribeUrl,
-    ...renderMail(sections, {
-      lines: ['You asked for alerts about your favorites.'],
-      link: { label: 'Unsubscribe', url: unsubscribeUrl },
+    ...renderMail(user.language, sections, {
+      lines: [t('mail.alert.reason')],
+      link: { label: t('mail.alert.unsubscribe'), url: unsubscribeUrl },
     }),
   }));
 }

@@ -1,27 +1,26 @@
 import { PAGES } from '@placard/domain';
 import type { Jobs } from '../../db/repositories/job.repository';
-import { TOKEN_LIFETIMES } from '../../db/repositories/mailed-token.repository';
+import { TOKEN_LIFETIME_MINUTES } from '../../db/repositories/mailed-token.repository';
 import { findUser } from '../../db/repositories/user.repository';
 import { getPublicUrl } from '../../settings/settings.loader';
+import { TRANSLATORS } from '../../support/translators';
 import type { Context } from '../context';
 import { renderMail } from './mail.layout';
 import { requireMailer, sendWithToken } from './mail.sender';
 
-export async function sendResetMail(context: Context, { email }: Jobs['mailReset']) {
-  const user = await findUser(context.db, 'email', email);
+export async function sendResetMail(context: Context, request: Jobs['mailReset']) {
+  const user = await findUser(context.db, 'email', request.email);
   if (!user) return;
-  const subject = 'Reset your Placard password';
+  const language = request.language ?? user.language;
+  const t = TRANSLATORS[language];
+  const subject = t('mail.reset.subject');
+  const lines = [t('mail.reset.lifetime', { minutes: TOKEN_LIFETIME_MINUTES.reset })];
   await sendWithToken(context, user, 'reset', url => ({
     subject,
     ...renderMail(
-      [
-        {
-          heading: subject,
-          lines: [`This link works once, for ${TOKEN_LIFETIMES.reset}.`],
-          link: { label: 'Choose a new password', url },
-        },
-      ],
-      { lines: ['If you did not ask for it, you can ignore this message.'] },
+      language,
+      [{ heading: subject, lines, link: { label: t('mail.reset.link'), url } }],
+      { lines: [t('mail.reset.footer')] },
     ),
   }));
 }
@@ -29,16 +28,19 @@ export async function sendResetMail(context: Context, { email }: Jobs['mailReset
 export async function sendConfirmationMail(context: Context, { userId }: Jobs['mailConfirmation']) {
   const user = await findUser(context.db, 'id', userId);
   if (!user?.alerts || user.emailConfirmed) return;
-  const subject = 'Confirm your address for Placard alerts';
+  const t = TRANSLATORS[user.language];
+  const subject = t('mail.confirm.subject');
   const lines = [
-    'Confirm this address, and we will write when a favorite is closed, reopened or regraded, or has a poor inspection.',
-    `The link works for ${TOKEN_LIFETIMES.confirm}, while you are signed in.`,
+    t('mail.confirm.body'),
+    t('mail.confirm.lifetime', { hours: TOKEN_LIFETIME_MINUTES.confirm / 60 }),
   ];
   await sendWithToken(context, user, 'confirm', url => ({
     subject,
-    ...renderMail([{ heading: subject, lines, link: { label: 'Confirm my address', url } }], {
-      lines: ['If you did not ask for alerts, you can ignore this message.'],
-    }),
+    ...renderMail(
+      user.language,
+      [{ heading: subject, lines, link: { label: t('mail.confirm.link'), url } }],
+      { lines: [t('mail.confirm.footer')] },
+    ),
   }));
 }
 
@@ -48,20 +50,18 @@ export async function sendPasswordRemovedMail(
 ) {
   const user = await findUser(context.db, 'id', userId);
   if (!user?.email) return;
-  const subject = 'Your Placard password was removed';
-  const lines = [
-    'You signed in with Apple to an account whose address was never confirmed. In case someone else made that account, we removed its password, signed out its other devices and turned its alerts off.',
-    'Sign in with Apple keeps working. To log in with a password too, set a new one.',
-  ];
+  const t = TRANSLATORS[user.language];
+  const subject = t('mail.passwordRemoved.subject');
+  const lines = [t('mail.passwordRemoved.cause'), t('mail.passwordRemoved.remedy')];
   const link = {
-    label: 'Set a password',
+    label: t('mail.passwordRemoved.link'),
     url: getPublicUrl(context.settings) + PAGES.forgotPassword,
   };
   await requireMailer(context).send({
     to: user.email,
     subject,
-    ...renderMail([{ heading: subject, lines, link }], {
-      lines: ['Your favorites are unchanged.'],
+    ...renderMail(user.language, [{ heading: subject, lines, link }], {
+      lines: [t('mail.passwordRemoved.footer')],
     }),
   });
 }

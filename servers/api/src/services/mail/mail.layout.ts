@@ -1,5 +1,7 @@
-import type { Standing } from '@placard/domain';
+import type { Language, Standing } from '@placard/domain';
+import { LOCALES } from '@placard/messages';
 import escapeHtml from 'escape-html';
+import { TRANSLATORS } from '../../support/translators';
 
 /** Every string is plain text. */
 interface Section {
@@ -10,8 +12,6 @@ interface Section {
   lines: string[];
   link?: { label: string; url: string };
 }
-
-const SIGNATURE = 'Placard is independent of the City of New York.';
 
 const EDGE_COLORS: Partial<Record<Standing, string>> = {
   A: '#1D4F9F',
@@ -61,15 +61,20 @@ function renderSection({ standing, heading, caption, lines, link }: Section) {
   </div>`;
 }
 
-export function renderMail(sections: Section[], footer: Section): { text: string; html: string } {
+export function renderMail(
+  language: Language,
+  sections: Section[],
+  footer: Section,
+): { text: string; html: string } {
+  const signature = TRANSLATORS[language]('mail.signature');
   return {
-    text: [...sections.map(renderText), renderText(footer), SIGNATURE].join('\n\n'),
+    text: [...sections.map(renderText), renderText(footer), signature].join('\n\n'),
     html: `<meta name="color-scheme" content="light dark">
-      <div style="${STYLES.body}">
+      <div lang="${LOCALES[language]}" style="${STYLES.body}">
         ${renderElement('p', STYLES.brand, 'Placard')}
         ${sections.map(renderSection).join('\n')}
         <p style="${STYLES.footer}">
-          ${escapeHtml(footer.lines.join(' '))} ${renderLink(footer.link, 'color: inherit')}<br>${escapeHtml(SIGNATURE)}
+          ${escapeHtml(footer.lines.join(' '))} ${renderLink(footer.link, 'color: inherit')}<br>${escapeHtml(signature)}
         </p>
       </div>`,
   };

@@ -6,7 +6,7 @@ import {
   type TokenPurpose,
 } from '../../db/repositories/mailed-token.repository';
 import { getPublicUrl } from '../../settings/settings.loader';
-import { notSetUp } from '../../support/errors';
+import { createError } from '../../support/errors';
 import type { Context } from '../context';
 
 const LINK_PAGES: Record<TokenPurpose, string> = {
@@ -16,7 +16,7 @@ const LINK_PAGES: Record<TokenPurpose, string> = {
 };
 
 export function requireMailer({ mailer }: Context) {
-  if (!mailer) throw notSetUp('Mail');
+  if (!mailer) throw createError('mailNotConfigured');
   return mailer;
 }
 

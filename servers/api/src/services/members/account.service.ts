@@ -1,4 +1,4 @@
-import { DAY_MS, type User } from '@placard/domain';
+import { DAY_MS, type Language, type User } from '@placard/domain';
 import { inTransaction } from '../../db/database';
 import { listGrants } from '../../db/repositories/apple.repository';
 import { openCounters } from '../../db/repositories/counter.repository';
@@ -9,20 +9,24 @@ import {
   deleteUserTokens,
   findTokenOwner,
 } from '../../db/repositories/mailed-token.repository';
-import { deleteUser, lockUser, setUserFlag } from '../../db/repositories/user.repository';
-import { deadLink, invalid, notSetUp, HttpError } from '../../support/errors';
+import {
+  deleteUser,
+  lockUser,
+  setUserFlag,
+  updateLanguage,
+} from '../../db/repositories/user.repository';
+import { createError } from '../../support/errors';
 import { sha256 } from '../../support/secrets';
 import type { Context } from '../context';
 import { resetAlertStates } from './alert.service';
 import { queueRevocation } from './apple.service';
 import { consumeRateLimits } from './limit.service';
-import { findMember, signInNeeded } from './session.service';
+import { findMember } from './session.service';
 
 /** Turning alerts on for an unproved address mails it a confirmation link. */
 export async function setAlerts(context: Context, client: string, member: User, enabled: boolean) {
-  if (enabled && !context.mailer) throw notSetUp('Mail');
-  if (enabled && !member.email)
-    throw invalid('This account has no email address to send alerts to.');
+  if (enabled && !context.mailer) throw createError('mailNotConfigured');
+  if (enabled && !member.email) throw createError('noEmail');
   const needsConfirmation = enabled && !member.emailConfirmed;
   if (needsConfirmation) {
     await consumeRateLimits(context, {
@@ -35,8 +39,14 @@ export async function setAlerts(context: Context, client: string, member: User, 
   // An earlier confirmation link would turn alerts on again.
   if (!enabled) await deleteUserTokens(context.db, member.id, 'confirm');
   const user = await setUserFlag(context.db, member.id, 'alerts', enabled);
-  if (!user) throw signInNeeded();
+  if (!user) throw createError('signInRequired');
   if (needsConfirmation) await queueJob(context.db, 'mailConfirmation', { userId: member.id });
+  return user;
+}
+
+export async function setLanguage({ db }: Context, member: User, language: Language) {
+  const user = await updateLanguage(db, member.id, language);
+  if (!user) throw createError('signInRequired');
   return user;
 }
 
@@ -44,9 +54,8 @@ export async function setAlerts(context: Context, client: string, member: User, 
 export function confirmEmail({ db, clock, catalog }: Context, member: User, token: string) {
   return inTransaction(db, async tx => {
     const userId = await consumeToken(tx, token, 'confirm', clock());
-    if (!userId) throw deadLink();
-    if (userId !== member.id)
-      throw new HttpError(400, 'INVALID_TOKEN', 'That link is for another account.');
+    if (!userId) throw createError('expiredLink');
+    if (userId !== member.id) throw createError('otherAccountLink');
     if (!member.emailConfirmed || !member.alerts)
       await resetAlertStates(tx, catalog.snapshot, userId);
     await setUserFlag(tx, userId, 'email_confirmed', true);
@@ -58,7 +67,7 @@ export function confirmEmail({ db, clock, catalog }: Context, member: User, toke
 /** The token stays valid, so the link works every time. */
 export async function unsubscribe({ db, clock }: Context, token: string) {
   const userId = await findTokenOwner(db, token, 'unsubscribe', clock());
-  if (!userId) throw deadLink();
+  if (!userId) throw createError('expiredLink');
   await setUserFlag(db, userId, 'alerts', false);
 }
 
@@ -68,8 +77,8 @@ export async function deleteAccount(context: Context, sessionToken: string | nul
   const tokenHash = sha256(sessionToken ?? '');
   const member = await findMember(context, sessionToken);
   if (!member) {
-    if (!(await deletions.get(tokenHash))) throw signInNeeded();
-    throw new HttpError(401, 'ACCOUNT_DELETED', 'This account has been deleted.');
+    if (!(await deletions.get(tokenHash))) throw createError('signInRequired');
+    throw createError('accountDeleted');
   }
   await inTransaction(context.db, async tx => {
     await lockUser(tx, member.id);

@@ -1,11 +1,10 @@
-import { type AppleCredential, emailProblem, normalizeEmail, type Session } from '@placard/domain';
-import { appleRefused } from '../../clients/apple.client';
+import { type AppleCredential, validateEmail, normalizeEmail, type Session } from '@placard/domain';
 import { inTransaction, type Queryable } from '../../db/database';
 import { consumeNonce, deleteGrants, saveGrant } from '../../db/repositories/apple.repository';
 import { ATTEMPTS, type Jobs, queueJob } from '../../db/repositories/job.repository';
 import { deleteUserSessions } from '../../db/repositories/session.repository';
 import * as users from '../../db/repositories/user.repository';
-import { notSetUp } from '../../support/errors';
+import { createError } from '../../support/errors';
 import type { Context } from '../context';
 import { startSession } from './session.service';
 
@@ -13,7 +12,7 @@ import { startSession } from './session.service';
 const EXCHANGE_ATTEMPTS = 6;
 
 export function requireApple({ apple }: Context) {
-  if (!apple) throw notSetUp('Sign in with Apple');
+  if (!apple) throw createError('appleNotConfigured');
   return apple;
 }
 
@@ -40,7 +39,7 @@ async function findOrCreateUser(tx: Queryable, appleSubject: string, email: stri
     (await users.insertUser(tx, { appleSubject })) ??
     // A concurrent request created the account.
     (await users.findUser(tx, 'apple_subject', appleSubject));
-  if (!user) throw appleRefused();
+  if (!user) throw createError('appleRejected');
   return { user, passwordRemoved: false };
 }
 
@@ -52,10 +51,11 @@ export async function signInWithApple(
   const identity = await requireApple(context).verify(credential.identityToken, credential.nonce);
   const { verifiedEmail, clientId } = identity;
   const email =
-    verifiedEmail && !emailProblem(verifiedEmail) ? normalizeEmail(verifiedEmail) : null;
+    verifiedEmail && !validateEmail(verifiedEmail) ? normalizeEmail(verifiedEmail) : null;
 
   return inTransaction(context.db, async tx => {
-    if (!(await consumeNonce(tx, identity.nonce, identity.expiresAt))) throw appleRefused();
+    if (!(await consumeNonce(tx, identity.nonce, identity.expiresAt)))
+      throw createError('appleRejected');
     const { user, passwordRemoved } = await findOrCreateUser(tx, identity.subject, email);
     const [userId, code] = [user.id, credential.authorizationCode];
     if (code)

@@ -7,13 +7,11 @@ import {
   type Seen,
   type User,
 } from '@placard/domain';
-import { countOf } from '@placard/messages';
 import { inTransaction } from '../../db/database';
 import * as favorites from '../../db/repositories/favorite.repository';
 import { lockUser } from '../../db/repositories/user.repository';
-import { HttpError, requireFound } from '../../support/errors';
+import { createError, requireFound } from '../../support/errors';
 import type { Context } from '../context';
-import { signInNeeded } from './session.service';
 
 /** Those that need attention come first, then the most recently saved. */
 export async function listFavorites({ db, catalog }: Context, member: User): Promise<Favorite[]> {
@@ -31,11 +29,10 @@ export function saveFavorite({ db, catalog }: Context, member: User, restaurantI
   const { findDetail, runId } = catalog.snapshot;
   const restaurant = requireFound(findDetail(restaurantId), 'restaurant');
   return inTransaction(db, async tx => {
-    if (!(await lockUser(tx, member.id))) throw signInNeeded();
+    if (!(await lockUser(tx, member.id))) throw createError('signInRequired');
     await favorites.insertFavorite(tx, member.id, restaurantId, getAlertState(restaurant), runId);
     if ((await favorites.countFavorites(tx, member.id)) > MAX_FAVORITES) {
-      const message = `You can save ${countOf(MAX_FAVORITES, 'restaurant')}. Remove one to make room.`;
-      throw new HttpError(409, 'TOO_MANY_FAVORITES', message);
+      throw createError('tooManyFavorites');
     }
   });
 }

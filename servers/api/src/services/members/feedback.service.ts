@@ -1,7 +1,7 @@
 import {
-  emailProblem,
+  validateEmail,
   type Feedback,
-  feedbackProblem,
+  validateFeedback,
   normalizeEmail,
   type User,
 } from '@placard/domain';
@@ -17,7 +17,7 @@ export async function sendFeedback(
   feedback: Feedback,
 ) {
   const replyEmail = normalizeEmail(feedback.replyEmail ?? '') || undefined;
-  requireValid(feedbackProblem(feedback.message), replyEmail && emailProblem(replyEmail));
+  requireValid(validateFeedback(feedback.message), replyEmail && validateEmail(replyEmail));
   await consumeRateLimits(context, { feedbackPerClient: client });
   await saveFeedback(context.db, member?.id ?? null, {
     ...feedback,

@@ -1,7 +1,7 @@
 import { DAY_MS } from '@placard/domain';
 import { openCounters } from '../../db/repositories/counter.repository';
 import type { Settings } from '../../settings/settings.schema';
-import { tooMany } from '../../support/errors';
+import { createRateLimitError } from '../../support/errors';
 import { sha256 } from '../../support/secrets';
 import type { Context } from '../context';
 
@@ -30,7 +30,7 @@ export async function consumeRateLimits(
     refunds.push(() => counters.reward(sha256(key)));
     if (consumedPoints > counters.points) {
       await refundAttempt();
-      throw tooMany(msBeforeNext);
+      throw createRateLimitError(msBeforeNext);
     }
   }
   return refundAttempt;

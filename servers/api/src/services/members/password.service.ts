@@ -1,5 +1,5 @@
 import { availableParallelism } from 'node:os';
-import { passwordProblem } from '@placard/domain';
+import { validatePassword } from '@placard/domain';
 import bcrypt from 'bcrypt';
 import { createFairQueue } from '../../support/fair.queue';
 import type { Context } from '../context';
@@ -28,7 +28,7 @@ export async function verifyPassword(
   hash: string | null,
 ) {
   // bcrypt would accept anything that starts with the right 72 bytes.
-  if (hash && !passwordProblem(password))
+  if (hash && !validatePassword(password))
     return enqueueHashing(queueKey, () => bcrypt.compare(password, hash));
   await hashPassword(context, queueKey, password);
   return false;

@@ -1,25 +1,35 @@
-import { emailProblem, type NewPassword, normalizeEmail, passwordProblem } from '@placard/domain';
+import {
+  validateEmail,
+  type NewPassword,
+  type ResetRequest,
+  normalizeEmail,
+  validatePassword,
+} from '@placard/domain';
 import { inTransaction } from '../../db/database';
 import { queueJob } from '../../db/repositories/job.repository';
 import * as tokens from '../../db/repositories/mailed-token.repository';
 import { deleteUserSessions } from '../../db/repositories/session.repository';
 import { resetPassword } from '../../db/repositories/user.repository';
-import { deadLink, notSetUp, requireValid } from '../../support/errors';
+import { createError, requireValid } from '../../support/errors';
 import type { Context } from '../context';
 import { consumeRateLimits, trustClient } from './limit.service';
 import { hashPassword } from './password.service';
 
 /** The job looks the address up, so the answer and its timing are the same for an unknown one. */
-export async function requestReset(context: Context, client: string, address: string) {
-  if (!context.mailer) throw notSetUp('Mail');
-  requireValid(emailProblem(address));
+export async function requestReset(
+  context: Context,
+  client: string,
+  { email: address, language }: ResetRequest,
+) {
+  if (!context.mailer) throw createError('mailNotConfigured');
+  requireValid(validateEmail(address));
   const email = normalizeEmail(address);
   await consumeRateLimits(context, { mailsPerClient: client, mailsPerAccount: `reset ${email}` });
-  await queueJob(context.db, 'mailReset', { email });
+  await queueJob(context.db, 'mailReset', { email, language });
 }
 
 export async function checkResetToken({ db, clock }: Context, token: string) {
-  if (!(await tokens.findTokenOwner(db, token, 'reset', clock()))) throw deadLink();
+  if (!(await tokens.findTokenOwner(db, token, 'reset', clock()))) throw createError('expiredLink');
 }
 
 export async function confirmReset(
@@ -28,7 +38,7 @@ export async function confirmReset(
   { token, password }: NewPassword,
 ) {
   const { db, clock } = context;
-  requireValid(passwordProblem(password));
+  requireValid(validatePassword(password));
   await checkResetToken(context, token);
   const passwordHash = await hashPassword(context, `${client} trusted`, password);
 
@@ -40,6 +50,6 @@ export async function confirmReset(
     await tokens.deleteUserTokens(tx, userId, 'reset');
     return updated;
   });
-  if (!user?.email) throw deadLink();
+  if (!user?.email) throw createError('expiredLink');
   await trustClient(context, client, user.email);
 }

@@ -1,23 +1,18 @@
 import {
   type Credentials,
-  emailProblem,
+  validateEmail,
   normalizeEmail,
-  passwordProblem,
+  validatePassword,
   type Session,
   type User,
 } from '@placard/domain';
 import { inTransaction, type Queryable } from '../../db/database';
 import * as sessions from '../../db/repositories/session.repository';
 import * as users from '../../db/repositories/user.repository';
-import { HttpError, requireValid } from '../../support/errors';
+import { createError, requireValid } from '../../support/errors';
 import type { Context } from '../context';
 import { consumeLoginAttempt, consumeRateLimits, trustClient } from './limit.service';
 import { hashPassword, verifyPassword } from './password.service';
-
-export const signInNeeded = () => new HttpError(401, 'UNAUTHORIZED', 'Sign in to continue.');
-
-const wrongPassword = () =>
-  new HttpError(401, 'INVALID_CREDENTIALS', 'That email and password do not match.');
 
 /** An attempt that the server was too busy to check counts for nothing. */
 async function refundOnError<Result>(
@@ -37,7 +32,7 @@ export async function startSession(db: Queryable, user: User, now: Date): Promis
 }
 
 export async function signUp(context: Context, client: string, credentials: Credentials) {
-  requireValid(emailProblem(credentials.email), passwordProblem(credentials.password));
+  requireValid(validateEmail(credentials.email), validatePassword(credentials.password));
   const email = normalizeEmail(credentials.email);
   const refundAttempt = await consumeRateLimits(context, { signUpsPerClient: client });
   const passwordHash = await refundOnError(
@@ -50,18 +45,14 @@ export async function signUp(context: Context, client: string, credentials: Cred
     return user && startSession(tx, user, context.clock());
   });
   if (!session) {
-    throw new HttpError(
-      409,
-      'EMAIL_TAKEN',
-      'That email already has an account. Log in, or reset its password.',
-    );
+    throw createError('emailTaken');
   }
   await trustClient(context, client, email);
   return session;
 }
 
 export async function logIn(context: Context, client: string, credentials: Credentials) {
-  requireValid(emailProblem(credentials.email));
+  requireValid(validateEmail(credentials.email));
   const email = normalizeEmail(credentials.email);
   const hash = await users.findPasswordHash(context.db, email);
   const { isTrusted, refundAttempt } = await consumeLoginAttempt(context, client, email);
@@ -71,13 +62,13 @@ export async function logIn(context: Context, client: string, credentials: Crede
     verifyPassword(context, queueKey, credentials.password, hash),
     refundAttempt,
   );
-  if (!isValid || !hash) throw wrongPassword();
+  if (!isValid || !hash) throw createError('wrongPassword');
 
   const session = await inTransaction(context.db, async tx => {
     const user = await users.lockUserWithPassword(tx, email, hash);
     return user && startSession(tx, user, context.clock());
   });
-  if (!session) throw wrongPassword();
+  if (!session) throw createError('wrongPassword');
   await refundAttempt();
   await trustClient(context, client, email);
   return session;
