@@ -4,12 +4,14 @@ import { execFileSync } from 'node:child_process';
 import { existsSync, mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { dirname, join, relative, resolve } from 'node:path';
+import { gzipSync } from 'node:zlib';
 
 const ROOT = resolve(import.meta.dirname, '..');
 const MOBILE = join(ROOT, 'apps/mobile');
 const NODE_MODULES = join(ROOT, 'node_modules');
 const HERMES_BIN = process.platform === 'darwin' ? 'osx-bin' : 'linux64-bin';
 const PLATFORMS = ['ios', 'android'];
+const MAX_FIRST_SCREEN_BYTES = 490_000;
 
 const outputDirectory = mkdtempSync(join(tmpdir(), 'placard-bundles-'));
 process.on('exit', () => rmSync(outputDirectory, { recursive: true }));
@@ -20,9 +22,11 @@ function runCommand(cwd, command, ...args) {
   return execFileSync(command, args.flat(), { cwd, encoding: 'utf8', maxBuffer: 2 ** 26 });
 }
 
-function checkSources(name, sourceMapPath) {
-  const sources = readJson(sourceMapPath)
-    .sources.map(source => relative(ROOT, resolve(dirname(sourceMapPath), source)))
+function checkSources(name, ...sourceMapPaths) {
+  const sources = sourceMapPaths
+    .flatMap(path =>
+      readJson(path).sources.map(source => relative(ROOT, resolve(dirname(path), source))),
+    )
     .filter(source => !source.includes('node_modules'));
   assert.ok(
     sources.some(source => source.startsWith('packages/')),
@@ -96,12 +100,33 @@ function checkWebBundle() {
   const assetDirectory = join(webDirectory, 'assets');
   const sourceMaps = readdirSync(assetDirectory).filter(file => file.endsWith('.js.map'));
   assert.notEqual(sourceMaps.length, 0, 'web: no source maps');
-  for (const file of sourceMaps) checkSources('web', join(assetDirectory, file));
+  checkSources('web', ...sourceMaps.map(file => join(assetDirectory, file)));
+}
+
+/** The first screen needs the scripts that the page names, and one language's messages. */
+function checkFirstScreenSize() {
+  const webDirectory = join(ROOT, 'apps/web/dist');
+  const getGzipBytes = name => gzipSync(readFileSync(join(webDirectory, 'assets', name))).length;
+  const scriptNames = readFileSync(join(webDirectory, 'index.html'), 'utf8').match(
+    /(?<=assets\/)[^"]+\.js/g,
+  );
+  const messageNames = readdirSync(join(webDirectory, 'assets')).filter(name =>
+    name.startsWith('messages-'),
+  );
+  const byteCount = scriptNames
+    .map(getGzipBytes)
+    .reduce((sum, size) => sum + size, Math.max(...messageNames.map(getGzipBytes)));
+  assert.ok(
+    byteCount <= MAX_FIRST_SCREEN_BYTES,
+    `web: the first screen needs ${byteCount} bytes of script, over ${MAX_FIRST_SCREEN_BYTES}`,
+  );
+  console.info(`web: the first screen needs ${byteCount} bytes of gzipped script`);
 }
 
 checkSources('server', join(ROOT, 'servers/api/dist/server.js.map'));
 checkSources('import', join(ROOT, 'servers/api/dist/import.js.map'));
 checkWebBundle();
+checkFirstScreenSize();
 checkAutolinking();
 for (const platform of PLATFORMS) {
   checkPhoneBundle(platform);

@@ -2,7 +2,6 @@ const TRANSFORMED_PACKAGES = [
   '@?react-native[^/]*',
   '@react-navigation',
   '@shopify/flash-list',
-  '@fortawesome/react-native-fontawesome',
   '@invertase',
   'flatqueue',
 ];

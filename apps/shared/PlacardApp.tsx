@@ -1,7 +1,6 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
-import { StyleSheet } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { StyleSheet, View } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { CrashBoundary, ToastHost } from './components';
 import { ServicesContext, ThemeProvider, TodayProvider } from './contexts';
@@ -32,7 +31,7 @@ export function PlacardApp({ device, apiUrl }: PlacardAppProps) {
 
   if (!isRestored) return null;
   return (
-    <GestureHandlerRootView style={styles.root}>
+    <View style={styles.root}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <ServicesContext value={services}>
           <QueryClientProvider client={services.queryClient}>
@@ -48,7 +47,7 @@ export function PlacardApp({ device, apiUrl }: PlacardAppProps) {
           </QueryClientProvider>
         </ServicesContext>
       </SafeAreaProvider>
-    </GestureHandlerRootView>
+    </View>
   );
 }
 

@@ -9,6 +9,7 @@ import {
   RefreshControl,
   Share,
 } from 'react-native';
+import { getLocales } from 'react-native-localize';
 import {
   advanceTime,
   DETAIL_URL,
@@ -20,6 +21,7 @@ import {
 } from './support/app.launcher';
 import { listRequests } from './support/network.mock';
 import { server } from './support/server.process';
+import { t } from './support/translator';
 
 // Without a catalog on the device, the API answers every query.
 beforeEach(() => server.setApiFault({ only: '/catalog', answer: 503 }));
@@ -64,7 +66,7 @@ test('shares the standing and the public link', async () => {
   const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
   await launchApp(DETAIL_URL);
   await pressButton('Share');
-  const gradeDate = formatDate(server.city.gradeA.visits.at(-1).date);
+  const gradeDate = formatDate(t, server.city.gradeA.visits.at(-1).date);
   const text = `Vesparello's Pizza, 1401 Broadway, Manhattan 10018. Grade A (${gradeDate}). An inspection on ${gradeDate} found signs of mice.`;
   const url = `${server.publicUrl}/r/90000001`;
   const expected = Platform.select({
@@ -192,4 +194,17 @@ test("Android's back button closes a sheet", async () => {
   await pressButton('Cuisine');
   fireEvent(screen.getByLabelText('Search cuisines'), 'requestClose');
   expect(screen.queryByLabelText('Search cuisines')).toBeNull();
+});
+
+test("speaks the first of the device's languages that it knows", async () => {
+  getLocales.mockReturnValue([{ languageTag: 'fr-CA' }, { languageTag: 'es-DO' }]);
+  await launchApp('placard://?q=pizza');
+  expect(screen.getByText('2 pizzerías')).toBeOnTheScreen();
+});
+
+test("follows a change of the device's language on returning to the foreground", async () => {
+  await launchApp('placard://?q=pizza');
+  getLocales.mockReturnValue([{ languageTag: 'zh-Hans-US' }]);
+  await returnToForeground();
+  expect(screen.getByText('2家披萨店')).toBeOnTheScreen();
 });

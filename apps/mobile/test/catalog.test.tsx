@@ -17,6 +17,7 @@ import {
 } from './support/app.launcher';
 import { listRequests, network } from './support/network.mock';
 import { server } from './support/server.process';
+import { t } from './support/translator';
 
 const DAY_MS = 86_400_000;
 const SEARCH_URL = 'placard://?q=pizza';
@@ -53,7 +54,7 @@ describe('with a stored catalog', () => {
   test('Profile shows its date and size', async () => {
     await relaunchApp('placard://profile');
     const { recordDate } = await fetchMeta();
-    expect(screen.getByText(`Records of ${formatDate(recordDate)}`)).toBeOnTheScreen();
+    expect(screen.getByText(`Records of ${formatDate(t, recordDate)}`)).toBeOnTheScreen();
     expect(screen.getByText('15 restaurants with every report · 0.1 MB')).toBeOnTheScreen();
   });
 
@@ -61,7 +62,7 @@ describe('with a stored catalog', () => {
     jest.setSystemTime(Date.now() + 2 * DAY_MS);
     network.isReachable = false;
     await relaunchApp(SEARCH_URL);
-    const expectedText = `These records are from ${formatDate((await fetchMeta()).recordDate)}`;
+    const expectedText = `These records are from ${formatDate(t, (await fetchMeta()).recordDate)}`;
     expect(screen.getByText(expectedText, { exact: false })).toBeOnTheScreen();
     network.isReachable = true;
     await setConnected(true);

@@ -1,14 +1,11 @@
 import Geolocation from '@react-native-community/geolocation';
 import NetInfo from '@react-native-community/netinfo';
 import { ToastHost } from '@placard/shared/components';
-import { ServicesContext } from '@placard/shared/contexts';
 import { ActionBar } from '@placard/shared/screens/RestaurantDetail/actions/ActionBar';
 import { ContactLines } from '@placard/shared/screens/RestaurantDetail/header/ContactLines';
 import { WebsiteScreen } from '@placard/shared/screens/Website/WebsiteScreen';
-import { createServices } from '@placard/shared/services';
 import { NavigationContainer } from '@react-navigation/native';
-import { QueryClientProvider } from '@tanstack/react-query';
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import axios from 'axios';
 import {
   AppState,
@@ -20,6 +17,7 @@ import {
   Share,
 } from 'react-native';
 import { createPhoneDevice } from '../src/device/phone.device';
+import { renderComponent } from './support/component.renderer';
 
 jest.useFakeTimers();
 
@@ -48,14 +46,11 @@ const resolveAfter = async (promise, ms) =>
   (await Promise.all([promise, jest.advanceTimersByTimeAsync(ms)]))[0];
 
 function renderWithServices(element, options?) {
-  const services = createServices(device, 'https://api.placard.example');
-  render(
-    <ServicesContext value={services}>
-      <QueryClientProvider client={services.queryClient}>
-        <NavigationContainer>{element}</NavigationContainer>
-        <ToastHost />
-      </QueryClientProvider>
-    </ServicesContext>,
+  renderComponent(
+    <>
+      <NavigationContainer>{element}</NavigationContainer>
+      <ToastHost />
+    </>,
     options,
   );
 }

@@ -1,11 +1,8 @@
 import NetInfo from '@react-native-community/netinfo';
 import { AnnouncedText, BadgeRow, NextPageStatus, ToastHost } from '@placard/shared/components';
-import { ServicesContext } from '@placard/shared/contexts';
 import { ResetPasswordScreen } from '@placard/shared/screens';
 import { AlertsRow } from '@placard/shared/screens/Profile/AlertsRow';
-import { createServices } from '@placard/shared/services';
 import { NavigationContext } from '@react-navigation/native';
-import { QueryClientProvider } from '@tanstack/react-query';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import axios from 'axios';
 import {
@@ -24,6 +21,7 @@ import { FullWindowOverlay } from 'react-native-screens';
 import App from '../App';
 import { GoogleMap } from '../src/device/GoogleMap';
 import { createPhoneDevice } from '../src/device/phone.device';
+import { renderComponent } from './support/component.renderer';
 
 jest.useFakeTimers();
 
@@ -33,8 +31,6 @@ const META = {
 };
 const neverSettle = () => new Promise(() => {});
 const advanceTime = ms => act(() => jest.advanceTimersByTimeAsync(ms));
-const createPhoneServices = () =>
-  createServices(createPhoneDevice(), 'https://api.placard.example');
 const getResetToken = () => screen.UNSAFE_getByType(ResetPasswordScreen).props.route.params.token;
 const listOpenSheets = () =>
   screen.UNSAFE_queryAllByType(Modal).filter(modal => modal.props.visible);
@@ -161,7 +157,7 @@ describe('Sign in with Apple', () => {
 describe('native props', () => {
   test('a swipeable row has an accessibilityLabel', () => {
     const restaurant = { listed: true, status: 'open', currentGrade: 'A' };
-    render(
+    renderComponent(
       <BadgeRow
         restaurant={restaurant}
         labelParts={['Pizza', 'grade A']}
@@ -172,19 +168,12 @@ describe('native props', () => {
   });
 
   test('the alerts switch has an accessibilityLabel', () => {
-    const services = createPhoneServices();
-    render(
-      <ServicesContext value={services}>
-        <QueryClientProvider client={services.queryClient}>
-          <AlertsRow user={{ alerts: false }} />
-        </QueryClientProvider>
-      </ServicesContext>,
-    );
+    renderComponent(<AlertsRow user={{ alerts: false }} />);
     expect(screen.getByLabelText('Email alerts').props.accessibilityLabel).toBe('Email alerts');
   });
 
   test('a spinner is an accessibility element with a label', () => {
-    render(<NextPageStatus query={{ isFetchingNextPage: true }} />);
+    renderComponent(<NextPageStatus query={{ isFetchingNextPage: true }} />);
     expect(screen.root.props).toMatchObject({
       accessible: true,
       accessibilityLabel: 'Loading more',
@@ -192,7 +181,7 @@ describe('native props', () => {
   });
 
   test('the map starts with a camera at street zoom', () => {
-    render(<GoogleMap name="Pizza" position={{ lat: 40.7, lng: -73.9 }} />);
+    renderComponent(<GoogleMap name="Pizza" position={{ lat: 40.7, lng: -73.9 }} />);
     expect(screen.UNSAFE_getByType('MapView').props.initialCamera.zoom).toBe(16);
   });
 
@@ -220,13 +209,8 @@ describe('announced text', () => {
 
 describe('a toast', () => {
   beforeEach(() => {
-    const services = createPhoneServices();
-    services.toasts.showToast('Saved.');
-    render(
-      <ServicesContext value={services}>
-        <ToastHost />
-      </ServicesContext>,
-    );
+    const { toasts } = renderComponent(<ToastHost />);
+    act(() => toasts.showToast('Saved.'));
   });
 
   test('is drawn above native modals on iOS', () => {

@@ -1,4 +1,4 @@
-import type { IconDefinition } from '@fortawesome/fontawesome-svg-core';
+import type { IconDefinition } from '@fortawesome/free-solid-svg-icons';
 import { faBacteria } from '@fortawesome/free-solid-svg-icons/faBacteria';
 import { faBanSmoking } from '@fortawesome/free-solid-svg-icons/faBanSmoking';
 import { faBiohazard } from '@fortawesome/free-solid-svg-icons/faBiohazard';

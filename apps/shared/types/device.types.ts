@@ -1,5 +1,7 @@
 import type { AppleCredential, AppleSetup, Clock, Language, Position } from '@placard/domain';
 import type { ComponentType, ReactNode } from 'react';
+import type { PressableProps, ViewProps } from 'react-native';
+import type { SwipeableProps } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 export const APPEARANCES = ['system', 'light', 'dark'] as const;
 export type Appearance = (typeof APPEARANCES)[number];
@@ -81,6 +83,14 @@ export interface DeviceLocale {
   applyLanguage?: (language: Language) => void;
 }
 
+export interface SwipeComponents {
+  /** Must contain the other two. */
+  Root: ComponentType<ViewProps>;
+  /** Ignores a swipe that starts on it. */
+  Pressable: ComponentType<PressableProps>;
+  Swipeable: ComponentType<SwipeableProps> | null;
+}
+
 /** Everything that differs between platforms. Each entry point builds one and passes it in. */
 export interface Device {
   appVersion: string;
@@ -106,6 +116,7 @@ export interface Device {
   WindowOverlay: ComponentType<{ children: ReactNode }>;
   /** In the order in which they are offered. */
   mapApps: MapApp[];
+  loadSwipeComponents: () => Promise<SwipeComponents>;
   /** Prompts for the location permission if it is not granted yet. */
   getPosition: () => Promise<PositionResult>;
   /** Calls `listener` now and on each change. Returns the unsubscribe function. */

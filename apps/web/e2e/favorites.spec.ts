@@ -132,3 +132,17 @@ test('opening Detail clears New inspection', async ({ page, testEnv }) => {
   await goBack(page);
   await expect(getRow(page, NAME)).not.toContainText('New inspection');
 });
+
+test.describe('without a service worker', () => {
+  test.use({ serviceWorkers: 'block' });
+
+  test('the heart removes a favorite when the swipe module cannot be loaded', async ({
+    page,
+    context,
+  }) => {
+    await context.route('**/swipe.components-*', route => route.abort());
+    await openTab(page, 'Favorites');
+    await getButton(page, `Remove ${NAME} from Favorites`).click();
+    await expect(getRow(page, NAME)).toHaveCount(0);
+  });
+});

@@ -4,7 +4,7 @@ import { defineConfig } from '@playwright/test';
 export default defineConfig({
   globalSetup: './support/build.setup.ts',
   fullyParallel: true,
-  workers: 2,
+  workers: 4,
   timeout: 90_000,
   expect: { timeout: 10_000 },
   reporter: 'list',

@@ -1,4 +1,5 @@
 import type { Device, ShareContent } from '@placard/shared';
+import { SWIPE_COMPONENTS } from '@placard/shared/swipe.components';
 import NetInfo from '@react-native-community/netinfo';
 import { Appearance, Platform, Share } from 'react-native';
 import { getBuildNumber, getVersion } from 'react-native-device-info';
@@ -40,6 +41,7 @@ export function createPhoneDevice(): Device {
     Blur: Platform.OS === 'ios' ? Blur : null,
     WindowOverlay,
     mapApps: Platform.OS === 'ios' ? ['apple', 'google'] : ['google', 'apple'],
+    loadSwipeComponents: async () => SWIPE_COMPONENTS,
     getPosition,
     // `isConnected` is null while the state is unknown.
     watchNetwork: listener =>

@@ -14,6 +14,7 @@ jest.mock('react-native-device-info', () => ({
   getVersion: () => '1.2.3',
   getBuildNumber: () => '45',
 }));
+jest.mock('react-native-localize', () => ({ getLocales: jest.fn() }));
 jest.mock('react-native-config', () => ({
   API_URL: 'https://api.placard.example',
   LINK_HOST: 'placard.example',
@@ -61,6 +62,7 @@ NativeModules.RNAppleAuthModuleAndroid = {
 beforeEach(async () => {
   jest.clearAllMocks();
   keychain.clear();
+  require('react-native-localize').getLocales.mockReturnValue([{ languageTag: 'en-US' }]);
   const { createAsyncStorage } = require('@react-native-async-storage/async-storage');
   for (const name of ['placard', 'placard-queries', 'placard-catalog']) {
     await createAsyncStorage(name).clear();

@@ -2,8 +2,7 @@ import { type Change, type Favorite, getLastSeenState, listChanges } from '@plac
 import { formatName, joinWithCommas, type Translate } from '@placard/messages';
 import { memo, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Pressable } from 'react-native-gesture-handler';
-import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+import type { SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import {
   AppText,
   ChangeLabel,
@@ -17,6 +16,7 @@ import {
 import { ICONS, LAYOUT, SPACING } from '../../constants';
 import { useTheme, useTranslate } from '../../contexts';
 import { useMemberAction } from '../../hooks';
+import type { SwipeComponents } from '../../types';
 import { REMOVE_HEART_WIDTH, RemoveHeart } from './RemoveHeart';
 
 function speakChanges(t: Translate, changes: Change[]): string {
@@ -27,9 +27,14 @@ function speakChanges(t: Translate, changes: Change[]): string {
 
 interface FavoriteRowProps extends Pick<RestaurantRowProps, 'onOpen' | 'isSelected'> {
   favorite: Favorite;
+  swipe: SwipeComponents;
 }
 
-export const FavoriteRow = memo(function FavoriteRow({ favorite, ...props }: FavoriteRowProps) {
+export const FavoriteRow = memo(function FavoriteRow({
+  favorite,
+  swipe: { Pressable, Swipeable },
+  ...props
+}: FavoriteRowProps) {
   const t = useTranslate();
   const { colors } = useTheme();
   const runAction = useMemberAction();
@@ -61,17 +66,11 @@ export const FavoriteRow = memo(function FavoriteRow({ favorite, ...props }: Fav
     </Touchable>
   );
 
-  return (
-    // The key resets the swipe state when FlashList recycles the row.
-    <Swipeable
-      key={favorite.restaurantId}
-      ref={swipeableRef}
-      overshootRight={false}
-      renderRightActions={renderRemoveButton}
-    >
+  const content = (
+    <View>
       <RestaurantRow
         restaurant={restaurant}
-        PressableComponent={Pressable as RestaurantRowProps['PressableComponent']}
+        PressableComponent={Pressable}
         nameMarginRight={REMOVE_HEART_WIDTH - SPACING.lg}
         accessibilityDetail={joinWithCommas(t, accessibilityParts)}
         accessibilityActions={[{ name: 'remove', label: t('favorites.removeFromFavorites') }]}
@@ -88,7 +87,19 @@ export const FavoriteRow = memo(function FavoriteRow({ favorite, ...props }: Fav
           </View>
         )}
       </RestaurantRow>
-      <RemoveHeart restaurant={restaurant} onPress={removeFavorite} />
+      <RemoveHeart restaurant={restaurant} onPress={removeFavorite} Pressable={Pressable} />
+    </View>
+  );
+  if (!Swipeable) return content;
+  return (
+    // The key resets the swipe state when FlashList recycles the row.
+    <Swipeable
+      key={favorite.restaurantId}
+      ref={swipeableRef}
+      overshootRight={false}
+      renderRightActions={renderRemoveButton}
+    >
+      {content}
     </Swipeable>
   );
 });

@@ -3,6 +3,7 @@ import { formatRestaurantCount } from '@placard/messages';
 import { useScrollToTop } from '@react-navigation/native';
 import type { ListRenderItemInfo } from '@shopify/flash-list';
 import { useRef } from 'react';
+import { StyleSheet } from 'react-native';
 import {
   Button,
   DataBanners,
@@ -28,6 +29,7 @@ import type { TabScreenProps } from '../../types';
 import { SplitView } from '../SplitView/SplitView';
 import { useSelection } from '../SplitView/useSelection';
 import { FavoriteRow } from './FavoriteRow';
+import { useSwipeComponents } from './useSwipeComponents';
 
 function SignInPrompt() {
   const t = useTranslate();
@@ -47,6 +49,7 @@ export function FavoritesScreen({ navigation }: TabScreenProps<'Favorites'>) {
   const t = useTranslate();
   const isSignedIn = useIsSignedIn();
   const { favorites, query } = useFavorites();
+  const swipe = useSwipeComponents();
   const manualRefresh = useManualRefresh();
   const refresh = isSignedIn ? manualRefresh : undefined;
   const { selectedId, openRestaurant } = useSelection();
@@ -74,14 +77,17 @@ export function FavoritesScreen({ navigation }: TabScreenProps<'Favorites'>) {
 
   function renderFavorite({ item, index }: ListRenderItemInfo<Favorite>) {
     return (
-      <>
-        {renderHeading(index)}
-        <FavoriteRow
-          favorite={item}
-          onOpen={openRestaurant}
-          isSelected={item.restaurantId === selectedId}
-        />
-      </>
+      swipe && (
+        <>
+          {renderHeading(index)}
+          <FavoriteRow
+            favorite={item}
+            swipe={swipe}
+            onOpen={openRestaurant}
+            isSelected={item.restaurantId === selectedId}
+          />
+        </>
+      )
     );
   }
 
@@ -105,15 +111,21 @@ export function FavoritesScreen({ navigation }: TabScreenProps<'Favorites'>) {
       <TabScreen title={t('common.tabs.favorites')} refresh={refresh}>
         <DataBanners fetchedAt={query.dataUpdatedAt} />
         {query.data && <RefetchError query={query} />}
-        <RowList
-          ref={listRef}
-          data={favorites}
-          keyExtractor={favorite => favorite.restaurantId}
-          renderItem={renderFavorite}
-          ListEmptyComponent={renderEmptyState()}
-          {...refresh}
-        />
+        {swipe && (
+          <swipe.Root style={styles.list}>
+            <RowList
+              ref={listRef}
+              data={favorites}
+              keyExtractor={favorite => favorite.restaurantId}
+              renderItem={renderFavorite}
+              ListEmptyComponent={renderEmptyState()}
+              {...refresh}
+            />
+          </swipe.Root>
+        )}
       </TabScreen>
     </SplitView>
   );
 }
+
+const styles = StyleSheet.create({ list: { flex: 1 } });

@@ -1,20 +1,20 @@
 import type { Listing } from '@placard/domain';
 import { formatName } from '@placard/messages';
 import { StyleSheet, View } from 'react-native';
-import { Pressable } from 'react-native-gesture-handler';
 import { Icon } from '../../components';
 import { ICONS, LAYOUT, PRESSED_OPACITY, SPACING } from '../../constants';
 import { useTranslate } from '../../contexts';
+import type { SwipeComponents } from '../../types';
 
 export const REMOVE_HEART_WIDTH = LAYOUT.touchTarget + SPACING.sm;
 
-interface RemoveHeartProps {
+interface RemoveHeartProps extends Pick<SwipeComponents, 'Pressable'> {
   restaurant: Listing;
   onPress: () => void;
 }
 
-/** Lies over a row's top right corner. Gesture Handler's Pressable ignores a swipe that starts on it. */
-export function RemoveHeart({ restaurant, onPress }: RemoveHeartProps) {
+/** Lies over a row's top right corner. */
+export function RemoveHeart({ restaurant, onPress, Pressable }: RemoveHeartProps) {
   const t = useTranslate();
   return (
     <View style={styles.corner}>

@@ -61,6 +61,8 @@ export function createBrowserDevice(): Device {
     linkHost: null,
     locale: browserLocale,
     watchComposition,
+    loadSwipeComponents: async () =>
+      (await import('@placard/shared/swipe.components')).SWIPE_COMPONENTS,
     clock: () => new Date(),
     tokenStore: createTokenStore('placard.session-token'),
     revocationStore: createTokenStore('placard.ended-session-tokens'),
