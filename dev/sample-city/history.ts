@@ -4,7 +4,7 @@ import type { Dice } from '../support/dice';
 import { VIOLATIONS } from './violations.data';
 
 /** Days are counted from the sample city's first. */
-export type SimulatedVisit = Omit<InventedVisit, 'date'> & { day: number };
+type SimulatedVisit = Omit<InventedVisit, 'date'> & { day: number };
 
 interface Span {
   opened: number;

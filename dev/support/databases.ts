@@ -31,7 +31,7 @@ export async function ensureDatabase(name: string): Promise<string> {
   return Object.assign(serverUrl(), { pathname: name }).href;
 }
 
-export async function dropDatabase(name: string): Promise<void> {
+async function dropDatabase(name: string): Promise<void> {
   await administer(`DROP DATABASE IF EXISTS ${pg.escapeIdentifier(name)} WITH (FORCE)`);
 }
 

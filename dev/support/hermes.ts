@@ -21,7 +21,7 @@ const GC_STATS_HEADING = 'GC stats:';
 
 export const IS_HERMES_AVAILABLE = PLATFORM in EXECUTABLES;
 
-export interface HermesResult {
+interface HermesResult {
   /** What the script passed to the global `print`. */
   output: string;
   /**

@@ -4,7 +4,7 @@ import { createPersistedStore } from '../storage/persisted.store';
 
 const MAX_RECENT_SEARCHES = 50;
 
-export interface RecentSearch {
+interface RecentSearch {
   query: string;
   at: string;
 }

@@ -2,7 +2,7 @@ import { type CalendarDate, fromDayNumber, toDayNumber } from '../core';
 import type { Dictionaries, DictionaryWriter } from './dictionary.writer';
 
 /** Converts a value to and from the text of one cell. */
-export interface Codec<Value> {
+interface Codec<Value> {
   encode: (value: Value, writer: DictionaryWriter) => string;
   decode: (cell: string, dictionaries: Dictionaries) => Value;
 }

@@ -5,7 +5,7 @@ import type { Inspection, Restaurant } from '../schemas';
 export type Citation = [code: string, descriptionId: number | null, critical: CriticalFlag];
 
 /** The fields of an inspection that have few distinct combinations. */
-export interface InspectionKind extends Pick<Inspection, 'type' | 'action' | 'grade'> {
+interface InspectionKind extends Pick<Inspection, 'type' | 'action' | 'grade'> {
   /** The last segment of the inspection's id. */
   typeKey: string;
   /** Days from the inspection's date to its grade date. */

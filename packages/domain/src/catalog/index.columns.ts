@@ -12,7 +12,7 @@ import type { CatalogEntry } from './entry.types';
  */
 export const INDEX_FORMAT = 2;
 
-export interface IndexSource extends Restaurant, Pick<CatalogEntry, 'events'> {
+interface IndexSource extends Restaurant, Pick<CatalogEntry, 'events'> {
   windowScores: number[];
 }
 

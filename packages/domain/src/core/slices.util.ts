@@ -4,7 +4,7 @@ const ITEMS_PER_CHECK = 16;
 // Every runtime that this package serves has it, but ES itself does not.
 declare function setTimeout(callback: () => void, delay: number): unknown;
 
-export const yieldToEventLoop = () => new Promise<void>(resolve => setTimeout(resolve, 0));
+const yieldToEventLoop = () => new Promise<void>(resolve => setTimeout(resolve, 0));
 
 /** Calls `processItem` for each index below `count`, yielding to the event loop every SLICE_MS. */
 export async function runInSlices(

@@ -8,7 +8,7 @@ import { DESCRIPTOR_WORDS, STANDARD_SPELLINGS } from './descriptor.data';
  * - `variant`: one adds descriptors or a location to the other, or is a part of a joint name.
  * - `related`: one adds other words, or they have different descriptors.
  */
-export type NameRelation = 'equal' | 'variant' | 'related' | 'unrelated';
+type NameRelation = 'equal' | 'variant' | 'related' | 'unrelated';
 
 const standardizeWords = (words: string[]) =>
   words

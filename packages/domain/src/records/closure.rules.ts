@@ -1,6 +1,6 @@
 import { daysOf, isClosing, isReopening, type Visit } from './visit.rules';
 
-export interface ClosureStep {
+interface ClosureStep {
   kind: 'closed' | 'reopened';
   visit: Visit;
   /** The restaurant was closed already. */

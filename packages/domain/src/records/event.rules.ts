@@ -12,7 +12,7 @@ export type NewEvent = Pick<
 };
 
 /** What was stored for a restaurant before this import. */
-export interface StoredHistory {
+interface StoredHistory {
   /** Newest first. */
   history: readonly Visit[];
   /** Inspections that left the city's data earlier. One that returns is not new. */

@@ -18,13 +18,13 @@ const TYPE_PATTERNS = [
   ['routine', /cycle.*initial/i],
 ] as const;
 
-export type InspectionType = (typeof TYPE_PATTERNS)[number][0] | 'other';
+type InspectionType = (typeof TYPE_PATTERNS)[number][0] | 'other';
 
 export function getInspectionType({ type }: Pick<Inspection, 'type'>): InspectionType {
   return TYPE_PATTERNS.find(([, pattern]) => pattern.test(type ?? ''))?.[0] ?? 'other';
 }
 
-export type InspectionAction = 'reopened' | 'keptClosed' | 'closed' | 'cited' | 'noViolations';
+type InspectionAction = 'reopened' | 'keptClosed' | 'closed' | 'cited' | 'noViolations';
 
 /** Returns null for an action that is blank or unknown. */
 export function getInspectionAction(inspection: Inspection): InspectionAction | null {
@@ -36,7 +36,7 @@ export function getInspectionAction(inspection: Inspection): InspectionAction | 
   return /no violations/i.test(action) ? 'noViolations' : null;
 }
 
-export type NoGradeReason = 'unscored' | 'closure' | 'ungradedType' | 'missedA' | 'notRecorded';
+type NoGradeReason = 'unscored' | 'closure' | 'ungradedType' | 'missedA' | 'notRecorded';
 
 const UNGRADED_TYPES: InspectionType[] = ['taskForce', 'reopening', 'compliance', 'preOpening'];
 

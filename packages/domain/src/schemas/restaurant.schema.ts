@@ -104,7 +104,7 @@ export const SearchQuerySchema = Type.Object({
 });
 export type SearchQuery = Static<typeof SearchQuerySchema>;
 
-export const SearchResultSchema = Type.Object({
+const SearchResultSchema = Type.Object({
   ...RestaurantSchema.properties,
   similar: Type.Boolean({ description: 'A loose match, listed after every true one' }),
   outsidePlace: Type.Boolean({ description: 'It is not in the place that the query names' }),

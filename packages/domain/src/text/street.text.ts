@@ -20,9 +20,6 @@ const FULL_WORDS = new Map(
   ADDRESS_WORDS.flatMap(group => group.map(word => [word, group[0]] as const)),
 );
 
-/** Words after which a number names a street rather than a house. */
-export const NUMBERED_STREET_KINDS: ReadonlySet<string> = new Set(STREET_KINDS.flat());
-
 /** "West" and "Street" do not say which street; the N of Avenue N does. */
 export const isStreetFiller = (word: string) =>
   word.length > 1 && word !== 'broadway' && FULL_WORDS.has(word);

@@ -2,6 +2,7 @@ import { DAY_MS } from '@placard/domain';
 import { ProviderError } from '../clients/ratings.client';
 import { openCounters } from '../db/repositories/counter.repository';
 import { HttpError } from '../support/errors';
+import { sha256 } from '../support/secrets';
 import { TRANSLATORS } from '../support/translators';
 import type { Context } from './context';
 
@@ -36,7 +37,7 @@ export function createRatingsBudget({ db, clock, settings }: Context) {
     async consumeClientShare(clientKey: string, callCount: number) {
       const nowMs = clock().getTime();
       for (const { name, durationMs, percent } of shareWindows) {
-        const key = `${name}:${Math.floor(nowMs / durationMs)}:${clientKey}`;
+        const key = `${name}:${Math.floor(nowMs / durationMs)}:${sha256(clientKey)}`;
         const { consumedPoints } = await counters.penalty(key, callCount);
         if (consumedPoints > Math.max(callCount, (dailyBudget * percent) / 100))
           throw new ClientShareError(Math.ceil((durationMs - (nowMs % durationMs)) / 1000));

@@ -6,7 +6,7 @@ import type { WordExpansion } from './word.expander';
 
 const MAX_COUNTED_NAME_WORDS = 4;
 
-export interface NameMatch extends Match {
+interface NameMatch extends Match {
   /** The required words that neither the name nor the cuisine has. */
   missingCount: number;
   /** No paired word is misspelled or unfinished. */

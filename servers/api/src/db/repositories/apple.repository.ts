@@ -10,7 +10,7 @@ export async function consumeNonce(
   return (await db.query(sql, [nonce, expiresAt])).rowCount === 1;
 }
 
-export interface AppleGrant {
+interface AppleGrant {
   clientId: string;
   refreshToken: string;
 }

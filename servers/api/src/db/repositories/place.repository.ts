@@ -4,7 +4,7 @@ import { firstRow, isoInstant, type Queryable } from '../database';
 /** The provider allows 24 hours. Expired rows are swept every ten minutes, so none reaches that. */
 export const CONTENT_LIFETIME = `interval '23 hours 45 minutes'`;
 
-export type PlaceContent = Pick<
+type PlaceContent = Pick<
   PlaceInfo,
   'rating' | 'reviewCount' | 'priceLevel' | 'hours' | 'website'
 > & {

@@ -102,7 +102,7 @@ export function diffHistory(
   };
 }
 
-export type HistoryDiff = ReturnType<typeof diffHistory>;
+type HistoryDiff = ReturnType<typeof diffHistory>;
 
 /** Returns the writes for a restaurant that was never stored. */
 export function diffFirstHistory(history: InspectionRecord[], today: CalendarDate): HistoryDiff {
