@@ -108,7 +108,7 @@ test('1,000 favorites are readable offline', async () => {
   await advanceTime(DOWNLOAD_MS);
   network.isReachable = false;
   await relaunchApp();
-  expect(screen.getByLabelText('Favorites, 1000 changed')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Favorites, 1,000 changed')).toBeOnTheScreen();
 });
 
 describe('storage written by release 1.0.0, opened offline,', () => {

@@ -4,6 +4,7 @@ import { ToastHost } from '@placard/shared/components';
 import { ActionBar } from '@placard/shared/screens/RestaurantDetail/actions/ActionBar';
 import { ContactLines } from '@placard/shared/screens/RestaurantDetail/header/ContactLines';
 import { WebsiteScreen } from '@placard/shared/screens/Website/WebsiteScreen';
+import { createServices } from '@placard/shared/services';
 import { NavigationContainer } from '@react-navigation/native';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import axios from 'axios';

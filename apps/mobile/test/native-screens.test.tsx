@@ -99,7 +99,7 @@ describe('an incoming link', () => {
 });
 
 test('a modal waits until a closing sheet is dismissed', async () => {
-  const { sheets } = createPhoneServices();
+  const { sheets } = renderComponent(null);
   const openModal = jest.fn();
   const startDismissal = sheets.registerSheet(jest.fn(), 600);
   startDismissal();
