@@ -1,7 +1,9 @@
 import { parseGrade } from '@placard/api/services/import/cell.parsers';
+import { TRANSLATORS } from '@placard/api/support/translators';
 import { getHighlight, summarizeRecord } from '@placard/domain';
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { buildDetail } from '../../packages/domain/test/support/builders';
+import { buildCatalog, buildEntry } from '../../packages/domain/test/support/catalog.builders';
 import { inventCity } from '../sample-city/city';
 import { findNewsExamples, NEWS_KINDS } from '../sample-city/news';
 import { ACTIONS } from '../support/city.rows';
@@ -86,4 +88,32 @@ test('files a chain under a long and a short name', () => {
   expect(city.map(({ dba }) => dba)).toEqual(
     expect.arrayContaining(['GUMBOLEAUX', 'GUMBOLEAUX BAYOU KITCHEN']),
   );
+});
+
+describe('the example queries of the Search screen', async () => {
+  const catalog = await buildCatalog(
+    city
+      .filter(({ nta }) => nta)
+      .map(restaurant =>
+        buildEntry({
+          id: restaurant.camis,
+          name: restaurant.dba,
+          building: restaurant.building,
+          street: restaurant.street,
+          borough: restaurant.boro,
+          zip: restaurant.zipcode,
+          cuisine: restaurant.cuisine_description,
+          lat: Number(restaurant.latitude),
+          lng: Number(restaurant.longitude),
+          nta: restaurant.nta,
+        }),
+      ),
+  );
+  const queries = Object.values(TRANSLATORS).flatMap(t =>
+    Object.values(t('search.examples', { returnObjects: true })),
+  );
+
+  test.each([...new Set(queries)])('"%s" has a match', q => {
+    expect(catalog.searchRestaurants({ q }).interpretation.matchCount).toBeGreaterThan(0);
+  });
 });
