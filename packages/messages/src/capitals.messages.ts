@@ -14,7 +14,7 @@ const CONTRACTIONS = new Set(
   'st mr mrs ms dr jr sr mt ft rd pl sq ct ln blvd bldg flr fl ltd mc ng'.split(' '),
 );
 
-const capitalize = (word: string) => word.charAt(0).toUpperCase() + word.slice(1);
+export const capitalize = (text: string) => text.charAt(0).toUpperCase() + text.slice(1);
 
 function setStem(stem: string): string {
   const lacksVowel = stem.length <= 4 && /^[b-df-hj-np-tv-xz]+$/.test(stem);

@@ -6,6 +6,7 @@ import {
   PESTS,
   type Theme,
 } from '@placard/domain';
+import { capitalize } from './capitals.messages';
 import { formatShortDate } from './date.messages';
 import { formatBandScore } from './highlight.messages';
 import { joinFacts } from './list.messages';
@@ -20,7 +21,8 @@ function formatThemes(t: Translate, themes: Theme[]): string {
   const worst = themes.filter(theme => theme === 'sewage' || isPest(theme));
   const named = worst.length > 0 ? worst : themes.slice(0, 1);
   const labels = formatThemeList(t, named);
-  return themes.length > named.length ? `${labels} +${themes.length - named.length}` : labels;
+  const count = themes.length - named.length;
+  return count > 0 ? t('feed.moreThemesShort', { themes: labels, count }) : labels;
 }
 
 /** `themes` on a line of their own: "Signs of mice +2 more". Empty without any. */
@@ -47,7 +49,7 @@ export function formatFinding(
 ): string {
   if (score === null) return describeThemes(t, themes);
   return joinFacts([
-    hasBand ? formatBandScore(t, score) : formatPoints(t, score),
+    hasBand ? capitalize(formatBandScore(t, score)) : formatPoints(t, score),
     formatThemes(t, themes),
   ]);
 }

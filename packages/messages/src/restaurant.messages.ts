@@ -22,7 +22,9 @@ export function formatLocality(
   t: Translate,
   place: Pick<Listing, 'neighborhood' | 'borough'>,
 ): string {
-  return [place.neighborhood, place.borough && formatBorough(t, place.borough)]
+  // A name that two boroughs share already includes its borough: "Murray Hill (Queens)".
+  const neighborhood = place.neighborhood?.replace(` (${place.borough})`, '');
+  return [neighborhood, place.borough && formatBorough(t, place.borough)]
     .filter(Boolean)
     .join(', ');
 }

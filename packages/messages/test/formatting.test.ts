@@ -5,6 +5,7 @@ import {
   formatName,
   formatDistance,
   formatElapsed,
+  formatLocality,
   formatStreetAddress,
 } from '../src';
 import { t } from './support/translators';
@@ -62,4 +63,9 @@ test.each([
   ['10810', 'QUEENS BOULEVARD', 'Queens', '108-10'],
 ])('building %s on %s in %s reads %s', (building, street, borough, expected) => {
   expect(formatStreetAddress(t, { building, street, borough }).split(' ')[0]).toBe(expected);
+});
+
+test('a locality names its borough once', () => {
+  const restaurant = { neighborhood: 'Murray Hill (Queens)', borough: 'Queens' };
+  expect(formatLocality(t, restaurant)).toBe('Murray Hill, Queens');
 });

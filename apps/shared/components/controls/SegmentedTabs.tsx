@@ -12,6 +12,14 @@ interface SegmentedTabsProps<Value extends string> {
   onSelect: (value: Value) => void;
 }
 
+const COMPACT_LABEL_WIDTH = 88;
+
+/** Limits enlarged text, so that a label's longest word still fits in `tabWidth`. */
+function getMaxFontScale(isCompact: boolean, tabWidth: number): number {
+  if (!isCompact) return 1.5;
+  return tabWidth < COMPACT_LABEL_WIDTH ? 1.15 : 1.3;
+}
+
 export function SegmentedTabs<Value extends string>(props: SegmentedTabsProps<Value>) {
   const { labels, selected, onSelect } = props;
   const { colors } = useTheme();
@@ -44,7 +52,7 @@ export function SegmentedTabs<Value extends string>(props: SegmentedTabsProps<Va
             <AppText
               variant={isCompact ? 'compactTab' : 'bodyStrong'}
               color={value === selected ? 'accent' : 'secondary'}
-              maxFontSizeMultiplier={isCompact ? 1.3 : 1.5}
+              maxFontSizeMultiplier={getMaxFontScale(isCompact, tabWidth)}
               style={[styles.label, isCompact && styles.compactLabel]}
             >
               {labels[value]}
@@ -69,6 +77,6 @@ const styles = StyleSheet.create({
   tab: { flex: 1, justifyContent: 'center', paddingHorizontal: 2, paddingVertical: SPACING.xs },
   label: { textAlign: 'center' },
   // Long labels then wrap alike at every screen width.
-  compactLabel: { maxWidth: 88, alignSelf: 'center' },
+  compactLabel: { maxWidth: COMPACT_LABEL_WIDTH, alignSelf: 'center' },
   indicator: { height: 3 },
 });

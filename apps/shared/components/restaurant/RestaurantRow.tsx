@@ -6,7 +6,6 @@ import {
   formatDistanceFromPlace,
   formatHighlight,
   formatLocality,
-  formatGrade,
   formatStreetAddress,
   joinFacts,
   type SearchPlace,
@@ -40,8 +39,10 @@ function getDistanceLabel(
 }
 
 function getLastGradeLabel(t: Translate, restaurant: Listing): string | null {
-  if (getStanding(restaurant) !== 'Closed' || !isAwarded(restaurant.currentGrade)) return null;
-  return t('common.lastGrade', { grade: formatGrade(t, restaurant.currentGrade) });
+  const { currentGrade } = restaurant;
+  if (getStanding(restaurant) !== 'Closed' || !isAwarded(currentGrade)) return null;
+  const grade = currentGrade === 'Pending' ? t('feed.pending') : currentGrade;
+  return t('common.lastGrade', { grade });
 }
 
 /** Returns null where the highlight states the standing. */
@@ -70,9 +71,10 @@ export const RestaurantRow = memo(function RestaurantRow({
   const highlightText = highlight ? formatHighlight(t, highlight, today) : '';
   const captionLines = [
     distanceOrigin ? address : joinFacts([address, distance]),
-    joinFacts([formatCuisine(t, restaurant.cuisine), locality, lastGrade]),
+    joinFacts([formatCuisine(t, restaurant.cuisine), locality]),
     // On its own line, so that wrapping cannot separate the distance from its origin.
     distanceOrigin && distance,
+    lastGrade,
   ];
   const labelParts = [
     name,

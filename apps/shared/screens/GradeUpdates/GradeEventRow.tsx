@@ -4,6 +4,7 @@ import {
   formatDate,
   formatName,
   formatStreetAddress,
+  joinFacts,
   speakStanding,
 } from '@placard/messages';
 import { memo } from 'react';
@@ -15,7 +16,7 @@ import {
   ChangeLabel,
   getChangeAccessibilityLabel,
 } from '../../components';
-import { useToday, useTranslate } from '../../contexts';
+import { useLanguage, useToday, useTranslate } from '../../contexts';
 import { listEventLines } from './event.lines';
 
 interface GradeEventRowProps extends Pick<BadgeRowProps, 'onOpen' | 'isSelected'> {
@@ -26,6 +27,31 @@ function getGradeChange({ kind, fromGrade, toGrade }: GradeEvent): Change | null
   return kind === 'graded' ? { kind, from: fromGrade ?? 'None', to: toGrade ?? 'None' } : null;
 }
 
+interface LocationLineProps {
+  address: string | null;
+  borough: string | null;
+  shouldWrap: boolean;
+}
+
+/** Without `shouldWrap`, truncates `address` so that `borough` stays visible. */
+function LocationLine({ address, borough, shouldWrap }: LocationLineProps) {
+  if (shouldWrap) {
+    return (
+      <AppText variant="caption" color="secondary">
+        {joinFacts([address, borough])}
+      </AppText>
+    );
+  }
+  return (
+    <View style={styles.location}>
+      <AppText variant="caption" color="secondary" numberOfLines={1} style={styles.address}>
+        {address}
+      </AppText>
+      {borough && <AppText variant="caption" color="secondary">{` · ${borough}`}</AppText>}
+    </View>
+  );
+}
+
 export const GradeEventRow = memo(function GradeEventRow({ event, ...props }: GradeEventRowProps) {
   const t = useTranslate();
   const { restaurant } = event;
@@ -34,8 +60,10 @@ export const GradeEventRow = memo(function GradeEventRow({ event, ...props }: Gr
   const borough = restaurant.borough && formatBorough(t, restaurant.borough);
   const change = getGradeChange(event);
   const lines = listEventLines(t, event, useToday());
-  // Enlarged text wraps, since truncating it would leave too little to read.
-  const numberOfLines = useWindowDimensions().fontScale > 1 ? undefined : 1;
+  const language = useLanguage();
+  // Enlarged or translated text wraps, since truncating it would leave too little to read.
+  const shouldWrap = useWindowDimensions().fontScale > 1 || language !== 'en';
+  const numberOfLines = shouldWrap ? undefined : 1;
   const labelParts = [
     name,
     speakStanding(t, getStanding(restaurant)),
@@ -51,17 +79,7 @@ export const GradeEventRow = memo(function GradeEventRow({ event, ...props }: Gr
       <AppText variant="rowTitle" numberOfLines={numberOfLines}>
         {name}
       </AppText>
-      <View style={styles.location}>
-        <AppText
-          variant="caption"
-          color="secondary"
-          numberOfLines={numberOfLines}
-          style={styles.address}
-        >
-          {address}
-        </AppText>
-        {borough && <AppText variant="caption" color="secondary">{` · ${borough}`}</AppText>}
-      </View>
+      <LocationLine address={address} borough={borough} shouldWrap={shouldWrap} />
       {change && <ChangeLabel change={change} />}
       {lines.map(({ text, color }, index) => {
         // The event's own line is never truncated, because it can end in a date.

@@ -76,6 +76,6 @@ const styles = StyleSheet.create({
   container: { gap: SPACING.lg, padding: SPACING.lg },
   section: { gap: SPACING.xs },
   example: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  exampleText: { flex: 1 },
+  exampleText: { flex: 1, paddingVertical: SPACING.xs },
   cuisines: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
 });
