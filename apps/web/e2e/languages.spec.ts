@@ -19,6 +19,8 @@ const JOURNEYS = {
     heading: '1 restaurante chino en Queens',
     inspection: /Reinspección/,
     violation: 'Había indicios de ratones, o ratones vivos.',
+    criticalCount: /\d críticas?/,
+    criticalTag: 'Crítica',
     save: 'Guardar',
     signUp: 'Registrarse',
     email: 'Correo electrónico',
@@ -36,6 +38,8 @@ const JOURNEYS = {
     heading: '皇后区：1家中餐馆',
     inspection: /复查/,
     violation: '有小鼠的迹象或活的小鼠。',
+    criticalCount: /\d项严重违规/,
+    criticalTag: '严重',
     save: '收藏',
     signUp: '注册',
     email: '邮箱',
@@ -78,6 +82,14 @@ for (const [locale, words] of Object.entries(JOURNEYS)) {
       await getButton(page, words.inspection).last().click();
       await expect(getText(page, words.violation)).toBeVisible();
       expect(await listAxeViolations(page)).toEqual([]);
+    });
+
+    test('the history and the report mark critical violations', async ({ page }) => {
+      await page.goto('/?q=lanzhulin');
+      await getButton(page, /^Lanzhulin Noodle Shop/).click();
+      await getButton(page, words.criticalCount).first().click();
+      const violations = page.getByTestId('violation');
+      await expect(violations.getByText(words.criticalTag, { exact: true }).first()).toBeVisible();
     });
 
     test('a member goes from sign-up to an alert mail', async ({ page, testEnv }) => {

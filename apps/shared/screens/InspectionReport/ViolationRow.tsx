@@ -24,9 +24,7 @@ export function ViolationRow({ violation }: { violation: Violation }) {
           <AppText variant="captionStrong" color="secondary" style={styles.text}>
             {formatTheme(t, theme)}
           </AppText>
-          {critical === t('detail.report.critical') && (
-            <Tag label={t('detail.report.critical')} fill="dangerFill" />
-          )}
+          {critical === 'Critical' && <Tag label={t('detail.report.critical')} fill="dangerFill" />}
         </View>
         {plainSentence !== null && <AppText variant="bodyStrong">{plainSentence}</AppText>}
       </View>

@@ -27,9 +27,7 @@ export const InspectionRow = memo(function InspectionRow({
     type,
     isPartialVisit(inspection) && t('detail.history.partialVisit'),
   ]);
-  const criticalCount = violations.filter(
-    ({ critical }) => critical === t('detail.report.critical'),
-  ).length;
+  const criticalCount = violations.filter(({ critical }) => critical === 'Critical').length;
   const criticalLabel = t('detail.history.criticalCount', { count: criticalCount });
   const scoreLabel = score === null ? t('detail.history.noScore') : formatPoints(t, score);
   const labelParts = [
