@@ -118,3 +118,10 @@ test.describe('an expired session', () => {
     });
   }
 });
+
+test('an invalid unsubscribe link leads to Profile', async ({ page }) => {
+  await page.goto('/unsubscribe?token=unused');
+  await getButton(page, 'Unsubscribe').click();
+  await getButton(page, 'Open Profile').click();
+  await expect(page).toHaveURL('/profile');
+});

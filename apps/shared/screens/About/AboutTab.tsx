@@ -23,6 +23,8 @@ export function AboutTab() {
   const { appVersion } = useServices().device;
   const meta = useMeta({ refetchOnMount: true });
   const { lastRefreshedAt, recordDate } = meta ?? {};
+  // The server sets `notice` only when its data is not the city's. Its `source` is in English.
+  const source = meta?.notice ? meta.source : t('about.citySource');
   return (
     <ScrollContainer>
       <Card variant="grouped">
@@ -34,7 +36,7 @@ export function AboutTab() {
         <AppText color="secondary">{t('about.translations')}</AppText>
       </Card>
       <Card variant="grouped" layout="rows">
-        <InfoRow label={t('about.dataSource')} value={meta?.source} />
+        <InfoRow label={t('about.dataSource')} value={source} />
         <InfoRow
           label={t('about.lastRefreshed')}
           value={lastRefreshedAt && formatInstant(t, lastRefreshedAt)}

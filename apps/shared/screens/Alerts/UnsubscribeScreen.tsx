@@ -2,6 +2,7 @@ import { Button, EmptyState, InlineError, ScrollContainer, SuccessScreen } from 
 import { ICONS } from '../../constants';
 import { useServices, useTranslate } from '../../contexts';
 import { useExclusiveMutation } from '../../hooks';
+import { getErrorMessage, hasErrorCode } from '../../services';
 import type { StackScreenProps } from '../../types';
 import { NotFoundScreen } from '../NotFound/NotFoundScreen';
 
@@ -14,6 +15,7 @@ export function UnsubscribeScreen({ navigation, route }: StackScreenProps<'Unsub
     mutationFn: memberApi.unsubscribe,
     onSuccess: () => queryClient.invalidateQueries({ queryKey: queries.user.queryKey }),
   });
+  const openProfile = () => navigation.popTo('Tabs', { screen: 'Profile' });
 
   if (!token) return <NotFoundScreen />;
   if (request.isSuccess) {
@@ -21,11 +23,21 @@ export function UnsubscribeScreen({ navigation, route }: StackScreenProps<'Unsub
       <SuccessScreen
         title={t('account.unsubscribe.successTitle')}
         message={t('account.unsubscribe.successMessage')}
-        action={{
-          label: t('account.done'),
-          onPress: () => navigation.popTo('Tabs', { screen: 'Profile' }),
-        }}
+        action={{ label: t('account.done'), onPress: openProfile }}
       />
+    );
+  }
+  if (hasErrorCode(request.error, 'INVALID_TOKEN')) {
+    return (
+      <ScrollContainer>
+        <EmptyState
+          icon={ICONS.warning}
+          title={getErrorMessage(t, request.error)}
+          message={t('account.unsubscribe.failureMessage')}
+        >
+          <Button label={t('account.confirmEmail.openProfile')} onPress={openProfile} />
+        </EmptyState>
+      </ScrollContainer>
     );
   }
   return (

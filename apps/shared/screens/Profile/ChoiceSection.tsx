@@ -52,5 +52,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.md,
     borderRadius: RADIUS.chip,
   },
-  halfWidth: { minWidth: '50%' },
+  halfWidth: { minWidth: '50%', paddingHorizontal: SPACING.xs },
 });

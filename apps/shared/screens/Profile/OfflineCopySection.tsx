@@ -70,8 +70,8 @@ export function OfflineCopySection() {
                 {t(`account.offlineCopy.problems.${problem}`)}
               </AppText>
             )}
+            {canRetry && <TextButton label={t('common.retry')} onPress={onRefresh} />}
           </View>
-          {canRetry && <TextButton label={t('common.retry')} onPress={onRefresh} />}
         </View>
         {isDownloading && (
           <ProgressBar label={t('account.offlineCopy.progress')} progress={progress} />

@@ -1,6 +1,5 @@
 import {
   getStanding,
-  LETTERS,
   type Restaurant,
   type RestaurantDetail,
   type Standing,
@@ -28,6 +27,9 @@ const FAQ_BY_STANDING: Record<Standing, FaqId> = {
   Unlisted: 'coverage',
 };
 
+/** Their badges keep the English of the card in the window. StatusBanner covers Closed and Unlisted. */
+const WORDED_GRADES: Standing[] = ['Pending', 'NotYetGraded', 'None'];
+
 interface HeaderCardProps {
   restaurant: Restaurant;
   /** Undefined while the API is loading it. */
@@ -42,8 +44,7 @@ export function HeaderCard({ restaurant, detail }: HeaderCardProps) {
   const standingFaqId = FAQ_BY_STANDING[standing];
   const faqId = standingFaqId === 'scores' && restaurant.caution ? 'newerScore' : standingFaqId;
   const subtitle = joinFacts([formatCuisine(t, restaurant.cuisine), restaurant.neighborhood]);
-  // A badge without a letter keeps the English words of the card in the window.
-  const needsBadgeTranslation = language !== 'en' && !LETTERS.some(letter => letter === standing);
+  const needsBadgeTranslation = language !== 'en' && WORDED_GRADES.includes(standing);
 
   return (
     <Card>
