@@ -1,21 +1,21 @@
-import about from './about.json';
-import account from './account.json';
-import common from './common.json';
-import cuisines from './cuisines.json';
-import detail from './detail.json';
-import errors from './errors.json';
-import favorites from './favorites.json';
-import feed from './feed.json';
-import filters from './filters.json';
-import format from './format.json';
-import hours from './hours.json';
-import mail from './mail.json';
-import record from './record.json';
-import report from './report.json';
-import results from './results.json';
-import search from './search.json';
-import updates from './updates.json';
-import violations from './violations.json';
+import about from './about.json' with { type: 'json' };
+import account from './account.json' with { type: 'json' };
+import common from './common.json' with { type: 'json' };
+import cuisines from './cuisines.json' with { type: 'json' };
+import detail from './detail.json' with { type: 'json' };
+import errors from './errors.json' with { type: 'json' };
+import favorites from './favorites.json' with { type: 'json' };
+import feed from './feed.json' with { type: 'json' };
+import filters from './filters.json' with { type: 'json' };
+import format from './format.json' with { type: 'json' };
+import hours from './hours.json' with { type: 'json' };
+import mail from './mail.json' with { type: 'json' };
+import record from './record.json' with { type: 'json' };
+import report from './report.json' with { type: 'json' };
+import results from './results.json' with { type: 'json' };
+import search from './search.json' with { type: 'json' };
+import updates from './updates.json' with { type: 'json' };
+import violations from './violations.json' with { type: 'json' };
 
 export default {
   about,
