@@ -29,6 +29,7 @@ const JOURNEYS = {
     logIn: 'Entrar',
     wrongPassword: 'Ese correo y esa contraseña no coinciden.',
     enableAlerts: 'Activar alertas',
+    confirm: 'Confirmar mi correo',
     confirmationSubject: 'Confirma tu correo para las alertas de Placard',
     alertSubject: "Vesparello's Pizza: Clausurado",
   },
@@ -48,6 +49,7 @@ const JOURNEYS = {
     logIn: '登录',
     wrongPassword: '邮箱和密码不匹配。',
     enableAlerts: '开启提醒',
+    confirm: '确认我的邮箱',
     confirmationSubject: '确认邮箱以接收 Placard 提醒',
     alertSubject: "Vesparello's Pizza：被勒令停业",
   },
@@ -100,7 +102,11 @@ for (const [locale, words] of Object.entries(JOURNEYS)) {
       await getButton(page, words.enableAlerts).click();
       const confirmation = await takeMailedLink(testEnv, '/confirm-email');
       expect(confirmation.message.subject).toBe(words.confirmationSubject);
-      await Promise.all([page.waitForResponse('**/me/email/confirm'), page.goto(confirmation.url)]);
+      await page.goto(confirmation.url);
+      await Promise.all([
+        page.waitForResponse('**/me/email/confirm'),
+        getButton(page, words.confirm).click(),
+      ]);
 
       addClosure(testEnv, testEnv.city.gradeA);
       await testEnv.runImport();

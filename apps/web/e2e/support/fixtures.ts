@@ -4,8 +4,8 @@ import { test as base, expect } from '@playwright/test';
 
 export { expect };
 
-/** Chromium logs this for every failed request, including those that a test fails on purpose. */
-const NETWORK_LOG_PATTERN = /^Failed to load resource/;
+/** Logged for every failed request and every blocked service worker, which tests cause on purpose. */
+const EXPECTED_LOG_PATTERN = /^(Failed to load resource|Service Worker registration blocked)/;
 
 export const test = base.extend({
   serverEnv: [{}, { option: true }],
@@ -41,7 +41,7 @@ export const test = base.extend({
     page.on('pageerror', error => consoleProblems.push(error.message));
     page.on('console', message => {
       const isProblem = ['error', 'warning'].includes(message.type());
-      if (isProblem && !NETWORK_LOG_PATTERN.test(message.text()))
+      if (isProblem && !EXPECTED_LOG_PATTERN.test(message.text()))
         consoleProblems.push(message.text());
     });
     await use(page);
