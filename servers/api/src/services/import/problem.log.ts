@@ -9,6 +9,8 @@ const MAX_UNREADABLE_SHARE = 0.01;
 export function createProblemLog(getLine: () => number) {
   const rowProblems: string[] = [];
   const cellProblemsByColumn = new Map<Column, string[]>();
+  /** A restaurant's cell repeats on each of its rows, and is logged for the first. */
+  const cellWarnings = new Map<string, string>();
   let ambiguousDate: string | undefined;
   let hasMonthFirstDate = false;
 
@@ -19,6 +21,7 @@ export function createProblemLog(getLine: () => number) {
 
     addUnreadableCell(column: Column, problem: string) {
       appendToGroup(cellProblemsByColumn, column, formatProblem(problem));
+      if (!cellWarnings.has(problem)) cellWarnings.set(problem, formatProblem(problem));
     },
 
     addDateText(text: string) {
@@ -57,9 +60,10 @@ export function createProblemLog(getLine: () => number) {
 
     listWarnings: () => [
       ...rowProblems.map(problem => `${problem} The row is skipped, and removes nothing.`),
-      ...[...cellProblemsByColumn.values()]
-        .flat()
-        .map(problem => `${problem} It is read as blank.`),
+      ...Array.from(
+        cellWarnings.values(),
+        problem => `${problem} It is read as blank on every line.`,
+      ),
     ],
   };
 }
