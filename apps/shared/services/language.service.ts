@@ -1,5 +1,5 @@
 import { type Language, LANGUAGES, selectLanguage } from '@placard/domain';
-import { createTranslator } from '@placard/messages';
+import { createTranslator, type Translate } from '@placard/messages';
 import { createStore } from 'zustand';
 import type { StateStorage } from 'zustand/middleware';
 import type { Device } from '../types';
@@ -15,7 +15,10 @@ export function createLanguageService(storage: StateStorage, { locale }: Pick<De
     initialState: { choice: 'system' },
     isValid: ({ choice }) => LANGUAGE_CHOICES.includes(choice),
   });
-  const store = createStore(() => ({ language: 'en' as Language, t: createTranslator('en', {}) }));
+  const store = createStore<{ language: Language; t: Translate }>(() => ({
+    language: 'en',
+    t: createTranslator('en', {}),
+  }));
   let requestCount = 0;
 
   const resolveChoice = (choice: LanguageChoice) =>

@@ -1,4 +1,4 @@
-import { BAND_RANGES, type Letter, LETTERS } from '@placard/domain';
+import { BAND_RANGES, LETTERS } from '@placard/domain';
 import { StyleSheet, View } from 'react-native';
 import { AppText, GradeBadge } from '../../components';
 import { SPACING } from '../../constants';

@@ -60,10 +60,10 @@ export function openCityPortal(settings: Settings['city']): CitySource {
     try {
       yield* downloadWithRetries(new URL(path, settings.url), 1);
     } catch (error) {
-      const timeoutError = new Error(`it exceeded the timeout of ${settings.timeoutMs / 1000} s`);
-      throw new Error("The download from the city's portal failed", {
-        cause: deadline.aborted ? timeoutError : error,
-      });
+      const outcome = deadline.aborted
+        ? `exceeded its timeout of ${settings.timeoutMs / 1000} s`
+        : 'failed';
+      throw new Error(`The download from the city's portal ${outcome}`, { cause: error });
     }
   }
 

@@ -15,7 +15,7 @@ import {
   sendJson,
 } from './route.helpers';
 
-const { Page, Reply } = schemas;
+const { Reply } = schemas;
 const tags = ['Restaurants'];
 const params = Type.Object({ id: schemas.IdSchema });
 
