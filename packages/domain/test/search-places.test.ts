@@ -117,6 +117,26 @@ describe('a venue', async () => {
   ])('"%s" ranks %s first', (q, expectedKey) => expect(search(q).keys[0]).toBe(expectedKey));
 });
 
+test('near a venue, the streets around it count as inside', async () => {
+  const search = await buildSearch({
+    stall: { ...chelsea, building: '75', street: '9 AVENUE' },
+    neighbor: { ...chelsea, cuisine: 'Thai' },
+  });
+  expect(search('thai near chelsea market').interpretation).toMatchObject({
+    place: { kind: 'landmark' },
+    matchCount: 1,
+  });
+});
+
+test('a chain with no branch on a street lists the nearest to it first', async () => {
+  const search = await buildSearch({
+    far: { ...bedStuy, name: "MCTANSY'S" },
+    near: { ...woodside, name: "MCTANSY'S" },
+    other: { ...astoria, street: 'STEINWAY STREET' },
+  });
+  expect(search('mctansys steinway st').keys).toEqual(['near', 'far']);
+});
+
 describe('with a position', async () => {
   const position = { lat: timesSquare.lat, lng: timesSquare.lng };
   const search = await buildSearch({

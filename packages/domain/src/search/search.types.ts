@@ -18,6 +18,8 @@ export interface Region {
   rows: Int32Array;
   containsRow: (row: number) => boolean;
   centers: Position[];
+  /** For a venue: the venue with the streets around it, which "near" means. */
+  surroundings?: Region;
 }
 
 /** For each street id that the typed words can mean, the cost of that reading. */

@@ -96,13 +96,13 @@ export function createRegionIndex(columns: SearchColumns) {
   function createLandmarkRegion(landmark: Landmark): Region {
     const { name, position } = landmark;
     const venueRows = listVenueRows(landmark);
-    if (venueRows.length > 0)
-      return createRowSetRegion({ kind: 'venue', name }, position, venueRows);
-    return createRowSetRegion(
-      { kind: 'landmark', name },
-      position,
-      listRowsWithin(columns, position, LANDMARK_RADIUS_METERS),
-    );
+    const nearbyRows = listRowsWithin(columns, position, LANDMARK_RADIUS_METERS);
+    const surroundings = createRowSetRegion({ kind: 'landmark', name }, position, [
+      ...venueRows,
+      ...nearbyRows,
+    ]);
+    if (venueRows.length === 0) return surroundings;
+    return { ...createRowSetRegion({ kind: 'venue', name }, position, venueRows), surroundings };
   }
 
   const places = [...LANDMARKS, ...AREAS];
@@ -165,12 +165,23 @@ export function createRegionIndex(columns: SearchColumns) {
     );
   }
 
+  /** Returns the busiest of `streets` as a region. */
+  function findStreet(streets: StreetCosts): Region | undefined {
+    const countRows = (streetId: number) => terms.street.getRows(streetId).length;
+    const [streetId = 0] = Array.from(streets.keys()).sort((a, b) => countRows(b) - countRows(a));
+    const rows = terms.street.getRows(streetId);
+    const [center] = estimateCenters(rows);
+    const name = terms.street.terms[streetId]!.toUpperCase();
+    return center && createRowSetRegion({ kind: 'street', name }, center, Array.from(rows));
+  }
+
   const getZipRegion = memoize((zip: string) => createAreaRegion('zip', zip));
 
   return {
     listPlaces: (words: string[], borough?: Borough) => listByKey(toKey(words), borough),
     findInexactPlace,
     findCorner,
+    findStreet,
     findZip: (zip: string) =>
       terms.zip.findTermId(zip) === undefined ? undefined : getZipRegion(zip),
     getBoroughRegion: memoize((borough: Borough) => createAreaRegion('borough', borough)),

@@ -12,7 +12,11 @@ export function splitPlace(interpretation: Interpretation, regions: RegionIndex)
     regions
       .listPlaces(placeWords, borough)
       .forEach((region, index) =>
-        splits.push({ what: otherWords, region, cost: splitCost + index }),
+        splits.push({
+          what: otherWords,
+          region: (otherWords[otherWords.length - 1] === 'near' && region.surroundings) || region,
+          cost: splitCost + index,
+        }),
       );
   }
 

@@ -7,7 +7,12 @@ import type { Interpretation } from '../search.types';
 import { splitLocality } from './locality.parser';
 import { extractSearchText, splitPhone } from './pasted.text';
 import { splitInexactPlace, splitPlace } from './place.parser';
-import { separateAddressWords, splitStreet, splitUnknownAddress } from './street.parser';
+import {
+  separateAddressWords,
+  splitStreet,
+  splitUnknownAddress,
+  widenStreet,
+} from './street.parser';
 
 // These limits bound the time that one query can take.
 const MAX_WORDS = 24;
@@ -82,9 +87,11 @@ export function createQueryParser(streets: StreetIndex, regions: RegionIndex) {
         ...otherSplits,
       ].map(completeInterpretation),
       listInexactInterpretations: () =>
-        [...splitInexactPlace(lastStage, regions), ...splitUnknownAddress(lastStage)].map(
-          completeInterpretation,
-        ),
+        [
+          ...splitInexactPlace(lastStage, regions),
+          ...splitUnknownAddress(lastStage),
+          ...(addresses.length > 0 ? [] : widenStreet(otherSplits, regions)),
+        ].map(completeInterpretation),
     };
   };
 }

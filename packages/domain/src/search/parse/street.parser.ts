@@ -101,6 +101,15 @@ export function splitStreet(
   ];
 }
 
+/** Reads the street of a name as a region, so that a branch near it is found if none is on it. */
+export function widenStreet(splits: Interpretation[], regions: RegionIndex): Interpretation[] {
+  const [split] = splits
+    .filter(({ what, streets, region }) => what.length > 0 && streets && !region)
+    .sort((a, b) => a.what.length - b.what.length);
+  const region = split?.streets && regions.findStreet(split.streets);
+  return region ? [{ what: split.what, region, cost: split.cost + COST.otherAddress }] : [];
+}
+
 /** Reads a name before a house number whose street is not on file. */
 export function splitUnknownAddress({ what }: Interpretation): Interpretation[] {
   const index = what.findIndex((word, wordIndex) => wordIndex > 0 && HOUSE_NUMBER.test(word));
