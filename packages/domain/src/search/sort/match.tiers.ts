@@ -7,22 +7,26 @@ const GOOD_MARGIN = COST.unfinishedLast;
 
 export const isSimilar = ({ wordCost }: Pick<Match, 'wordCost'>) => wordCost >= SIMILAR_WORD_COST;
 
-/** Splits matches into the tiers that are listed one after another. Each row appears once. */
-export function groupIntoTiers([best, ...alternatives]: MatchedInterpretation[]) {
-  const tiers = {
-    good: [] as Match[],
-    /** Unfinished or reordered words, or another interpretation. */
-    weak: [] as Match[],
-    /** Good matches outside the region. */
-    nearby: [] as Match[],
-    /** Matches of another interpretation, outside the place. */
-    elsewhere: [] as Match[],
-    similar: [] as Match[],
-  };
-  if (!best) return tiers;
+export interface Tiers {
+  good: Match[];
+  /** Unfinished or reordered words, or another interpretation. */
+  weak: Match[];
+  /** Good matches outside the region. */
+  nearby: Match[];
+  /** Matches of another interpretation, outside the place. */
+  elsewhere: Match[];
+  similar: Match[];
+}
 
-  const { matches } = best;
-  const { region, streets } = best.interpretation;
+/** Returns the lowest word cost of the matches. */
+function addBestMatches(tiers: Tiers, { interpretation, matches }: MatchedInterpretation): number {
+  const { what, region, streets } = interpretation;
+  // A region alone matches exactly its rows, and a borough has over 10,000.
+  if (what.length === 0 && !streets && matches.length === region?.rows.length) {
+    tiers.good = matches;
+    return 0;
+  }
+
   const minWordCost = matches.reduce(
     (min, { wordCost }) => (wordCost < min ? wordCost : min),
     Infinity,
@@ -38,11 +42,19 @@ export function groupIntoTiers([best, ...alternatives]: MatchedInterpretation[])
     if (match.wordCost <= maxGoodCost) (isInside ? tiers.good : tiers.nearby).push(match);
     else if (isInside) (isSimilar(match) ? tiers.similar : tiers.weak).push(match);
   }
+  return minWordCost;
+}
+
+/** Splits matches into the tiers that are listed one after another. Each row appears once. */
+export function groupIntoTiers([best, ...alternatives]: MatchedInterpretation[]): Tiers {
+  const tiers: Tiers = { good: [], weak: [], nearby: [], elsewhere: [], similar: [] };
+  if (!best) return tiers;
+  const minWordCost = addBestMatches(tiers, best);
   if (alternatives.length === 0) return tiers;
 
   const alternativesByRow = new Map<number, Match>();
-  for (const { interpretation, matches: otherMatches } of alternatives) {
-    for (const { row, wordCost, cost } of otherMatches) {
+  for (const { interpretation, matches } of alternatives) {
+    for (const { row, wordCost, cost } of matches) {
       if (alternativesByRow.has(row) || interpretation.region?.containsRow(row) === false) continue;
       alternativesByRow.set(row, {
         row,
@@ -51,7 +63,10 @@ export function groupIntoTiers([best, ...alternatives]: MatchedInterpretation[])
       });
     }
   }
-  for (const tier of Object.values(tiers)) tier.forEach(({ row }) => alternativesByRow.delete(row));
+  for (const tier of [tiers.good, tiers.weak, tiers.nearby, tiers.similar]) {
+    for (let index = 0; index < tier.length; index++) alternativesByRow.delete(tier[index]!.row);
+  }
+  const { region, streets } = best.interpretation;
   alternativesByRow.forEach(match => {
     const isInside = !streets && (!region || region.containsRow(match.row));
     if (isSimilar(match)) tiers.similar.push(match);
@@ -59,5 +74,3 @@ export function groupIntoTiers([best, ...alternatives]: MatchedInterpretation[])
   });
   return tiers;
 }
-
-export type Tiers = ReturnType<typeof groupIntoTiers>;
