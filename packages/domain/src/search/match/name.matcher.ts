@@ -14,11 +14,16 @@ const MIN_KEY_TYPO_LENGTH = 7;
 const MAX_SPLIT_INDEX = 12;
 const MAX_RESPACED_WORDS = 5;
 const MIN_CHAIN_BRANCHES = 3;
-/** A word in more names than this does not point at any restaurant. */
-const MAX_DISTINCTIVE_ROWS = 700;
-const MAX_DISTINCTIVE_WORDS = 3;
+/** With words missing, only the rarest words are followed, up to this many names in all. */
+const MAX_DISTINCTIVE_ROWS = 500;
 
 const countRows = (lists: Int32Array[]) => lists.reduce((sum, rows) => sum + rows.length, 0);
+
+function collectRows(lists: Int32Array[]): Set<number> {
+  const rows = new Set<number>();
+  for (const list of lists) list.forEach(row => rows.add(row));
+  return rows;
+}
 
 /** Finds the restaurants whose name or cuisine matches a list of typed words. */
 export function createNameMatcher(columns: SearchColumns) {
@@ -69,19 +74,18 @@ export function createNameMatcher(columns: SearchColumns) {
   /** Adds the names that have most of the words, or that consist only of some of them. */
   function addSomeWords(matches: MatchSet, expansions: WordExpansion[]) {
     const postings = listRequiredPostings(expansions);
-    const distinctive = postings.filter(
-      ({ rowCount }) => rowCount > 0 && rowCount <= MAX_DISTINCTIVE_ROWS,
-    );
-    for (const rows of distinctive.slice(0, MAX_DISTINCTIVE_WORDS).flatMap(({ lists }) => lists)) {
-      rows.forEach(row => {
-        const match = alignName(row, expansions, postings.length - 1);
-        if (!match) return;
-        const { coversName, isSpelledRight, missingCount } = match;
-        const hasHalf = missingCount * 2 <= postings.length;
-        if (isSpelledRight ? coversName || hasHalf : missingCount * 2 < postings.length)
-          matches.add(match);
-      });
-    }
+    const candidates = matches.candidateRows && collectRows(matches.candidateRows);
+    let remainingRowCount = MAX_DISTINCTIVE_ROWS;
+    const distinctive = postings.filter(({ rowCount }) => (remainingRowCount -= rowCount) >= 0);
+    collectRows(distinctive.flatMap(({ lists }) => lists)).forEach(row => {
+      if (candidates && !candidates.has(row)) return;
+      const match = alignName(row, expansions, postings.length - 1);
+      if (!match) return;
+      const { coversName, isSpelledRight, missingCount } = match;
+      const hasHalf = missingCount * 2 <= postings.length;
+      if (isSpelledRight ? coversName || hasHalf : missingCount * 2 < postings.length)
+        matches.add(match);
+    });
   }
 
   /** Adds the names that match when spaces are ignored: "mc donalds", "difara", "burgerkng". */
