@@ -35,18 +35,26 @@ function buildPostings({ terms, termIds, rowStarts }: TermColumnData) {
   return { starts, rows };
 }
 
-/** A term column with its inverted index. */
+/** A term column with its inverted index, which is built on the first lookup of rows. */
 export class TermColumn implements TermColumnData {
   readonly terms: string[];
   readonly termIds: Int32Array;
   readonly rowStarts: Int32Array;
-  private readonly postings: ReturnType<typeof buildPostings>;
+  private postings?: ReturnType<typeof buildPostings>;
 
   constructor(data: TermColumnData) {
     this.terms = data.terms;
     this.termIds = data.termIds;
     this.rowStarts = data.rowStarts;
-    this.postings = buildPostings(data);
+  }
+
+  private getPostings() {
+    return (this.postings ??= buildPostings(this));
+  }
+
+  /** Builds the inverted index now, so that no later lookup has to. */
+  buildIndex(): void {
+    this.getPostings();
   }
 
   findTermId(term: string): number | undefined {
@@ -56,13 +64,13 @@ export class TermColumn implements TermColumnData {
 
   /** Returns rows in ascending order, once for each occurrence of the term. */
   getRows(termId: number): Int32Array {
-    const { starts, rows } = this.postings;
+    const { starts, rows } = this.getPostings();
     return rows.subarray(starts[termId], starts[termId + 1]);
   }
 
   /** Returns the rows of the term ids from `start` up to `end`. */
   getRangeRows({ start, end }: { start: number; end: number }): Int32Array {
-    const { starts, rows } = this.postings;
+    const { starts, rows } = this.getPostings();
     return rows.subarray(starts[start], starts[end]);
   }
 

@@ -38,6 +38,10 @@ function getPlace(
 
 /** Returns the search function for `columns`. Its stages are parse, match, filter and sort. */
 export function createSearchEngine(columns: SearchColumns, readRestaurant: ReadRestaurant) {
+  // Most queries read all of these columns. Indexing them within one query would exceed a frame.
+  const { nameWords, nameKey, cuisine, street } = columns.terms;
+  for (const column of [nameWords, nameKey, cuisine, street]) column.buildIndex();
+
   const parseQuery = createQueryParser(
     createStreetIndex(columns.terms.street.terms),
     createRegionIndex(columns),
