@@ -9,15 +9,13 @@ export function splitPlace(interpretation: Interpretation, regions: RegionIndex)
   const { what, borough, cost } = interpretation;
   const splits: Interpretation[] = [];
   function addSplits(placeWords: string[], otherWords: string[], splitCost: number) {
-    regions
-      .listPlaces(placeWords, borough)
-      .forEach((region, index) =>
-        splits.push({
-          what: otherWords,
-          region: (otherWords[otherWords.length - 1] === 'near' && region.surroundings) || region,
-          cost: splitCost + index,
-        }),
-      );
+    regions.listPlaces(placeWords, borough).forEach((region, index) =>
+      splits.push({
+        what: otherWords,
+        region: (otherWords[otherWords.length - 1] === 'near' && region.surroundings) || region,
+        cost: splitCost + index,
+      }),
+    );
   }
 
   for (let count = Math.min(what.length, MAX_PLACE_WORDS); count > 0; count--) {
