@@ -6,7 +6,7 @@ const MIN_INSPECTIONS = 2;
 const MIN_RESTAURANTS = 30;
 
 /** A group's average is the mean of its restaurants' averages, so each restaurant counts once. */
-export function createComparisonQuery({ rowCount, terms, numbers }: IndexColumns) {
+export function createComparisonQuery({ terms, numbers }: IndexColumns) {
   const { scoreSum, scoreCount } = numbers;
 
   function getGroupAverage(rows: Int32Array): number | null {
@@ -20,13 +20,16 @@ export function createComparisonQuery({ rowCount, terms, numbers }: IndexColumns
     return restaurantCount >= MIN_RESTAURANTS ? Math.round(sum / restaurantCount) : null;
   }
 
-  const cityAverage = getGroupAverage(new Int32Array(rowCount).map((_, row) => row));
+  const getCityAverage = memoize<void, number | null>(() =>
+    getGroupAverage(terms.listed.findRows('listed')),
+  );
   const getCuisineAverage = memoize((cuisine: string) =>
     getGroupAverage(terms.cuisine.findRows(cuisine)),
   );
 
   return function getComparison(row: number, cuisine: string | null): ScoreComparison | null {
     const inspectionCount = scoreCount[row]!;
+    const cityAverage = getCityAverage();
     if (inspectionCount < MIN_INSPECTIONS || cityAverage === null) return null;
     return {
       inspectionCount,
