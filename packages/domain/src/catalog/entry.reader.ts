@@ -1,4 +1,4 @@
-import { findLowerBound, memoize } from '../core';
+import { findTextIndex, memoize } from '../core';
 import { getEventDetails, listPoorScoreEvents } from '../records';
 import type { GradeEvent, Inspection } from '../schemas';
 import type { CatalogData } from './catalog.data';
@@ -17,7 +17,7 @@ export function createEntryReader({
   );
 
   function findRow(id: string): number | undefined {
-    const row = findLowerBound(encodedEntries, encodedEntry => encodedEntry >= id);
+    const row = findTextIndex(encodedEntries, id);
     const encodedEntry = encodedEntries[row];
     return encodedEntry !== undefined && getEncodedId(encodedEntry) === id ? row : undefined;
   }
@@ -50,8 +50,9 @@ export function createEntryReader({
 
   const readEvents = memoize((row: number): GradeEvent[] => {
     const restaurant = readRestaurant(row);
-    const history = readInspections(row);
-    return [...readEntry(row).events, ...listPoorScoreEvents(history)].map(event => ({
+    const entry = readEntry(row);
+    const history = toInspections(entry, descriptionsById);
+    return [...entry.events, ...listPoorScoreEvents(history)].map(event => ({
       ...event,
       ...getEventDetails(event, history),
       stillClosed: event.stillClosed && restaurant.status === 'closed',

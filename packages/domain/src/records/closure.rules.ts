@@ -1,4 +1,4 @@
-import { daysOf, isClosing, isReopening, type Visit } from './visit.rules';
+import { daysOf, isClosing, isReclosing, isReopening, type Visit } from './visit.rules';
 
 interface ClosureStep {
   kind: 'closed' | 'reopened';
@@ -30,5 +30,5 @@ export function closureSteps(history: readonly Visit[]): ClosureStep[] {
 
 /** A "re-closed" continues a closure even if its first day is no longer on file. */
 export function continuesClosure({ kind, visit, continues }: ClosureStep): boolean {
-  return kind === 'closed' && (continues || /re-?closed/i.test(visit.action ?? ''));
+  return kind === 'closed' && (continues || isReclosing(visit));
 }

@@ -1,6 +1,6 @@
 import { BAND_FLOORS } from '../core';
 import type { Inspection } from '../schemas';
-import { isAwarded, isClosing, isReopening } from './visit.rules';
+import { isAwarded, isClosing, isReclosing, isReopening } from './visit.rules';
 
 /** The city writes a type as "program / kind". The first pattern that matches wins. */
 const TYPE_PATTERNS = [
@@ -30,7 +30,7 @@ type InspectionAction = 'reopened' | 'keptClosed' | 'closed' | 'cited' | 'noViol
 export function getInspectionAction(inspection: Inspection): InspectionAction | null {
   const action = inspection.action ?? '';
   if (isReopening(inspection)) return 'reopened';
-  if (isClosing(inspection)) return /re-?closed/i.test(action) ? 'keptClosed' : 'closed';
+  if (isClosing(inspection)) return isReclosing(inspection) ? 'keptClosed' : 'closed';
   // Some inspections list violations under the action "No violations were recorded".
   if (inspection.violations.length > 0 || /cited/i.test(action)) return 'cited';
   return /no violations/i.test(action) ? 'noViolations' : null;

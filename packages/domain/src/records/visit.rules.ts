@@ -25,6 +25,8 @@ export function gradeWeight(grade: Grade | null): number {
 
 export const isClosing = ({ action }: Pick<Visit, 'action'>) => /closed/i.test(action ?? '');
 
+export const isReclosing = ({ action }: Pick<Visit, 'action'>) => /re-?closed/i.test(action ?? '');
+
 export const isReopening = ({ action }: Pick<Visit, 'action'>) => /re-?opened/i.test(action ?? '');
 
 /** These visits look at little or follow a known failure, so a low score vouches for nothing. */

@@ -6,18 +6,22 @@ export const CLOSED = 'Establishment Closed by DOHMH.';
 export const RECLOSED = 'Establishment re-closed by DOHMH.';
 export const REOPENED = 'Establishment re-opened by DOHMH.';
 
+export const DEFAULT_IDENTITY = {
+  id: '1',
+  name: 'DROWSY HERON',
+  building: '900',
+  street: 'GRAND CONCOURSE',
+  borough: 'Bronx',
+  zip: '10451',
+  phone: null,
+  cuisine: null,
+  lat: null,
+  lng: null,
+};
+
 export function buildListing(fields = {}) {
   return {
-    id: '1',
-    name: 'DROWSY HERON',
-    building: '900',
-    street: 'GRAND CONCOURSE',
-    borough: 'Bronx',
-    zip: '10451',
-    phone: null,
-    cuisine: null,
-    lat: null,
-    lng: null,
+    ...DEFAULT_IDENTITY,
     neighborhood: null,
     currentGrade: 'A',
     gradeDate: '2026-01-05',

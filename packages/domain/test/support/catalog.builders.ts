@@ -5,6 +5,7 @@ import {
   openCatalog,
   toInspectionEntry,
 } from '../../src/catalog';
+import { DEFAULT_IDENTITY } from './builders';
 
 const HEADER = {
   version: 'v1',
@@ -16,16 +17,7 @@ const HEADER = {
 /** `history` is a result of `buildHistory`, whose visits may have `citations` and a `revision`. */
 export function buildEntry({ history = [], ...fields } = {}) {
   return {
-    id: '1',
-    name: 'DROWSY HERON',
-    building: '900',
-    street: 'GRAND CONCOURSE',
-    borough: 'Bronx',
-    zip: '10451',
-    phone: null,
-    cuisine: null,
-    lat: null,
-    lng: null,
+    ...DEFAULT_IDENTITY,
     nta: null,
     listed: true,
     updatedAt: HEADER.lastRefreshedAt,
