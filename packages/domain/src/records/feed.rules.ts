@@ -73,10 +73,10 @@ export function getEventDetails(
   event: EventFields,
   history: readonly Inspection[],
 ): Pick<GradeEvent, 'closure' | 'finding'> {
-  const summarize = (date?: CalendarDate | null) => (date ? summarizeDay(history, date) : null);
-  if (event.kind === 'poorScore') return { closure: null, finding: summarize(event.date) };
+  const summarizeDate = (date?: CalendarDate | null) => (date ? summarizeDay(history, date) : null);
+  if (event.kind === 'poorScore') return { closure: null, finding: summarizeDate(event.date) };
   if (event.kind === 'graded')
-    return { closure: null, finding: summarize(findGradeDate(event, history)) };
+    return { closure: null, finding: summarizeDate(findGradeDate(event, history)) };
   const closure = findClosure(event.kind, history);
-  return { closure, finding: summarize(closure?.startDate) };
+  return { closure, finding: summarizeDate(closure?.startDate) };
 }

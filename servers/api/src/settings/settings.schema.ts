@@ -10,7 +10,7 @@ const origin = (env: string) =>
   text(env, 'an origin such as https://placard.example', '^https?://[\\w.:[\\]-]+/?$');
 const count = (env?: string) =>
   Type.Integer({ env, minimum: 1, description: 'a whole number above 0' });
-const percent = (env: string) =>
+const createPercentSchema = (env: string) =>
   Type.Integer({ env, minimum: 1, maximum: 100, description: 'a whole number from 1 to 100' });
 
 const Allowance = Type.Object({ count: count(), minutes: count() });
@@ -73,8 +73,8 @@ export const SettingsSchema = Type.Object({
     logoUrl: Type.Optional(webAddress('PLACES_LOGO_URL')),
     starsUrl: Type.Optional(webAddress('PLACES_STARS_URL')),
     dailyBudget: count('PLACES_DAILY_BUDGET'),
-    clientPercentPerHour: percent('PLACES_CLIENT_PERCENT_PER_HOUR'),
-    clientPercentPerDay: percent('PLACES_CLIENT_PERCENT_PER_DAY'),
+    clientPercentPerHour: createPercentSchema('PLACES_CLIENT_PERCENT_PER_HOUR'),
+    clientPercentPerDay: createPercentSchema('PLACES_CLIENT_PERCENT_PER_DAY'),
     timeoutMs: count(),
   }),
   apple: Type.Object({

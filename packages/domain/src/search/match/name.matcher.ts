@@ -119,7 +119,7 @@ export function createNameMatcher(columns: SearchColumns) {
   function listRespacings(words: string[]): string[][] {
     const isKnown = (word: string) => nameWords.findTermId(word) !== undefined;
     return words.flatMap((word, index) => {
-      const replace = (count: number, parts: string[]) => [
+      const replaceWords = (count: number, parts: string[]) => [
         ...words.slice(0, index),
         ...parts,
         ...words.slice(index + count),
@@ -134,8 +134,8 @@ export function createNameMatcher(columns: SearchColumns) {
       return [
         ...splits
           .filter(parts => parts.every(part => part.length > 1 && isKnown(part)))
-          .map(parts => replace(1, parts)),
-        ...joined.filter(parts => parts.every(isKnown)).map(parts => replace(2, parts)),
+          .map(parts => replaceWords(1, parts)),
+        ...joined.filter(parts => parts.every(isKnown)).map(parts => replaceWords(2, parts)),
       ];
     });
   }
