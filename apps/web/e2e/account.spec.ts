@@ -11,6 +11,12 @@ import {
 } from './support/actions';
 import { expect, test } from './support/fixtures';
 
+test("Sign In shows the app's mark and what an account is for", async ({ page }) => {
+  await page.goto('/sign-in');
+  await expect(page.getByRole('img', { name: 'Placard' })).toBeVisible();
+  await expect(getText(page, 'Follow your favorites')).toBeVisible();
+});
+
 test('a wrong password shows an error and is not treated as an expired session', async ({
   page,
   member,

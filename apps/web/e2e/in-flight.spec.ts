@@ -7,6 +7,7 @@ import {
   goBack,
   holdRequests,
   logIn,
+  openTab,
   submitLogin,
   submitSearch,
 } from './support/actions';
@@ -47,8 +48,13 @@ test('Cancel during Log in leaves the visitor signed out', async ({ page, testEn
 test('a double tap on Save saves', async ({ page, testEnv, member }) => {
   await logIn(page, member);
   await page.goto('/r/90000001');
-  await getButton(page, 'Save').dblclick({ delay: 40 });
-  await expect(getButton(page, 'Turn on alerts')).toBeVisible();
+  // With a fixed clock, the two taps are a double tap however slowly the page renders between them.
+  await page.clock.setFixedTime(testEnv.clock());
+  await getButton(page, 'Save').click();
+  await getButton(page, 'Saved').click();
+  await goBack(page);
+  await openTab(page, 'Favorites');
+  await expect(getAllRows(page)).toHaveCount(1);
   expect(testEnv.api.requests).not.toContain('DELETE /favorites/90000001');
 });
 

@@ -65,9 +65,14 @@ test('an expired reset link says so before a password is typed', async ({ page }
   await expect(getText(page, 'That link has expired or was already used.')).toBeVisible();
 });
 
-test('Back to Sign In opens Sign In after an expired reset link', async ({ page, member }) => {
+test('an expired reset link leads to a new one', async ({ page }) => {
   await page.goto('/reset-password?token=expired');
   await getButton(page, 'Send a new link').click();
+  await expect(getButton(page, 'Send reset link')).toBeVisible();
+});
+
+test('Back to Sign In opens Sign In when it is not in the stack', async ({ page, member }) => {
+  await page.goto('/forgot-password');
   await getField(page, 'Email').fill(member.email);
   await getButton(page, 'Send reset link').click();
   await getButton(page, 'Back to Sign In').click();

@@ -1,6 +1,7 @@
+import { ServerResponse } from 'node:http';
 import { addDowngrade } from '@placard/dev/support/api.client';
 import { BLOCK_COUNT, decodePart } from '@placard/domain/catalog';
-import { expect } from 'vitest';
+import { expect, onTestFinished, vi } from 'vitest';
 import { getCatalogChanges } from '../src/services/catalog/part.service';
 import { test } from './support/fixtures';
 
@@ -75,4 +76,17 @@ test('a client without gzip gets the same block', async ({ callApi }) => {
   });
   expect(plain.headers.get('content-encoding')).toBeNull();
   expect(plain.text).toBe((await callApi('GET /catalog/blocks/2')).text);
+});
+
+// A socket keeps its body until the client reads it, so a copy for each request would be unbounded.
+test('uncompressed downloads of a block share one buffer', async ({ callApi }) => {
+  const endSpy = vi.spyOn(ServerResponse.prototype, 'end');
+  onTestFinished(() => endSpy.mockRestore());
+  const headers = { 'accept-encoding': 'identity' };
+  await Promise.all(
+    Array.from({ length: 20 }, () => callApi('GET /catalog/blocks/0', { headers })),
+  );
+  const bodies = endSpy.mock.calls.map(([body]) => body).filter(Buffer.isBuffer);
+  expect(bodies).toHaveLength(20);
+  expect(new Set(bodies).size).toBe(1);
 });

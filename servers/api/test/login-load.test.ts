@@ -13,20 +13,26 @@ const logIn = (callApi, address, fields = {}) =>
     headers: { 'x-forwarded-for': address },
   });
 
+/** Waits until logins for `accountCount` accounts are each queued for hashing or refused. */
+async function waitForLogins(testEnv, accountCount) {
+  const sql = `SELECT FROM rate_limits WHERE key LIKE 'failedLoginsPerAccount%'`;
+  await waitUntil(async () => (await testEnv.db.query(sql)).rowCount === accountCount);
+  // The server's pool is idle once it has received that last write, after which the login is queued.
+  const { db } = testEnv.server.context;
+  await waitUntil(() => db.idleCount === db.totalCount);
+}
+
 const test = base.extend({
   /** Sends FLOOD_SIZE logins from one address, whose hashing is paused until `resume`. */
-  flood: async ({ callApi }, use) => {
+  flood: async ({ testEnv, callApi }, use) => {
     await callApi('POST /auth/signup', { body: CREDENTIALS });
     let resolveHash;
     const pausedHash = new Promise(resolve => (resolveHash = resolve));
     const hashSpy = vi.spyOn(bcrypt, 'hash').mockReturnValue(pausedHash);
-    let responseCount = 0;
     const requests = Array.from({ length: FLOOD_SIZE }, (_, index) =>
-      logIn(callApi, FLOOD_ADDRESS, { email: `other${index}@placard.example` }).then(
-        () => responseCount++,
-      ),
+      logIn(callApi, FLOOD_ADDRESS, { email: `other${index}@placard.example` }),
     );
-    await waitUntil(() => responseCount === FLOOD_SIZE - MAX_QUEUED_PER_CLIENT);
+    await waitForLogins(testEnv, FLOOD_SIZE);
     function resume() {
       resolveHash('');
       return Promise.all(requests);
@@ -43,14 +49,8 @@ test("another client's login waits for one of the flood's hashes", async ({
   flood,
 }) => {
   const compareSpy = vi.spyOn(bcrypt, 'compare');
-  const countAttempts = async () =>
-    (await testEnv.db.query(`SELECT FROM rate_limits WHERE key LIKE 'failedLoginsPerAccount%'`))
-      .rowCount;
   const response = logIn(callApi, '198.51.100.8');
-  await waitUntil(async () => (await countAttempts()) > FLOOD_SIZE);
-  // The server's pool is idle once it has received that last write, after which the login is queued.
-  const { db } = testEnv.server.context;
-  await waitUntil(() => db.idleCount === db.totalCount);
+  await waitForLogins(testEnv, FLOOD_SIZE + 1);
   await flood.resume();
   expect((await response).status).toBe(200);
   expect(compareSpy.mock.invocationCallOrder[0]).toBeLessThan(
@@ -58,9 +58,15 @@ test("another client's login waits for one of the flood's hashes", async ({
   );
 });
 
+test('a login past the queue limit gets a busy reply', async ({ flood }) => {
+  const responses = await flood.resume();
+  const busyResponses = responses.filter(({ error }) => error.message.includes('busy'));
+  expect(busyResponses).toHaveLength(FLOOD_SIZE - MAX_QUEUED_PER_CLIENT);
+});
+
 test('busy replies do not count as failed logins', async ({ callApi, flood }) => {
   for (let attempt = 0; attempt < 12; attempt++) {
-    expect((await logIn(callApi, FLOOD_ADDRESS)).error.message).toContain('busy');
+    expect((await logIn(callApi, FLOOD_ADDRESS)).status).toBe(429);
   }
   await flood.resume();
   expect((await logIn(callApi, FLOOD_ADDRESS)).status).toBe(200);
