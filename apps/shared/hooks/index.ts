@@ -1,4 +1,5 @@
 export * from './useBackgroundSync';
+export * from './useBadgeTranslation';
 export * from './useBottomInset';
 export * from './useCatalogDownload';
 export * from './useClearSearches';

@@ -11,6 +11,7 @@ import { formatShortDate } from './date.messages';
 import { formatBandScore } from './highlight.messages';
 import { joinFacts } from './list.messages';
 import { formatPoints } from './quantity.messages';
+import { formatShortGrade } from './standing.messages';
 import { formatPests, formatTheme, formatThemeList } from './theme.messages';
 import type { Translate } from './translator';
 
@@ -90,7 +91,7 @@ export function formatOngoingClosure(t: Translate, event: GradeEvent, today: Cal
     restaurant: { currentGrade },
   } = event;
   const date = formatShortDate(t, event.closure?.startDate ?? event.date, today);
-  const grade = currentGrade === 'Pending' ? t('feed.pending') : currentGrade;
+  const grade = formatShortGrade(t, currentGrade);
   return joinFacts([
     t(stillClosed ? 'feed.stillClosed' : 'feed.closed', { date }),
     isAwarded(currentGrade) && t(stillClosed ? 'feed.lastGradeShort' : 'feed.lastGrade', { grade }),

@@ -18,6 +18,11 @@ export function formatGrade(t: Translate, grade: Grade): string {
   return isLetter(grade) ? grade : formatStanding(t, grade);
 }
 
+/** "A", "Pending": an awarded `grade` after a label that already says it is a grade. */
+export function formatShortGrade(t: Translate, grade: Grade): string {
+  return grade === 'Pending' ? t('feed.pending') : grade;
+}
+
 export function formatClosure(t: Translate, { closedDate }: Pick<Listing, 'closedDate'>): string {
   return closedDate
     ? t('record.closedOn', { date: formatDate(t, closedDate) })

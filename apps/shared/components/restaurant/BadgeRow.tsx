@@ -1,9 +1,10 @@
 import { getStanding, type Listing, type Standing } from '@placard/domain';
-import { formatStanding, joinWithCommas } from '@placard/messages';
+import { joinWithCommas } from '@placard/messages';
 import type { ComponentType, ReactNode } from 'react';
 import { Pressable, type PressableProps, StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants';
-import { useLanguage, useTheme, useTranslate } from '../../contexts';
+import { useTheme, useTranslate } from '../../contexts';
+import { useBadgeTranslation } from '../../hooks';
 import { AppText } from '../base/AppText';
 import { GradeBadge } from './GradeBadge';
 
@@ -21,19 +22,14 @@ export interface BadgeRowProps extends Pick<
   children?: ReactNode;
 }
 
-/** Excludes `Closed` and `Unlisted`, which rows state in a line of their own. */
-const TRANSLATED_STANDINGS: Standing[] = ['Pending', 'NotYetGraded', 'None'];
-
 interface BadgeTranslationProps extends Pick<BadgeRowProps, 'labelParts'> {
   standing: Standing;
 }
 
 /** Translates the badge's English words, unless a line such as a grade change includes them. */
 function BadgeTranslation({ standing, labelParts }: BadgeTranslationProps) {
-  const t = useTranslate();
-  const language = useLanguage();
-  if (language === 'en' || !TRANSLATED_STANDINGS.includes(standing)) return null;
-  const translation = formatStanding(t, standing);
+  const translation = useBadgeTranslation(standing);
+  if (!translation) return null;
   // A part that equals `translation` is the badge's accessibility label, not a visible line.
   if (labelParts.some(part => part !== translation && part?.includes(translation))) return null;
   return <AppText variant="captionStrong">{translation}</AppText>;

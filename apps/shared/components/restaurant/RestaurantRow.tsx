@@ -6,6 +6,7 @@ import {
   formatDistanceFromPlace,
   formatHighlight,
   formatLocality,
+  formatShortGrade,
   formatStreetAddress,
   joinFacts,
   type SearchPlace,
@@ -41,7 +42,7 @@ function getDistanceLabel(
 function getLastGradeLabel(t: Translate, restaurant: Listing): string | null {
   const { currentGrade } = restaurant;
   if (getStanding(restaurant) !== 'Closed' || !isAwarded(currentGrade)) return null;
-  const grade = currentGrade === 'Pending' ? t('feed.pending') : currentGrade;
+  const grade = formatShortGrade(t, currentGrade);
   return t('common.lastGrade', { grade });
 }
 

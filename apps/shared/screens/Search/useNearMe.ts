@@ -1,4 +1,4 @@
-import { coarsen, isInCityBounds, metersApart, type Position } from '@placard/domain';
+import { coarsen, getDistanceMeters, isInCityBounds, type Position } from '@placard/domain';
 import { focusManager } from '@tanstack/react-query';
 import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { useServices } from '../../contexts';
@@ -18,8 +18,7 @@ function getNextState(state: NearMeState, result: PositionResult): NearMeState {
   if (typeof result === 'string') return { status: result };
   if (!isInCityBounds(result)) return { status: 'outsideCity' };
   const { position } = state;
-  const isUnmoved =
-    position && metersApart(result.lat - position.lat, result.lng - position.lng) < MIN_MOVE_METERS;
+  const isUnmoved = position && getDistanceMeters(position, result) < MIN_MOVE_METERS;
   return isUnmoved ? state : { status: 'on', position: coarsen(result) };
 }
 

@@ -24,6 +24,8 @@ export function createEntryReader({
 
   const readEntry = (row: number) => ENTRY_CODEC.decode(encodedEntries[row]!, dictionaries);
 
+  const readZip = (row: number) => decodeField(encodedEntries[row]!, 'zip', dictionaries);
+
   const readHistory = (row: number) =>
     decodeField(encodedEntries[row]!, 'inspections', dictionaries);
 
@@ -61,7 +63,15 @@ export function createEntryReader({
     }));
   });
 
-  return { findRow, findInspection, readEntry, readInspections, readRestaurant, readEvents };
+  return {
+    findRow,
+    findInspection,
+    readEntry,
+    readZip,
+    readInspections,
+    readRestaurant,
+    readEvents,
+  };
 }
 
 export type EntryReader = ReturnType<typeof createEntryReader>;

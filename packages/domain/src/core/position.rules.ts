@@ -4,9 +4,13 @@ const METERS_PER_DEGREE = 111_195;
 // Across one city the earth is flat enough: a degree of longitude has one length.
 const LONGITUDE_SCALE = Math.cos((40.72 * Math.PI) / 180);
 
-export function metersApart(latDelta: number, lngDelta: number): number {
+export function getOffsetMeters(latDelta: number, lngDelta: number): number {
   const east = lngDelta * LONGITUDE_SCALE;
   return Math.round(METERS_PER_DEGREE * Math.sqrt(latDelta * latDelta + east * east));
+}
+
+export function getDistanceMeters(from: Position, to: Position): number {
+  return getOffsetMeters(to.lat - from.lat, to.lng - from.lng);
 }
 
 export function positionOf({ lat, lng }: Record<keyof Position, number | null>): Position | null {

@@ -1,6 +1,6 @@
 import type { Borough, Position } from '../core/city.constants';
 import { appendToGroup } from '../core/collection.util';
-import { metersApart } from '../core/position.rules';
+import { getDistanceMeters } from '../core/position.rules';
 import { AREAS, NEIGHBORHOOD_ROWS } from './area.constants';
 
 /** A position farther than this from every candidate center has no neighborhood among them. */
@@ -36,11 +36,11 @@ for (const { name, neighborhoods } of AREAS) {
   }
 }
 
-function findNearestNeighborhood({ lat, lng }: Position, centers: Center[]): string | null {
+function findNearestNeighborhood(position: Position, centers: Center[]): string | null {
   let neighborhood: string | null = null;
   let minMeters = MAX_CENTER_METERS;
   for (const center of centers) {
-    const meters = metersApart(center.lat - lat, center.lng - lng);
+    const meters = getDistanceMeters(position, center);
     if (meters < minMeters) {
       minMeters = meters;
       neighborhood = center.neighborhood;

@@ -1,4 +1,4 @@
-import { metersApart, type Position, positionOf } from '../core';
+import { getDistanceMeters, type Position, positionOf } from '../core';
 import type { Listing } from '../schemas';
 import { getStreetKey, houseNumber, listHouseNumbers, streetNames } from '../text';
 import { compareNames } from './name.rules';
@@ -43,7 +43,7 @@ function isAtAddress(restaurant: Listing, candidate: Candidate): boolean {
   if (!street || !hasHouseNumber(restaurant, building)) return false;
 
   const [own, other] = [positionOf(restaurant), candidate.position];
-  const meters = own && other && metersApart(own.lat - other.lat, own.lng - other.lng);
+  const meters = own && other && getDistanceMeters(own, other);
   const isSameStreet =
     getStreetKey(street, borough) === getStreetKey(otherStreet, borough) ||
     (hasSamePhone(restaurant, candidate) && isPartialStreet([street, otherStreet], borough));

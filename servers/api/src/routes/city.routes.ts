@@ -33,6 +33,27 @@ const JSON_ROUTE_OPTIONS = {
   },
 } as const;
 
+const RELATED_ROUTES = [
+  {
+    path: '/restaurants/:id/neighbors',
+    summary: 'The other restaurants at its address',
+    itemSchema: schemas.RestaurantSchema,
+    method: 'findNeighbors',
+  },
+  {
+    path: '/restaurants/:id/alternatives',
+    summary: 'Up to five clean records within a mile, the same cuisine first',
+    itemSchema: schemas.NearbyRestaurantSchema,
+    method: 'findAlternatives',
+  },
+  {
+    path: '/restaurants/:id/branches',
+    summary: 'The five nearest restaurants of the same name at other addresses',
+    itemSchema: schemas.NearbyRestaurantSchema,
+    method: 'findBranches',
+  },
+] as const;
+
 /** `borough=` means no filter. */
 function dropEmptyParameters(
   request: FastifyRequest,
@@ -80,62 +101,23 @@ export function cityRoutes(api: Api, context: Context) {
     }),
   );
 
-  api.get(
-    '/restaurants/:id/neighbors',
-    {
-      ...JSON_ROUTE_OPTIONS,
-      schema: {
-        tags,
-        summary: 'The other restaurants at its address',
-        params,
-        response: buildResponseSchemas(Reply(Type.Array(schemas.RestaurantSchema))),
+  for (const { path, summary, itemSchema, method } of RELATED_ROUTES) {
+    api.get(
+      path,
+      {
+        ...JSON_ROUTE_OPTIONS,
+        schema: {
+          tags,
+          summary,
+          params,
+          response: buildResponseSchemas(Reply(Type.Array(itemSchema))),
+        },
       },
-    },
-    ({ params }, reply) => ({
-      data: requireFound(
-        getCacheableSnapshot(context, reply).findNeighbors(params.id),
-        'restaurant',
-      ),
-    }),
-  );
-
-  api.get(
-    '/restaurants/:id/alternatives',
-    {
-      ...JSON_ROUTE_OPTIONS,
-      schema: {
-        tags,
-        summary: 'Up to five clean records within a mile, the same cuisine first',
-        params,
-        response: buildResponseSchemas(Reply(Type.Array(schemas.NearbyRestaurantSchema))),
-      },
-    },
-    ({ params }, reply) => ({
-      data: requireFound(
-        getCacheableSnapshot(context, reply).findAlternatives(params.id),
-        'restaurant',
-      ),
-    }),
-  );
-
-  api.get(
-    '/restaurants/:id/branches',
-    {
-      ...JSON_ROUTE_OPTIONS,
-      schema: {
-        tags,
-        summary: 'The five nearest restaurants of the same name at other addresses',
-        params,
-        response: buildResponseSchemas(Reply(Type.Array(schemas.NearbyRestaurantSchema))),
-      },
-    },
-    ({ params }, reply) => ({
-      data: requireFound(
-        getCacheableSnapshot(context, reply).findBranches(params.id),
-        'restaurant',
-      ),
-    }),
-  );
+      ({ params }, reply) => ({
+        data: requireFound(getCacheableSnapshot(context, reply)[method](params.id), 'restaurant'),
+      }),
+    );
+  }
 
   api.get(
     '/inspections/:id',

@@ -8,8 +8,8 @@ import { formatCuisine, formatName, formatStanding, joinFacts } from '@placard/m
 import { StyleSheet, View } from 'react-native';
 import { AppText, Card, GradeBadge, Touchable } from '../../../components';
 import { type FaqId, SPACING } from '../../../constants';
-import { useLanguage, useTranslate } from '../../../contexts';
-import { useOpenFaq } from '../../../hooks';
+import { useTranslate } from '../../../contexts';
+import { useBadgeTranslation, useOpenFaq } from '../../../hooks';
 import { RatingsSlot } from '../ratings/RatingsSlot';
 import { ContactLines } from './ContactLines';
 import { LatestScore } from './LatestScore';
@@ -27,9 +27,6 @@ const FAQ_BY_STANDING: Record<Standing, FaqId> = {
   Unlisted: 'coverage',
 };
 
-/** Their badges keep the English of the card in the window. StatusBanner covers Closed and Unlisted. */
-const WORDED_GRADES: Standing[] = ['Pending', 'NotYetGraded', 'None'];
-
 interface HeaderCardProps {
   restaurant: Restaurant;
   /** Undefined while the API is loading it. */
@@ -38,13 +35,12 @@ interface HeaderCardProps {
 
 export function HeaderCard({ restaurant, detail }: HeaderCardProps) {
   const t = useTranslate();
-  const language = useLanguage();
   const openFaq = useOpenFaq();
   const standing = getStanding(restaurant);
   const standingFaqId = FAQ_BY_STANDING[standing];
   const faqId = standingFaqId === 'scores' && restaurant.caution ? 'newerScore' : standingFaqId;
   const subtitle = joinFacts([formatCuisine(t, restaurant.cuisine), restaurant.neighborhood]);
-  const needsBadgeTranslation = language !== 'en' && WORDED_GRADES.includes(standing);
+  const badgeTranslation = useBadgeTranslation(standing);
 
   return (
     <Card>
@@ -64,9 +60,7 @@ export function HeaderCard({ restaurant, detail }: HeaderCardProps) {
           <AppText role="heading" variant="name" selectable>
             {formatName(t, restaurant)}
           </AppText>
-          {needsBadgeTranslation && (
-            <AppText variant="bodyStrong">{formatStanding(t, standing)}</AppText>
-          )}
+          {badgeTranslation !== null && <AppText variant="bodyStrong">{badgeTranslation}</AppText>}
           {subtitle !== '' && <AppText color="secondary">{subtitle}</AppText>}
           <RatingsSlot restaurant={restaurant} />
         </View>

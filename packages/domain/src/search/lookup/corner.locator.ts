@@ -2,7 +2,8 @@ import {
   appendToGroup,
   type Borough,
   findLowerBound,
-  metersApart,
+  getDistanceMeters,
+  getOffsetMeters,
   type Position,
 } from '../../core';
 import type { SearchColumns } from '../search.columns';
@@ -19,8 +20,6 @@ const MIN_BASELINE_METERS = 150;
 interface StreetPoint extends Position {
   streetId: number;
 }
-
-const getDistance = (a: Position, b: Position) => metersApart(a.lat - b.lat, a.lng - b.lng);
 
 function groupByBorough(columns: SearchColumns, streets: StreetCosts) {
   const groups = new Map<number | undefined, StreetPoint[]>();
@@ -39,7 +38,7 @@ function findClosestPair(majorPoints: StreetPoint[], minorPoints: StreetPoint[])
   minorPoints.sort((a, b) => a.lat - b.lat || a.lng - b.lng || a.streetId - b.streetId);
   let pair: { major: StreetPoint; minor: StreetPoint } | undefined;
   let gapMeters = MAX_GAP_METERS;
-  const metersPerDegree = metersApart(1, 0);
+  const metersPerDegree = getOffsetMeters(1, 0);
   for (const major of majorPoints) {
     const latRadius = gapMeters / metersPerDegree;
     let index = findLowerBound(minorPoints, ({ lat }) => lat >= major.lat - latRadius);
@@ -48,7 +47,7 @@ function findClosestPair(majorPoints: StreetPoint[], minorPoints: StreetPoint[])
       index < minorPoints.length && minorPoints[index]!.lat <= major.lat + latRadius;
       index++
     ) {
-      const distance = getDistance(major, minorPoints[index]!);
+      const distance = getDistanceMeters(major, minorPoints[index]!);
       if (distance >= gapMeters || minorPoints[index]!.streetId === major.streetId) continue;
       gapMeters = distance;
       pair = { major, minor: minorPoints[index]! };
@@ -59,16 +58,20 @@ function findClosestPair(majorPoints: StreetPoint[], minorPoints: StreetPoint[])
 
 /** Returns the point nearest to `target` on the line through `origin` and its neighbor in `points`. */
 function projectOntoStreet(target: Position, origin: Position, points: Position[]): Position {
-  const distantPoints = points.filter(point => getDistance(point, origin) >= MIN_BASELINE_METERS);
+  const distantPoints = points.filter(
+    point => getDistanceMeters(point, origin) >= MIN_BASELINE_METERS,
+  );
   if (distantPoints.length === 0) return origin;
   const neighbor = distantPoints.reduce((nearest, point) =>
-    getDistance(point, origin) < getDistance(nearest, origin) ? point : nearest,
+    getDistanceMeters(point, origin) < getDistanceMeters(nearest, origin) ? point : nearest,
   );
 
   // The law of cosines gives the projection as a fraction of the baseline.
-  const baselineSquared = getDistance(origin, neighbor) ** 2;
+  const baselineSquared = getDistanceMeters(origin, neighbor) ** 2;
   const fraction =
-    (getDistance(origin, target) ** 2 + baselineSquared - getDistance(neighbor, target) ** 2) /
+    (getDistanceMeters(origin, target) ** 2 +
+      baselineSquared -
+      getDistanceMeters(neighbor, target) ** 2) /
     (2 * baselineSquared);
   return {
     lat: origin.lat + fraction * (neighbor.lat - origin.lat),

@@ -1,4 +1,4 @@
-import { metersApart, type Position } from '../../core';
+import { getOffsetMeters, type Position } from '../../core';
 
 /** About 280 meters from north to south. */
 const CELL_DEGREES = 0.0025;
@@ -9,8 +9,8 @@ export const getCellKey = ({ lat, lng }: Position) => `${toCellIndex(lat)} ${toC
 
 /** Returns the keys of the cells that cover the square around a circle. */
 export function listCellKeys({ lat, lng }: Position, radiusMeters: number): string[] {
-  const latRadius = radiusMeters / metersApart(1, 0);
-  const lngRadius = radiusMeters / metersApart(0, 1);
+  const latRadius = radiusMeters / getOffsetMeters(1, 0);
+  const lngRadius = radiusMeters / getOffsetMeters(0, 1);
   const keys: string[] = [];
   for (let y = toCellIndex(lat - latRadius); y <= toCellIndex(lat + latRadius); y++) {
     for (let x = toCellIndex(lng - lngRadius); x <= toCellIndex(lng + lngRadius); x++) {

@@ -1,4 +1,4 @@
-import { metersApart, type Position } from '../../core';
+import { getOffsetMeters, type Position } from '../../core';
 import type { SearchColumns } from '../search.columns';
 import { listCellKeys } from './grid.cells';
 
@@ -11,7 +11,7 @@ export function getRowDistance(
   from: Position,
 ): number | null {
   const lat = numbers.lat[row]!;
-  return lat === 0 ? null : metersApart(lat - from.lat, numbers.lng[row]! - from.lng);
+  return lat === 0 ? null : getOffsetMeters(lat - from.lat, numbers.lng[row]! - from.lng);
 }
 
 export function getRowPosition({ numbers }: SearchColumns, row: number): Position {

@@ -1,4 +1,4 @@
-import { metersApart, type Position } from '../../core';
+import { getOffsetMeters, type Position } from '../../core';
 import { getRowDistance, getRowPosition } from '../lookup/position.grid';
 import type { SearchColumns } from '../search.columns';
 import type { Region } from '../search.types';
@@ -32,7 +32,7 @@ export function createBoundsMetric(
   return row => {
     const lat = numbers.lat[row]!;
     if (lat === 0 || centers.length === 0) return null;
-    return metersApart(getGap(lat, south, north), getGap(numbers.lng[row]!, west, east));
+    return getOffsetMeters(getGap(lat, south, north), getGap(numbers.lng[row]!, west, east));
   };
 }
 

@@ -49,7 +49,7 @@ async function encodeBody(
 const groupRowsByBlock = memoizeWeakly(async ({ data, reader }: Snapshot) => {
   const rowsByBlock = new Map<number, number[]>();
   await runInSlices(data.encodedEntries.length, row =>
-    appendToGroup(rowsByBlock, Number(reader.readEntry(row).zip) % BLOCK_COUNT, row),
+    appendToGroup(rowsByBlock, Number(reader.readZip(row)) % BLOCK_COUNT, row),
   );
   return rowsByBlock;
 });
