@@ -1,7 +1,7 @@
 import type { IncomingMessage, ServerResponse } from 'node:http';
 import { fileURLToPath } from 'node:url';
 import type { startServer } from '@placard/api/runtime';
-import { withPreview } from '@placard/api/services/catalog/preview.service';
+import { insertPreview } from '@placard/api/services/catalog/preview.service';
 import { SetupError } from '@placard/api/support/errors';
 import { createReactNativePlugins } from '@placard/web/vite.native';
 import { createServer, type Plugin } from 'vite';
@@ -34,7 +34,7 @@ export async function startWebServer(
         content: String(context.clock().getTime() - Date.now()),
       };
       return {
-        html: restaurant ? withPreview(html, restaurant, WEB_URL) : html,
+        html: restaurant ? insertPreview(html, restaurant, WEB_URL) : html,
         tags: [{ tag: 'meta', attrs, injectTo: 'head' }],
       };
     },

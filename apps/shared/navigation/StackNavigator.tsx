@@ -1,4 +1,9 @@
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { HeaderBackButton } from '@react-navigation/elements';
+import {
+  createNativeStackNavigator,
+  type NativeStackHeaderBackProps,
+} from '@react-navigation/native-stack';
+import { Platform } from 'react-native';
 import { CrashBoundary, IconButton } from '../components';
 import { ICONS } from '../constants';
 import { useTranslate } from '../contexts';
@@ -17,6 +22,24 @@ function CancelButton() {
   );
 }
 
+function WebBackButton({ canGoBack, ...props }: NativeStackHeaderBackProps) {
+  const t = useTranslate();
+  const navigation = useStackNavigation();
+  if (!canGoBack) return null;
+  return (
+    <HeaderBackButton
+      {...props}
+      accessibilityLabel={t('common.back')}
+      onPress={() => navigation.goBack()}
+    />
+  );
+}
+
+/** A phone translates its own back button. React Navigation's has an English label. */
+const renderBackButton = Platform.select({
+  web: (props: NativeStackHeaderBackProps) => <WebBackButton {...props} />,
+});
+
 export function StackNavigator() {
   const t = useTranslate();
   const contentStyle = useSideInsetStyle();
@@ -24,6 +47,7 @@ export function StackNavigator() {
     <Stack.Navigator
       screenOptions={{
         headerBackButtonDisplayMode: 'minimal',
+        headerLeft: renderBackButton,
         headerTitleAlign: 'center',
         contentStyle,
       }}

@@ -21,6 +21,8 @@ const JOURNEYS = {
     violation: 'Había indicios de ratones, o ratones vivos.',
     criticalCount: /\d críticas?/,
     criticalTag: 'Crítica',
+    back: 'Volver',
+    previewTitle: 'Pizza: Calificación A',
     save: 'Guardar',
     signUp: 'Registrarse',
     email: 'Correo electrónico',
@@ -41,6 +43,8 @@ const JOURNEYS = {
     violation: '有小鼠的迹象或活的小鼠。',
     criticalCount: /\d项严重违规/,
     criticalTag: '严重',
+    back: '返回',
+    previewTitle: 'Pizza: A级',
     save: '收藏',
     signUp: '注册',
     email: '邮箱',
@@ -113,6 +117,19 @@ for (const [locale, words] of Object.entries(JOURNEYS)) {
       expect((await takeMailedLink(testEnv, '/unsubscribe')).message.subject).toBe(
         words.alertSubject,
       );
+    });
+
+    test('the back button has a translated label', async ({ page }) => {
+      await page.goto('/privacy');
+      await page.getByRole('link', { name: words.back }).click();
+      await expect(page).toHaveURL('/');
+    });
+
+    test("a shared link's preview is translated", async ({ request }) => {
+      const headers = { 'accept-language': `fr, ${locale};q=0.9, en;q=0.8` };
+      const response = await request.get('/r/90000001', { headers });
+      expect(await response.text()).toContain(words.previewTitle);
+      expect(response.headers().vary).toContain('accept-language');
     });
 
     test("the server's error is translated", async ({ page }) => {

@@ -6,7 +6,7 @@ import * as schemas from '@placard/domain/schemas';
 import Type from 'typebox';
 import { Check } from 'typebox/schema';
 import { describe, expect } from 'vitest';
-import { withPreview } from '../src/services/catalog/preview.service';
+import { insertPreview } from '../src/services/catalog/preview.service';
 import { test } from './support/fixtures';
 
 const findEvent = async (callApi, kind, id) =>
@@ -69,7 +69,7 @@ test('the OpenAPI document lists the routes', async ({ callApi }) => {
 
 test('the link preview escapes markup in a name', async ({ callApi }) => {
   const { data } = await callApi('GET /restaurants/90000014');
-  const html = withPreview('<!-- preview --><!-- /preview -->', data, 'https://placard.example');
+  const html = insertPreview('<!-- preview --><!-- /preview -->', data, 'https://placard.example');
   expect(html).toContain(
     '<title>&lt;/title&gt;&lt;script&gt;alert(&quot;x&quot;)&lt;/script&gt; O&#39;TANSY $&amp; SONS: Grade A',
   );

@@ -8,7 +8,13 @@ import {
   getCatalogChanges,
 } from '../services/catalog/part.service';
 import type { Context } from '../services/context';
-import { buildResponseSchemas, type Api, getCacheableSnapshot, sendJson } from './route.helpers';
+import {
+  addVaryHeader,
+  buildResponseSchemas,
+  type Api,
+  getCacheableSnapshot,
+  sendJson,
+} from './route.helpers';
 
 const ACCEPTS_GZIP = /\bgzip\b(?!;\s*q=0(?![.\d]*[1-9]))/;
 
@@ -17,7 +23,7 @@ const response = buildResponseSchemas(Reply(CatalogPartSchema));
 
 function sendEncodedBody(reply: FastifyReply, body: EncodedBody) {
   const acceptsGzip = ACCEPTS_GZIP.test(reply.request.headers['accept-encoding'] ?? '');
-  reply.header('vary', [reply.getHeader('vary'), 'accept-encoding'].filter(Boolean).join(', '));
+  addVaryHeader(reply, 'accept-encoding');
   if (acceptsGzip) reply.header('content-encoding', 'gzip');
   sendJson(reply, acceptsGzip ? body.gzip : body.identity);
   return reply;

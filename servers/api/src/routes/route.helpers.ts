@@ -63,6 +63,10 @@ export function getCacheableSnapshot(context: Context, reply: FastifyReply, etag
 }
 
 /** Sends a body that is JSON already. */
+export function addVaryHeader(reply: FastifyReply, headerName: string) {
+  reply.header('vary', [reply.getHeader('vary'), headerName].filter(Boolean).join(', '));
+}
+
 export function sendJson(reply: FastifyReply, json: Buffer) {
   reply.header('content-type', 'application/json; charset=utf-8').send(json);
 }

@@ -1,16 +1,20 @@
 import { readFile } from 'node:fs/promises';
 import { join, sep } from 'node:path';
 import staticFiles from '@fastify/static';
-import { PAGES } from '@placard/domain';
-import type { FastifyReply } from 'fastify';
-import { withPreview } from '../services/catalog/preview.service';
+import { PAGES, selectLanguage } from '@placard/domain';
+import type { FastifyReply, FastifyRequest } from 'fastify';
+import { insertPreview } from '../services/catalog/preview.service';
 import type { Context } from '../services/context';
 import { getPublicUrl } from '../settings/settings.loader';
 import { createNotFoundError, SetupError } from '../support/errors';
-import type { Api } from './route.helpers';
+import { addVaryHeader, type Api } from './route.helpers';
 
 const sendPage = (reply: FastifyReply, html: string) =>
   reply.type('text/html; charset=utf-8').send(html);
+
+/** Clients list languages in order of preference, so the weights after `;` are not read. */
+const getLanguage = ({ headers }: FastifyRequest) =>
+  selectLanguage(headers['accept-language']?.split(/[,; ]/) ?? []);
 
 /** Serves the built web app from `root`, and its page for each of the app's addresses. */
 export async function webRoutes(api: Api, context: Context, root: string) {
@@ -31,12 +35,12 @@ export async function webRoutes(api: Api, context: Context, root: string) {
   });
 
   for (const path of Object.values(PAGES)) {
-    api.get<{ Params: { id?: string } }>(path, { schema: { hide: true } }, ({ params }, reply) => {
-      const restaurant = context.catalog.snapshot.findRestaurant(params.id ?? '');
-      return sendPage(
-        reply,
-        restaurant ? withPreview(page, restaurant, getPublicUrl(context.settings)) : page,
-      );
+    api.get<{ Params: { id?: string } }>(path, { schema: { hide: true } }, (request, reply) => {
+      const restaurant = context.catalog.snapshot.findRestaurant(request.params.id ?? '');
+      if (!restaurant) return sendPage(reply, page);
+      const publicUrl = getPublicUrl(context.settings);
+      addVaryHeader(reply, 'accept-language');
+      return sendPage(reply, insertPreview(page, restaurant, publicUrl, getLanguage(request)));
     });
   }
 

@@ -1,4 +1,4 @@
-import { type Listing, getStanding } from '@placard/domain';
+import { getStanding, type Language, type Listing } from '@placard/domain';
 import {
   describeStanding,
   formatName,
@@ -12,8 +12,13 @@ import { TRANSLATORS } from '../../support/translators';
 const PREVIEW = /<!-- preview -->.*<!-- \/preview -->/s;
 
 /** The web app's page with a restaurant's standing in its head, for the previews of chat apps. */
-export function withPreview(page: string, restaurant: Listing, publicUrl: string): string {
-  const t = TRANSLATORS.en;
+export function insertPreview(
+  page: string,
+  restaurant: Listing,
+  publicUrl: string,
+  language: Language = 'en',
+): string {
+  const t = TRANSLATORS[language];
   const title = escapeHtml(
     `${formatName(t, restaurant)}: ${formatStanding(t, getStanding(restaurant))}`,
   );
