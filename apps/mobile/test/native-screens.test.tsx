@@ -2,8 +2,9 @@ import NetInfo from '@react-native-community/netinfo';
 import { AnnouncedText, BadgeRow, NextPageStatus, ToastHost } from '@placard/shared/components';
 import { ResetPasswordScreen } from '@placard/shared/screens';
 import { AlertsRow } from '@placard/shared/screens/Profile/AlertsRow';
+import { OfflineCopySection } from '@placard/shared/screens/Profile/OfflineCopySection';
 import { NavigationContext } from '@react-navigation/native';
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
 import axios from 'axios';
 import {
   AccessibilityInfo,
@@ -170,6 +171,16 @@ describe('native props', () => {
   test('the alerts switch has an accessibilityLabel', () => {
     renderComponent(<AlertsRow user={{ alerts: false }} />);
     expect(screen.getByLabelText('Email alerts').props.accessibilityLabel).toBe('Email alerts');
+  });
+
+  test("the offline copy's Retry is not hidden inside another accessibility element", () => {
+    const { catalog } = renderComponent(<OfflineCopySection />);
+    act(() => catalog.store.setState({ problem: 'downloadFailed' }));
+    const groups = screen
+      .UNSAFE_getAllByType(View)
+      .filter(({ props }) => props.accessible && !props.role);
+    expect(screen.getByText('Retry')).toBeOnTheScreen();
+    expect(groups.filter(group => within(group).queryByText('Retry'))).toHaveLength(0);
   });
 
   test('a spinner is an accessibility element with a label', () => {

@@ -21,6 +21,7 @@ export * from './forms/EmailField';
 export * from './forms/FormField';
 export * from './forms/PasswordField';
 export * from './layout/ActionSheet';
+export * from './layout/AdaptiveRow';
 export * from './layout/Card';
 export * from './layout/CollapsingTabScreen';
 export * from './layout/FormContainer';

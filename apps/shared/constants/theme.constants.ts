@@ -78,6 +78,9 @@ export const TYPOGRAPHY = {
 /** Mobile Safari zooms the page when a focused input has a smaller font. */
 export const INPUT_FONT_SIZE = 16;
 
+/** Limits enlarged text that stays on screen, so that it leaves room for the content. */
+export const PINNED_MAX_FONT_SCALE = 2;
+
 export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 } as const;
 
 export const RADIUS = { tag: 4, control: 8, card: 12, chip: 16, group: 20 } as const;
@@ -90,7 +93,15 @@ export const LAYOUT = {
   sheetMaxWidth: 480,
   splitViewMinWidth: 768,
   tabletMinSide: 500,
-  contentMaxWidth: 680,
+  unwrappedMinWidth: 375,
+  unstackedMinWidth: 280,
+} as const;
+
+/** The style of a centered column of readable width. */
+export const CONTENT_COLUMN = {
+  alignSelf: 'center',
+  width: '100%',
+  maxWidth: 680,
 } as const;
 
 export const CARD_SHADOW = '0 2px 14px rgba(0, 0, 0, 0.1)';

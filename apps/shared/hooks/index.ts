@@ -21,3 +21,4 @@ export * from './useSearchRemoval';
 export * from './useSession';
 export * from './useSideInsetStyle';
 export * from './useStackNavigation';
+export * from './useTextLayout';

@@ -5,7 +5,7 @@ import {
 } from '@react-navigation/native-stack';
 import { Platform } from 'react-native';
 import { CrashBoundary, IconButton } from '../components';
-import { ICONS } from '../constants';
+import { ICONS, SPACING } from '../constants';
 import { useTranslate } from '../contexts';
 import { useSideInsetStyle, useStackNavigation } from '../hooks';
 import * as screens from '../screens';
@@ -35,10 +35,11 @@ function WebBackButton({ canGoBack, ...props }: NativeStackHeaderBackProps) {
   );
 }
 
-/** A phone translates its own back button. React Navigation's has an English label. */
-const renderBackButton = Platform.select({
-  web: (props: NativeStackHeaderBackProps) => <WebBackButton {...props} />,
-});
+/** A phone has a system header. The browser's has an English back label, which a long title overlaps. */
+const WEB_HEADER_OPTIONS = {
+  headerLeft: (props: NativeStackHeaderBackProps) => <WebBackButton {...props} />,
+  headerTitleContainerStyle: { paddingHorizontal: SPACING.lg },
+};
 
 export function StackNavigator() {
   const t = useTranslate();
@@ -47,9 +48,9 @@ export function StackNavigator() {
     <Stack.Navigator
       screenOptions={{
         headerBackButtonDisplayMode: 'minimal',
-        headerLeft: renderBackButton,
         headerTitleAlign: 'center',
         contentStyle,
+        ...(Platform.OS === 'web' && WEB_HEADER_OPTIONS),
       }}
       screenLayout={({ children }) => <CrashBoundary>{children}</CrashBoundary>}
     >

@@ -45,3 +45,18 @@ test('rotating a tablet to landscape shows the open restaurant beside the list',
   await expect(page.getByRole('heading', { name: NAME })).toBeVisible();
   await expect(getButton(page, 'Directions')).toBeVisible();
 });
+
+test("Profile's title is aligned with its column on a tablet", async ({ page }) => {
+  await page.setViewportSize(TABLET_LANDSCAPE);
+  await page.goto('/profile');
+  const title = await page.getByRole('heading', { name: 'Profile' }).boundingBox();
+  const section = await page.getByRole('heading', { name: 'Appearance' }).boundingBox();
+  expect(title.x).toBe(section.x);
+});
+
+test('signed-out Favorites has no detail pane on a tablet', async ({ page }) => {
+  await page.setViewportSize(TABLET_LANDSCAPE);
+  await page.goto('/saved');
+  await expect(getButton(page, 'Sign in')).toBeVisible();
+  await expect(page.getByText('Pick a restaurant')).toHaveCount(0);
+});

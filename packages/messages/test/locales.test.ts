@@ -63,6 +63,12 @@ describe.each(LANGUAGES)('the %s messages', language => {
     expect(expectedKeys.filter(key => !keys.includes(key))).toEqual([]);
   });
 
+  test('word a count of zero wherever the English ones do', () => {
+    const listZeroKeys = messages =>
+      listEntries(messages).flatMap(([key]) => (key.endsWith('_zero') ? key : []));
+    expect(listZeroKeys(MESSAGES[language])).toEqual(listZeroKeys(MESSAGES.en));
+  });
+
   test('have no empty text', () => {
     expect(entries.filter(([, text]) => text.trim() === '')).toEqual([]);
   });

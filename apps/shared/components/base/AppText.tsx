@@ -9,7 +9,13 @@ export interface AppTextProps extends TextProps {
 
 export function AppText({ variant = 'body', color = 'text', style, ...props }: AppTextProps) {
   const { colors } = useTheme();
-  return <Text {...props} style={[styles[variant], { color: colors[color] }, style]} />;
+  return (
+    <Text {...props} style={[styles.base, styles[variant], { color: colors[color] }, style]} />
+  );
 }
 
-const styles = StyleSheet.create(TYPOGRAPHY);
+const styles = StyleSheet.create({
+  ...TYPOGRAPHY,
+  // A phone breaks a word that is wider than its row. A browser needs this to do the same.
+  base: { minWidth: 0 },
+});

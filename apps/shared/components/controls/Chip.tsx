@@ -1,11 +1,11 @@
 import { type PressableProps, StyleSheet, View } from 'react-native';
-import { RADIUS, SPACING } from '../../constants';
+import { PINNED_MAX_FONT_SCALE, RADIUS, SPACING } from '../../constants';
 import { useTheme } from '../../contexts';
 import { AppText } from '../base/AppText';
 import { Icon, type IconDefinition } from '../base/Icon';
 import { Touchable } from '../base/Touchable';
 
-interface ChipProps extends Pick<PressableProps, 'aria-label' | 'aria-expanded'> {
+interface ChipProps extends Pick<PressableProps, 'aria-label' | 'aria-expanded' | 'onLayout'> {
   label: string;
   isSelected?: boolean;
   onPress: () => void;
@@ -21,7 +21,7 @@ export function Chip({
   role = 'radio',
   icon,
   trailingIcon,
-  ...accessibilityProps
+  ...pressableProps
 }: ChipProps) {
   const { colors } = useTheme();
   const labelColor = isSelected ? 'background' : 'text';
@@ -31,11 +31,16 @@ export function Chip({
       aria-checked={role === 'button' ? undefined : isSelected}
       onPress={onPress}
       style={styles.target}
-      {...accessibilityProps}
+      {...pressableProps}
     >
       <View style={[styles.chip, { backgroundColor: isSelected ? colors.text : colors.surface }]}>
         {icon && <Icon icon={icon} size={13} color={isSelected ? labelColor : 'accent'} />}
-        <AppText variant="captionStrong" color={labelColor} style={styles.label}>
+        <AppText
+          variant="captionStrong"
+          color={labelColor}
+          maxFontSizeMultiplier={PINNED_MAX_FONT_SCALE}
+          style={styles.label}
+        >
           {label}
         </AppText>
         {trailingIcon && <Icon icon={trailingIcon} size={10} color={labelColor} />}

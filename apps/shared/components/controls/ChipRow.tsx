@@ -1,13 +1,14 @@
-import type { PropsWithChildren } from 'react';
+import type { PropsWithChildren, Ref } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { SPACING } from '../../constants';
 import { useIsSplitView } from '../../hooks';
 
-export function ChipRow({ children }: PropsWithChildren) {
+export function ChipRow({ ref, children }: PropsWithChildren<{ ref?: Ref<ScrollView> }>) {
   // A wide screen often has a mouse, which needs a scroll bar to scroll horizontally.
   const isWide = useIsSplitView();
   return (
     <ScrollView
+      ref={ref}
       horizontal
       showsHorizontalScrollIndicator={isWide}
       keyboardShouldPersistTaps="handled"

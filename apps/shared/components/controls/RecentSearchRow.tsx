@@ -36,5 +36,5 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', marginRight: -SPACING.md },
   dimmed: { opacity: DIMMED_OPACITY },
   query: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  text: { flex: 1 },
+  text: { flex: 1, marginVertical: SPACING.sm },
 });

@@ -1,7 +1,16 @@
 import { useRef } from 'react';
 import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
-import { type ColorName, ICONS, INPUT_FONT_SIZE, LAYOUT, RADIUS, SPACING } from '../../constants';
+import {
+  type ColorName,
+  ICONS,
+  INPUT_FONT_SIZE,
+  LAYOUT,
+  PINNED_MAX_FONT_SCALE,
+  RADIUS,
+  SPACING,
+} from '../../constants';
 import { useTheme, useTranslate } from '../../contexts';
+import { useTextLayout } from '../../hooks';
 import { Icon } from '../base/Icon';
 import { IconButton } from './IconButton';
 
@@ -15,10 +24,19 @@ interface SearchFieldProps extends Pick<
   fill?: ColorName;
 }
 
-export function SearchField({ label, fill = 'surface', ...inputProps }: SearchFieldProps) {
+export function SearchField({
+  label,
+  placeholder,
+  fill = 'surface',
+  ...inputProps
+}: SearchFieldProps) {
   const t = useTranslate();
   const { colors } = useTheme();
   const inputRef = useRef<TextInput>(null);
+  const { fontScale, isNarrow } = useTextLayout();
+  // A placeholder cannot wrap.
+  const isPlaceholderShort = isNarrow && fontScale > 1;
+  const hasText = inputProps.value !== '';
 
   function clearText() {
     inputProps.onChangeText('');
@@ -31,18 +49,24 @@ export function SearchField({ label, fill = 'surface', ...inputProps }: SearchFi
         ref={inputRef}
         role="searchbox"
         aria-label={label}
+        placeholder={isPlaceholderShort ? t('common.tabs.search') : placeholder}
+        maxFontSizeMultiplier={PINNED_MAX_FONT_SCALE}
         placeholderTextColor={colors.secondary}
         enterKeyHint="search"
         autoCapitalize="none"
         autoComplete="off"
         autoCorrect={false}
-        style={[styles.input, { color: colors.text, backgroundColor: colors[fill] }]}
+        style={[
+          styles.input,
+          hasText && styles.withClearButton,
+          { color: colors.text, backgroundColor: colors[fill] },
+        ]}
         {...inputProps}
       />
       <View style={styles.searchIcon}>
         <Icon icon={ICONS.search} />
       </View>
-      {inputProps.value !== '' && (
+      {hasText && (
         <View style={styles.clearButton}>
           <IconButton icon={ICONS.clear} label={t('search.clear')} onPress={clearText} />
         </View>
@@ -56,11 +80,18 @@ const styles = StyleSheet.create({
   input: {
     minHeight: LAYOUT.buttonHeight,
     paddingLeft: 40,
-    paddingRight: LAYOUT.touchTarget,
+    paddingRight: SPACING.sm,
     paddingVertical: SPACING.sm,
     borderRadius: RADIUS.control,
     fontSize: INPUT_FONT_SIZE,
   },
-  searchIcon: { position: 'absolute', left: 14, pointerEvents: 'none' },
+  withClearButton: { paddingRight: LAYOUT.touchTarget },
+  searchIcon: {
+    position: 'absolute',
+    left: 0,
+    width: LAYOUT.touchTarget,
+    alignItems: 'center',
+    pointerEvents: 'none',
+  },
   clearButton: { position: 'absolute', right: 0 },
 });

@@ -20,6 +20,9 @@ function getMaxFontScale(isCompact: boolean, tabWidth: number): number {
   return tabWidth < COMPACT_LABEL_WIDTH ? 1.15 : 1.3;
 }
 
+/** Labels then wrap alike at every screen width. */
+const breakAfterFirstWord = (label: string) => label.replace(' ', '\n');
+
 export function SegmentedTabs<Value extends string>(props: SegmentedTabsProps<Value>) {
   const { labels, selected, onSelect } = props;
   const { colors } = useTheme();
@@ -45,6 +48,7 @@ export function SegmentedTabs<Value extends string>(props: SegmentedTabsProps<Va
           <Touchable
             key={value}
             role="tab"
+            aria-label={labels[value]}
             aria-selected={value === selected}
             onPress={() => onSelect(value)}
             style={styles.tab}
@@ -53,9 +57,9 @@ export function SegmentedTabs<Value extends string>(props: SegmentedTabsProps<Va
               variant={isCompact ? 'compactTab' : 'bodyStrong'}
               color={value === selected ? 'accent' : 'secondary'}
               maxFontSizeMultiplier={getMaxFontScale(isCompact, tabWidth)}
-              style={[styles.label, isCompact && styles.compactLabel]}
+              style={styles.label}
             >
-              {labels[value]}
+              {isCompact ? breakAfterFirstWord(labels[value]) : labels[value]}
             </AppText>
           </Touchable>
         ))}
@@ -76,7 +80,5 @@ const styles = StyleSheet.create({
   tabs: { flexDirection: 'row' },
   tab: { flex: 1, justifyContent: 'center', paddingHorizontal: 2, paddingVertical: SPACING.xs },
   label: { textAlign: 'center' },
-  // Long labels then wrap alike at every screen width.
-  compactLabel: { maxWidth: COMPACT_LABEL_WIDTH, alignSelf: 'center' },
   indicator: { height: 3 },
 });

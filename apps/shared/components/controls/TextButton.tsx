@@ -1,4 +1,5 @@
 import { StyleSheet } from 'react-native';
+import { SPACING } from '../../constants';
 import type { ColorName } from '../../constants';
 import { AppText } from '../base/AppText';
 import { Touchable } from '../base/Touchable';
@@ -19,4 +20,6 @@ export function TextButton({ label, onPress, color = 'accent' }: TextButtonProps
   );
 }
 
-const styles = StyleSheet.create({ button: { justifyContent: 'center' } });
+const styles = StyleSheet.create({
+  button: { justifyContent: 'center', paddingVertical: SPACING.sm },
+});

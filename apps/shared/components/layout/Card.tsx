@@ -54,6 +54,11 @@ const styles = StyleSheet.create({
   flush: {},
   separator: { borderTopWidth: StyleSheet.hairlineWidth },
   section: { gap: SPACING.sm, marginTop: SPACING.sm },
-  sectionHeader: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  sectionTitle: { flex: 1 },
+  sectionHeader: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.md,
+  },
+  sectionTitle: { flexGrow: 1, flexShrink: 1 },
 });

@@ -1,5 +1,5 @@
 import { ScrollView, type ScrollViewProps, StyleSheet } from 'react-native';
-import { LAYOUT, SPACING } from '../../constants';
+import { CONTENT_COLUMN, SPACING } from '../../constants';
 import { useBottomInset } from '../../hooks';
 
 /** A scrolling column of readable width that ends above the tab bar or home indicator. */
@@ -18,9 +18,7 @@ export function ScrollContainer(props: ScrollViewProps) {
 const styles = StyleSheet.create({
   content: {
     flexGrow: 1,
-    alignSelf: 'center',
-    width: '100%',
-    maxWidth: LAYOUT.contentMaxWidth,
+    ...CONTENT_COLUMN,
     gap: SPACING.lg,
     padding: SPACING.lg,
   },

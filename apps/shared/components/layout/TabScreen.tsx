@@ -1,7 +1,7 @@
 import type { PropsWithChildren } from 'react';
 import { ActivityIndicator, Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { ICONS, LAYOUT, SPACING } from '../../constants';
+import { CONTENT_COLUMN, ICONS, LAYOUT, SPACING } from '../../constants';
 import { useTranslate } from '../../contexts';
 import type { ManualRefresh } from '../../hooks';
 import { AppText } from '../base/AppText';
@@ -44,11 +44,18 @@ export function TabTitle({ title, refresh }: TabTitleProps) {
   );
 }
 
-export function TabScreen({ children, ...titleProps }: PropsWithChildren<TabTitleProps>) {
+interface TabScreenProps extends PropsWithChildren<TabTitleProps> {
+  /** Aligns the title with the column of a ScrollContainer. */
+  isColumn?: boolean;
+}
+
+export function TabScreen({ isColumn, children, ...titleProps }: TabScreenProps) {
   const insets = useSafeAreaInsets();
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>
-      <TabTitle {...titleProps} />
+      <View style={isColumn && CONTENT_COLUMN}>
+        <TabTitle {...titleProps} />
+      </View>
       {children}
     </View>
   );

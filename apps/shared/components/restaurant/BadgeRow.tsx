@@ -13,6 +13,8 @@ export interface BadgeRowProps extends Pick<
   'accessibilityActions' | 'onAccessibilityAction'
 > {
   restaurant: Listing;
+  /** The first line. */
+  title: ReactNode;
   /** Joined into the row's text for screen readers. Empty parts are skipped. */
   labelParts: (string | null | undefined)[];
   onOpen: (id: string) => void;
@@ -35,9 +37,10 @@ function BadgeTranslation({ standing, labelParts }: BadgeTranslationProps) {
   return <AppText variant="captionStrong">{translation}</AppText>;
 }
 
-/** A list row that opens `restaurant`: its badge, with `children` as the lines beside it. */
+/** A list row that opens `restaurant`: its badge, with `title` and `children` as the lines beside it. */
 export function BadgeRow({
   restaurant,
+  title,
   labelParts,
   onOpen,
   isSelected,
@@ -65,8 +68,9 @@ export function BadgeRow({
     >
       <GradeBadge standing={standing} isDecorative />
       <View style={styles.lines}>
-        {children}
+        {title}
         <BadgeTranslation standing={standing} labelParts={labelParts} />
+        {children}
       </View>
     </PressableComponent>
   );

@@ -1,6 +1,7 @@
 import { type Highlight, scoreBand } from '@placard/domain';
 import { StyleSheet, View } from 'react-native';
-import { type ColorName, ICONS } from '../../constants';
+import { type ColorName, ICONS, TYPOGRAPHY } from '../../constants';
+import { useTextLayout } from '../../hooks';
 import { AppText } from '../base/AppText';
 import { Icon, type IconDefinition } from '../base/Icon';
 
@@ -24,9 +25,10 @@ function getAppearance(highlight: Highlight): { icon: IconDefinition; color: Col
 
 export function HighlightLine({ highlight, text }: { highlight: Highlight; text: string }) {
   const { icon, color } = getAppearance(highlight);
+  const lineHeight = TYPOGRAPHY.captionStrong.lineHeight * useTextLayout().fontScale;
   return (
     <View style={styles.line}>
-      <View style={styles.icon}>
+      <View style={[styles.icon, { height: lineHeight }]}>
         <Icon icon={icon} size={12} color={color} />
       </View>
       <AppText variant="captionStrong" color={color} style={styles.text}>
@@ -38,6 +40,6 @@ export function HighlightLine({ highlight, text }: { highlight: Highlight; text:
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', gap: 5 },
-  icon: { paddingTop: 3 },
+  icon: { justifyContent: 'center' },
   text: { flex: 1 },
 });

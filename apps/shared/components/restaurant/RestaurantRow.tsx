@@ -19,7 +19,7 @@ import { AppText } from '../base/AppText';
 import { BadgeRow, type BadgeRowProps } from './BadgeRow';
 import { HighlightLine } from './HighlightLine';
 
-export interface RestaurantRowProps extends Omit<BadgeRowProps, 'labelParts'> {
+export interface RestaurantRowProps extends Omit<BadgeRowProps, 'title' | 'labelParts'> {
   restaurant: Listing & { distanceMeters?: number | null };
   /** Where `distanceMeters` is measured from, if that needs saying. */
   distanceOrigin?: SearchPlace | null;
@@ -87,12 +87,14 @@ export const RestaurantRow = memo(function RestaurantRow({
     locality,
     distance,
   ];
+  const title = (
+    <AppText variant="rowTitle" style={{ marginRight: nameMarginRight }}>
+      {name}
+    </AppText>
+  );
 
   return (
-    <BadgeRow restaurant={restaurant} labelParts={labelParts} {...props}>
-      <AppText variant="rowTitle" numberOfLines={3} style={{ marginRight: nameMarginRight }}>
-        {name}
-      </AppText>
+    <BadgeRow restaurant={restaurant} title={title} labelParts={labelParts} {...props}>
       <AppText variant="caption" color="secondary">
         {captionLines.filter(Boolean).join('\n')}
       </AppText>

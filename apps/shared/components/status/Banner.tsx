@@ -1,10 +1,11 @@
 import { StyleSheet, View } from 'react-native';
-import { type ColorName, ICONS, RADIUS, SPACING } from '../../constants';
+import { type ColorName, ICONS, PINNED_MAX_FONT_SCALE, RADIUS, SPACING } from '../../constants';
 import { useTheme, useTranslate } from '../../contexts';
 import { AnnouncedText } from '../base/AnnouncedText';
 import { Icon, type IconDefinition } from '../base/Icon';
 import { IconButton } from '../controls/IconButton';
 import { TextButton } from '../controls/TextButton';
+import { AdaptiveRow } from '../layout/AdaptiveRow';
 
 const TONES = {
   neutral: { text: 'secondary', fill: 'surface' },
@@ -38,16 +39,19 @@ export function Banner({
   return (
     <View style={[styles.banner, isRounded && styles.rounded, { backgroundColor: colors[fill] }]}>
       <Icon icon={icon} size={14} color={text} />
-      <AnnouncedText
-        announcement={announcement}
-        role={tone === 'error' ? 'alert' : 'status'}
-        variant={tone === 'neutral' ? 'caption' : 'captionStrong'}
-        color={text}
-        style={styles.message}
-      >
-        {message}
-      </AnnouncedText>
-      {action && <TextButton {...action} color={tone === 'caution' ? text : 'accent'} />}
+      <AdaptiveRow style={styles.content}>
+        <AnnouncedText
+          announcement={announcement}
+          role={tone === 'error' ? 'alert' : 'status'}
+          variant={tone === 'neutral' ? 'caption' : 'captionStrong'}
+          color={text}
+          maxFontSizeMultiplier={PINNED_MAX_FONT_SCALE}
+          style={styles.message}
+        >
+          {message}
+        </AnnouncedText>
+        {action && <TextButton {...action} color={tone === 'caution' ? text : 'accent'} />}
+      </AdaptiveRow>
       {onDismiss && (
         <View style={styles.dismiss}>
           <IconButton
@@ -71,5 +75,6 @@ const styles = StyleSheet.create({
   },
   dismiss: { marginRight: -SPACING.md },
   rounded: { borderRadius: RADIUS.control },
-  message: { flex: 1, paddingVertical: SPACING.sm },
+  content: { flex: 1, justifyContent: 'space-between', columnGap: SPACING.sm },
+  message: { flexShrink: 1, paddingVertical: SPACING.sm },
 });

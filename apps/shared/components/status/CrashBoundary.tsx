@@ -1,6 +1,6 @@
 import type { PropsWithChildren } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { ICONS } from '../../constants';
 import { useServices, useTheme, useTranslate } from '../../contexts';
 import { Button } from '../controls/Button';
@@ -19,7 +19,10 @@ function CrashFallback({ resetErrorBoundary }: FallbackProps) {
   }
 
   return (
-    <View style={[styles.container, { backgroundColor: colors.background }]}>
+    <ScrollView
+      style={{ backgroundColor: colors.background }}
+      contentContainerStyle={styles.content}
+    >
       <EmptyState
         icon={ICONS.warning}
         title={t('common.crash.title')}
@@ -27,7 +30,7 @@ function CrashFallback({ resetErrorBoundary }: FallbackProps) {
       >
         <Button label={t('common.tryAgain')} onPress={() => void clearCacheAndRetry()} />
       </EmptyState>
-    </View>
+    </ScrollView>
   );
 }
 
@@ -36,4 +39,4 @@ export function CrashBoundary({ children }: PropsWithChildren) {
   return <ErrorBoundary FallbackComponent={CrashFallback}>{children}</ErrorBoundary>;
 }
 
-const styles = StyleSheet.create({ container: { flex: 1, justifyContent: 'center' } });
+const styles = StyleSheet.create({ content: { flexGrow: 1, justifyContent: 'center' } });

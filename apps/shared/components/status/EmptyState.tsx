@@ -2,9 +2,12 @@ import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { type ColorName, SPACING } from '../../constants';
 import { useTheme } from '../../contexts';
+import { useTextLayout } from '../../hooks';
 import { AnnouncedText } from '../base/AnnouncedText';
 import { AppText } from '../base/AppText';
 import { Icon, type IconDefinition } from '../base/Icon';
+
+const ACTIONS_WIDTH = 280;
 
 interface EmptyStateProps extends PropsWithChildren {
   icon: IconDefinition;
@@ -16,6 +19,7 @@ interface EmptyStateProps extends PropsWithChildren {
 /** `children` are the buttons for the next step. */
 export function EmptyState({ icon, iconColor, title, message, children }: EmptyStateProps) {
   const { colors } = useTheme();
+  const { fontScale } = useTextLayout();
   return (
     <View style={styles.container}>
       <View style={[styles.iconCircle, { backgroundColor: colors.surface }]}>
@@ -29,7 +33,7 @@ export function EmptyState({ icon, iconColor, title, message, children }: EmptyS
           {message}
         </AppText>
       )}
-      <View style={styles.actions}>{children}</View>
+      <View style={[styles.actions, { maxWidth: ACTIONS_WIDTH * fontScale }]}>{children}</View>
     </View>
   );
 }
@@ -50,5 +54,5 @@ const styles = StyleSheet.create({
     borderRadius: 36,
   },
   centered: { width: '100%', maxWidth: 340, textAlign: 'center' },
-  actions: { width: '100%', maxWidth: 280, gap: SPACING.sm, marginTop: SPACING.md },
+  actions: { width: '100%', gap: SPACING.sm, marginTop: SPACING.md },
 });

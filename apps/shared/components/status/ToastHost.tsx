@@ -7,6 +7,7 @@ import { useServices, useTheme } from '../../contexts';
 import { useKeyboardHeight } from '../../hooks';
 import { AnnouncedText } from '../base/AnnouncedText';
 import { TextButton } from '../controls/TextButton';
+import { AdaptiveRow } from '../layout/AdaptiveRow';
 
 const TOAST_DURATION_MS = 7000;
 const TAB_BAR_CLEARANCE = 72;
@@ -37,12 +38,12 @@ export function ToastHost() {
   return (
     <device.WindowOverlay>
       <View style={[styles.container, { bottom }]}>
-        <View style={[styles.toast, { backgroundColor: colors.text }]}>
+        <AdaptiveRow style={[styles.toast, { backgroundColor: colors.text }]}>
           <AnnouncedText role="alert" color="background" style={styles.message}>
             {message}
           </AnnouncedText>
           {action && <TextButton label={action.label} color="background" onPress={runAction} />}
-        </View>
+        </AdaptiveRow>
       </View>
     </device.WindowOverlay>
   );
@@ -57,14 +58,13 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   toast: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
+    justifyContent: 'space-between',
+    columnGap: SPACING.md,
     width: '100%',
     maxWidth: LAYOUT.listPaneWidth,
     paddingHorizontal: SPACING.lg,
     borderRadius: RADIUS.card,
     boxShadow: CARD_SHADOW,
   },
-  message: { flex: 1, paddingVertical: 14 },
+  message: { flexShrink: 1, paddingVertical: 14 },
 });

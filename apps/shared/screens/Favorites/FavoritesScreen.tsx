@@ -107,7 +107,7 @@ export function FavoritesScreen({ navigation }: TabScreenProps<'Favorites'>) {
   }
 
   return (
-    <SplitView>
+    <SplitView isEmpty={!isSignedIn || (query.isSuccess && favorites.length === 0)}>
       <TabScreen title={t('common.tabs.favorites')} refresh={refresh}>
         <DataBanners fetchedAt={query.dataUpdatedAt} />
         {query.data && <RefetchError query={query} />}

@@ -8,7 +8,7 @@ import {
   speakStanding,
 } from '@placard/messages';
 import { memo } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import {
   AppText,
   BadgeRow,
@@ -17,6 +17,7 @@ import {
   getChangeAccessibilityLabel,
 } from '../../components';
 import { useLanguage, useToday, useTranslate } from '../../contexts';
+import { useTextLayout } from '../../hooks';
 import { listEventLines } from './event.lines';
 
 interface GradeEventRowProps extends Pick<BadgeRowProps, 'onOpen' | 'isSelected'> {
@@ -61,8 +62,8 @@ export const GradeEventRow = memo(function GradeEventRow({ event, ...props }: Gr
   const change = getGradeChange(event);
   const lines = listEventLines(t, event, useToday());
   const language = useLanguage();
-  // Enlarged or translated text wraps, since truncating it would leave too little to read.
-  const shouldWrap = useWindowDimensions().fontScale > 1 || language !== 'en';
+  // On a narrow line or in a translation, truncating would leave too little to read.
+  const shouldWrap = useTextLayout().isNarrow || language !== 'en';
   const numberOfLines = shouldWrap ? undefined : 1;
   const labelParts = [
     name,
@@ -73,12 +74,14 @@ export const GradeEventRow = memo(function GradeEventRow({ event, ...props }: Gr
     address,
     borough,
   ];
+  const title = (
+    <AppText variant="rowTitle" numberOfLines={numberOfLines}>
+      {name}
+    </AppText>
+  );
 
   return (
-    <BadgeRow restaurant={restaurant} labelParts={labelParts} {...props}>
-      <AppText variant="rowTitle" numberOfLines={numberOfLines}>
-        {name}
-      </AppText>
+    <BadgeRow restaurant={restaurant} title={title} labelParts={labelParts} {...props}>
       <LocationLine address={address} borough={borough} shouldWrap={shouldWrap} />
       {change && <ChangeLabel change={change} />}
       {lines.map(({ text, color }, index) => {

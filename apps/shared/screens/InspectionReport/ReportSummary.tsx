@@ -11,6 +11,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText, Banner, Card, GradeBadge, ScoreScale, TextButton } from '../../components';
 import { ICONS, SPACING } from '../../constants';
 import { useTranslate } from '../../contexts';
+import { useTextLayout } from '../../hooks';
 
 interface ReportSummaryProps {
   inspection: Inspection;
@@ -24,13 +25,14 @@ export function ReportSummary({
   onOpenRestaurant,
 }: ReportSummaryProps) {
   const t = useTranslate();
+  const { isStacked } = useTextLayout();
   const { date, score, grade } = inspection;
   const isClosure = isClosing(inspection);
   const awardedGrade = isAwarded(grade) ? grade : null;
   const standing = isClosure ? 'Closed' : awardedGrade;
   return (
     <Card>
-      <View style={styles.heading}>
+      <View style={[styles.heading, isStacked && styles.stackedHeading]}>
         <View style={styles.lines}>
           <AppText role="heading" variant="name">
             {formatDate(t, date)}
@@ -70,5 +72,6 @@ export function ReportSummary({
 
 const styles = StyleSheet.create({
   heading: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.md },
-  lines: { flex: 1, marginBottom: -SPACING.sm },
+  stackedHeading: { flexDirection: 'column-reverse' },
+  lines: { flexGrow: 1, flexShrink: 1, maxWidth: '100%', marginBottom: -SPACING.sm },
 });

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText, Card, Section, Touchable } from '../../components';
 import { RADIUS, SPACING } from '../../constants';
 import { useTheme } from '../../contexts';
+import { useTextLayout } from '../../hooks';
 
 interface ChoiceSectionProps<Choice> {
   title: string;
@@ -15,6 +16,7 @@ interface ChoiceSectionProps<Choice> {
 export function ChoiceSection<Choice extends string>(props: ChoiceSectionProps<Choice>) {
   const { title, choices, selected, getLabel, onSelect, hasTwoColumns } = props;
   const { colors } = useTheme();
+  const { isStacked } = useTextLayout();
   return (
     <Section title={title}>
       <Card variant="grouped" layout="flush">
@@ -28,6 +30,7 @@ export function ChoiceSection<Choice extends string>(props: ChoiceSectionProps<C
               style={[
                 styles.option,
                 hasTwoColumns && styles.halfWidth,
+                isStacked && styles.fullWidth,
                 choice === selected && { backgroundColor: colors.text },
               ]}
             >
@@ -53,4 +56,5 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.chip,
   },
   halfWidth: { minWidth: '50%', paddingHorizontal: SPACING.xs },
+  fullWidth: { minWidth: '100%', paddingVertical: SPACING.xs },
 });

@@ -1,7 +1,7 @@
 import { formatDate, joinFacts, type Translate } from '@placard/messages';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-import { AppText, Card, Icon, ProgressBar, Section, TextButton } from '../../components';
+import { AppText, Button, Card, Icon, ProgressBar, Section } from '../../components';
 import { ICONS, SPACING } from '../../constants';
 import { useServices, useTranslate } from '../../contexts';
 import { useIsOffline, useManualRefresh } from '../../hooks';
@@ -70,9 +70,9 @@ export function OfflineCopySection() {
                 {t(`account.offlineCopy.problems.${problem}`)}
               </AppText>
             )}
-            {canRetry && <TextButton label={t('common.retry')} onPress={onRefresh} />}
           </View>
         </View>
+        {canRetry && <Button label={t('common.retry')} variant="outlined" onPress={onRefresh} />}
         {isDownloading && (
           <ProgressBar label={t('account.offlineCopy.progress')} progress={progress} />
         )}

@@ -16,7 +16,7 @@ export function ProfileScreen() {
   useRefetchOnFocus(useServices().queries.user.queryKey);
 
   return (
-    <TabScreen title={t('common.tabs.profile')}>
+    <TabScreen title={t('common.tabs.profile')} isColumn>
       <ScrollContainer>
         <AccountCard />
         <AppearanceSection />

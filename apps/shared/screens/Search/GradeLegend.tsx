@@ -1,13 +1,13 @@
 import { BAND_RANGES, LETTERS } from '@placard/domain';
 import { StyleSheet, View } from 'react-native';
-import { AppText, GradeBadge } from '../../components';
+import { AdaptiveRow, AppText, GradeBadge } from '../../components';
 import { SPACING } from '../../constants';
 import { useTranslate } from '../../contexts';
 
 export function GradeLegend() {
   const t = useTranslate();
   return (
-    <View style={styles.legend}>
+    <AdaptiveRow style={styles.legend}>
       {LETTERS.map(letter => (
         <View key={letter} accessible style={styles.grade}>
           <View style={styles.rank}>
@@ -19,12 +19,12 @@ export function GradeLegend() {
           </AppText>
         </View>
       ))}
-    </View>
+    </AdaptiveRow>
   );
 }
 
 const styles = StyleSheet.create({
-  legend: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm, marginTop: SPACING.sm },
+  legend: { gap: SPACING.sm, marginTop: SPACING.sm },
   grade: { flexGrow: 1, gap: SPACING.xs },
   rank: { flexDirection: 'row', alignItems: 'center', gap: 6 },
 });

@@ -47,6 +47,6 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.chip,
   },
   query: { flexDirection: 'row', alignItems: 'center', gap: 6, paddingLeft: SPACING.md },
-  text: { maxWidth: 180 },
+  text: { maxWidth: 180, marginVertical: SPACING.md },
   remove: { alignItems: 'center', justifyContent: 'center' },
 });

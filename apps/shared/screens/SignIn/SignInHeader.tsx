@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path, Rect } from 'react-native-svg';
-import { AppText } from '../../components';
+import { AdaptiveRow, AppText } from '../../components';
 import { BADGE_COLORS, SPACING } from '../../constants';
 import { useTheme, useTranslate } from '../../contexts';
 
@@ -34,17 +34,17 @@ function AppMark() {
 export function SignInHeader({ prompt }: { prompt: string }) {
   const t = useTranslate();
   return (
-    <View style={styles.header}>
+    <AdaptiveRow style={styles.header}>
       <AppMark />
       <View style={styles.text}>
         <AppText variant="section">{t('account.signIn.title')}</AppText>
         <AppText color="secondary">{prompt}</AppText>
       </View>
-    </View>
+    </AdaptiveRow>
   );
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg },
-  text: { flex: 1, gap: SPACING.xs },
+  header: { gap: SPACING.lg },
+  text: { flexShrink: 1, gap: SPACING.xs },
 });

@@ -9,11 +9,10 @@ import { RestaurantDetail } from '../RestaurantDetail/RestaurantDetail';
 import { useMoveSelectionToStack } from './useMoveSelectionToStack';
 import { useSelection } from './useSelection';
 
-function DetailPane() {
+function DetailPane({ selectedId }: { selectedId: string | undefined }) {
   const t = useTranslate();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  const { selectedId } = useSelection();
   return (
     <View style={[styles.detailPane, { borderColor: colors.border, paddingTop: insets.top }]}>
       {selectedId ? (
@@ -25,14 +24,20 @@ function DetailPane() {
   );
 }
 
+interface SplitViewProps extends PropsWithChildren {
+  /** The list has nothing to select, so it gets the whole width. */
+  isEmpty?: boolean;
+}
+
 /** On a wide screen, shows the selected restaurant beside `children`. */
-export function SplitView({ children }: PropsWithChildren) {
-  const isSplitView = useIsSplitView();
+export function SplitView({ isEmpty, children }: SplitViewProps) {
+  const { selectedId } = useSelection();
+  const hasDetailPane = useIsSplitView() && (!isEmpty || !!selectedId);
   useMoveSelectionToStack();
   return (
     <View style={styles.container}>
-      <View style={isSplitView ? styles.listPane : styles.fullWidth}>{children}</View>
-      {isSplitView && <DetailPane />}
+      <View style={hasDetailPane ? styles.listPane : styles.fullWidth}>{children}</View>
+      {hasDetailPane && <DetailPane selectedId={selectedId} />}
     </View>
   );
 }

@@ -2,6 +2,7 @@ import { StyleSheet } from 'react-native';
 import { AppText, Icon, type IconDefinition, Touchable } from '../../../components';
 import { type ColorName, RADIUS, SPACING } from '../../../constants';
 import { useTheme } from '../../../contexts';
+import { useTextLayout } from '../../../hooks';
 
 interface ActionButtonProps {
   icon: IconDefinition;
@@ -19,12 +20,18 @@ export function ActionButton({
   onPress,
 }: ActionButtonProps) {
   const { colors } = useTheme();
+  const { isStacked } = useTextLayout();
   const contentColor = isDisabled ? 'secondary' : color;
   return (
     <Touchable
       disabled={isDisabled}
       onPress={onPress}
-      style={[styles.button, isDisabled && styles.disabled, { backgroundColor: colors.surface }]}
+      style={[
+        styles.button,
+        isStacked && styles.twoPerRow,
+        isDisabled && styles.disabled,
+        { backgroundColor: colors.surface },
+      ]}
     >
       <Icon icon={icon} size={20} color={contentColor} />
       <AppText variant="captionStrong" color={contentColor}>
@@ -44,5 +51,6 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
     borderRadius: RADIUS.control,
   },
+  twoPerRow: { minWidth: '47%' },
   disabled: { opacity: 0.5 },
 });

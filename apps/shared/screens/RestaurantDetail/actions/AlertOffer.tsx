@@ -3,7 +3,7 @@ import { type PropsWithChildren, useEffect, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { AnnouncedText, AppText, Banner, Button, Icon, TextButton } from '../../../components';
-import { CARD_SHADOW, ICONS, SPACING } from '../../../constants';
+import { CARD_SHADOW, CONTENT_COLUMN, ICONS, SPACING } from '../../../constants';
 import { useServices, useTheme, useTranslate } from '../../../contexts';
 import {
   useBottomInset,
@@ -19,13 +19,9 @@ function BottomPanel({ children }: PropsWithChildren) {
   const { colors } = useTheme();
   const paddingBottom = useBottomInset() + SPACING.lg;
   return (
-    <ScrollView
-      alwaysBounceVertical={false}
-      style={[styles.panel, { borderColor: colors.border, backgroundColor: colors.card }]}
-      contentContainerStyle={[styles.panelContent, { paddingBottom }]}
-    >
-      {children}
-    </ScrollView>
+    <View style={[styles.panel, { borderColor: colors.border, backgroundColor: colors.card }]}>
+      <View style={[styles.panelContent, { paddingBottom }]}>{children}</View>
+    </View>
   );
 }
 
@@ -63,15 +59,22 @@ function OfferPanel({ user, email }: { user: User; email: string }) {
 
   return (
     <BottomPanel>
-      <View style={styles.heading}>
-        <Icon icon={ICONS.bell} size={18} color="accent" />
-        <AnnouncedText variant="rowTitle" style={styles.title}>
-          {t('detail.alertOffer.title')}
-        </AnnouncedText>
-      </View>
-      <AppText variant="caption" color="secondary">
-        {t('account.alerts.scope', { points: BAND_FLOORS.B })}
-      </AppText>
+      {/* Enlarged text scrolls, so that the buttons stay on screen. */}
+      <ScrollView
+        tabIndex={0}
+        alwaysBounceVertical={false}
+        contentContainerStyle={styles.description}
+      >
+        <View style={styles.heading}>
+          <Icon icon={ICONS.bell} size={18} color="accent" />
+          <AnnouncedText variant="rowTitle" style={styles.title}>
+            {t('detail.alertOffer.title')}
+          </AnnouncedText>
+        </View>
+        <AppText variant="caption" color="secondary">
+          {t('account.alerts.scope', { points: BAND_FLOORS.B })}
+        </AppText>
+      </ScrollView>
       <View style={styles.buttons}>
         <Button
           label={t('detail.alertOffer.accept')}
@@ -98,13 +101,17 @@ export function AlertOffer({ restaurantId }: { restaurantId: string }) {
 
 const styles = StyleSheet.create({
   panel: {
-    flexGrow: 0,
-    flexShrink: 0,
-    maxHeight: '50%',
+    maxHeight: '70%',
     borderTopWidth: StyleSheet.hairlineWidth,
     boxShadow: CARD_SHADOW,
   },
-  panelContent: { gap: SPACING.md, padding: SPACING.lg },
+  panelContent: {
+    flexShrink: 1,
+    ...CONTENT_COLUMN,
+    gap: SPACING.md,
+    padding: SPACING.lg,
+  },
+  description: { gap: SPACING.md },
   heading: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   title: { flex: 1 },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.lg },

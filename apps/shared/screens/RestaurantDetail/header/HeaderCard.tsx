@@ -9,7 +9,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText, Card, GradeBadge, Touchable } from '../../../components';
 import { type FaqId, SPACING } from '../../../constants';
 import { useTranslate } from '../../../contexts';
-import { useBadgeTranslation, useOpenFaq } from '../../../hooks';
+import { useBadgeTranslation, useOpenFaq, useTextLayout } from '../../../hooks';
 import { RatingsSlot } from '../ratings/RatingsSlot';
 import { ContactLines } from './ContactLines';
 import { LatestScore } from './LatestScore';
@@ -36,6 +36,7 @@ interface HeaderCardProps {
 export function HeaderCard({ restaurant, detail }: HeaderCardProps) {
   const t = useTranslate();
   const openFaq = useOpenFaq();
+  const { isStacked } = useTextLayout();
   const standing = getStanding(restaurant);
   const standingFaqId = FAQ_BY_STANDING[standing];
   const faqId = standingFaqId === 'scores' && restaurant.caution ? 'newerScore' : standingFaqId;
@@ -44,15 +45,15 @@ export function HeaderCard({ restaurant, detail }: HeaderCardProps) {
 
   return (
     <Card>
-      <View style={styles.identity}>
+      <View style={isStacked ? styles.stackedIdentity : styles.identity}>
         <Touchable
           role="link"
           aria-label={t('detail.header.explainLabel', { standing: formatStanding(t, standing) })}
           onPress={() => openFaq(faqId)}
-          style={styles.badge}
+          style={isStacked ? styles.stackedBadge : styles.badge}
         >
           <GradeBadge standing={standing} size="large" />
-          <AppText variant="caption" color="accent">
+          <AppText variant="caption" color="accent" style={styles.badgeLink}>
             {t('detail.header.explain')}
           </AppText>
         </Touchable>
@@ -76,8 +77,10 @@ export function HeaderCard({ restaurant, detail }: HeaderCardProps) {
 }
 
 const styles = StyleSheet.create({
-  identity: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', gap: SPACING.md },
+  identity: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.md },
+  stackedIdentity: { gap: SPACING.md },
   badge: { alignItems: 'center', gap: SPACING.xs },
-  // With large text the badge's link widens, and this column wraps below it.
-  lines: { flexGrow: 1, flexShrink: 1, flexBasis: '55%', gap: 2 },
+  stackedBadge: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  badgeLink: { flexShrink: 1 },
+  lines: { flexGrow: 1, flexShrink: 1, gap: 2 },
 });

@@ -9,11 +9,6 @@ import { buildChartPoints, type ChartPoint } from './chart.points';
 import { ScoreComparison } from './ScoreComparison';
 import { PLOT_PADDING, ScorePlot } from './ScorePlot';
 
-/** Uses non-breaking spaces, so that `symbol` stays on the line of its `label`. */
-function formatLegendKey(symbol: string, label: string): string {
-  return `${symbol} ${label}`.replace(/ /g, '\u00a0');
-}
-
 function describePoint(t: Translate, { date, score, isFull, isClosure }: ChartPoint): string {
   const parts = [
     score !== null && formatPoints(t, score),
@@ -61,19 +56,24 @@ export const ScoreChartSection = memo(function ScoreChartSection({
             <ScorePlot points={points} width={width} />
           </View>
         </View>
-        <AppText variant="caption" color="secondary">
-          {t('detail.chart.caption', {
-            startDate: formatDate(t, first.date),
-            endDate: formatDate(t, last.date),
-          })}
-          {points.some(point => !point.isFull && !point.isClosure) &&
-            ` ${formatLegendKey('○', t('detail.chart.partialVisit'))}`}
-          {points.some(point => point.isClosure) && (
-            <AppText variant="caption" color="danger">
-              {` ${formatLegendKey('◆', t('detail.chart.closure'))}`}
+        <View style={styles.legend}>
+          <AppText variant="caption" color="secondary" style={styles.caption}>
+            {t('detail.chart.caption', {
+              startDate: formatDate(t, first.date),
+              endDate: formatDate(t, last.date),
+            })}
+          </AppText>
+          {points.some(point => !point.isFull && !point.isClosure) && (
+            <AppText variant="caption" color="secondary">
+              ○ {t('detail.chart.partialVisit')}
             </AppText>
           )}
-        </AppText>
+          {points.some(point => point.isClosure) && (
+            <AppText variant="caption" color="danger">
+              ◆ {t('detail.chart.closure')}
+            </AppText>
+          )}
+        </View>
       </Card>
     </Section>
   );
@@ -87,4 +87,6 @@ const styles = StyleSheet.create({
     marginVertical: PLOT_PADDING,
   },
   plot: { flex: 1 },
+  legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.md },
+  caption: { width: '100%' },
 });

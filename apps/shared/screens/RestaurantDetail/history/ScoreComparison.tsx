@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components';
 import { SPACING } from '../../../constants';
 import { useTranslate } from '../../../contexts';
+import { useTextLayout } from '../../../hooks';
 
 interface ScoreComparisonProps {
   comparison: Comparison;
@@ -11,10 +12,15 @@ interface ScoreComparisonProps {
 }
 
 function Average({ label, score }: { label: string; score: number }) {
+  const { isNarrow } = useTextLayout();
   return (
-    <View accessible style={styles.average}>
+    <View accessible style={isNarrow ? styles.averageRow : styles.averageColumn}>
       <AppText variant="name">{score}</AppText>
-      <AppText variant="caption" color="secondary" style={styles.label}>
+      <AppText
+        variant="caption"
+        color="secondary"
+        style={isNarrow ? styles.rowLabel : styles.columnLabel}
+      >
         {label}
       </AppText>
     </View>
@@ -24,13 +30,14 @@ function Average({ label, score }: { label: string; score: number }) {
 export function ScoreComparison({ comparison, cuisine }: ScoreComparisonProps) {
   const t = useTranslate();
   const { inspectionCount, average, cuisineAverage, cityAverage } = comparison;
+  const { isNarrow } = useTextLayout();
   const cuisineLabel = formatCuisine(t, cuisine);
   return (
     <View testID="score-comparison" style={styles.container}>
       <AppText variant="captionStrong">
         {t('detail.comparison.title', { count: inspectionCount })}
       </AppText>
-      <View style={styles.averages}>
+      <View style={!isNarrow && styles.columns}>
         <Average label={t('detail.comparison.restaurant')} score={average} />
         {cuisineLabel !== null && cuisineAverage !== null && (
           <Average label={cuisineLabel} score={cuisineAverage} />
@@ -43,7 +50,9 @@ export function ScoreComparison({ comparison, cuisine }: ScoreComparisonProps) {
 
 const styles = StyleSheet.create({
   container: { gap: SPACING.sm, marginBottom: SPACING.xs },
-  averages: { flexDirection: 'row', gap: SPACING.sm },
-  average: { flex: 1, alignItems: 'center' },
-  label: { textAlign: 'center' },
+  columns: { flexDirection: 'row', gap: SPACING.sm },
+  averageColumn: { flex: 1, alignItems: 'center' },
+  columnLabel: { textAlign: 'center' },
+  averageRow: { flexDirection: 'row-reverse', alignItems: 'center', gap: SPACING.md },
+  rowLabel: { flex: 1 },
 });

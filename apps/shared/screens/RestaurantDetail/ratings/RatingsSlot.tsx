@@ -1,16 +1,14 @@
 import type { PlaceInfo, Restaurant } from '@placard/domain';
 import { useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Touchable } from '../../../components';
 import { SPACING, TYPOGRAPHY } from '../../../constants';
+import { useTextLayout } from '../../../hooks';
 import { OpeningStatus } from './OpeningStatus';
 import { RatingLines } from './RatingLines';
 import { RatingsSheet } from './RatingsSheet';
 import { TemporaryClosure } from './TemporaryClosure';
 import { usePlace } from './usePlace';
-
-/** Below this window width, at the default text size, a line of the block can wrap. */
-const MIN_UNWRAPPED_WIDTH = 375;
 
 function hasContent({ rating, reviewCount, priceLevel, hours, temporarilyClosed }: PlaceInfo) {
   return [rating, reviewCount, priceLevel, hours, temporarilyClosed].some(Boolean);
@@ -22,16 +20,15 @@ function hasContent({ rating, reviewCount, priceLevel, hours, temporarilyClosed 
  */
 export function RatingsSlot({ restaurant }: { restaurant: Restaurant }) {
   const place = usePlace(restaurant);
-  const { width, fontScale } = useWindowDimensions();
+  const { fontScale, isNarrow, isStacked } = useTextLayout();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   if (restaurant.placeId === null) return null;
 
-  const isNarrow = width / fontScale < MIN_UNWRAPPED_WIDTH;
   const lineCount = isNarrow ? 5 : 3;
+  // Under a stacked badge, an empty slot would be a gap of a quarter of the screen.
+  const minHeight = isStacked ? 0 : lineCount * TYPOGRAPHY.caption.lineHeight * fontScale;
   return (
-    <View
-      style={[styles.slot, { minHeight: lineCount * TYPOGRAPHY.caption.lineHeight * fontScale }]}
-    >
+    <View style={[styles.slot, { minHeight }]}>
       {place && hasContent(place) && (
         <>
           <Touchable testID="ratings" onPress={() => setIsSheetVisible(true)}>
