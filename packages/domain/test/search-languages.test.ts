@@ -13,6 +13,8 @@ const search = await buildSearch({
   hotPot: { ...flushing, name: 'EMBER HOT POT', cuisine: 'Chinese' },
   takeout: { name: 'JADE HERON', cuisine: 'Chinese' },
   bakery: { ...timesSquare, name: 'CRUMBWICK', cuisine: 'Bakery Products/Desserts' },
+  malaysian: { name: 'PANDANLY', cuisine: 'Southeast Asian' },
+  vietnamese: { name: 'OLD LANTERN VIETNAMESE KITCHEN', cuisine: 'Southeast Asian' },
   chain: { ...timesSquare, name: "MCDONALD'S", cuisine: 'Hamburgers' },
 });
 
@@ -37,6 +39,10 @@ test.each([
   ['布朗克斯中餐', 'takeout'],
   ['麦当劳', 'chain'],
 ])('"%s" ranks %s first', (q, expectedKey) => expect(search(q).keys[0]).toBe(expectedKey));
+
+test('a Spanish dish matches a name that has its English word', () => {
+  expect(search('comida vietnamita').keys[0]).toBe('vietnamese');
+});
 
 test('unknown Chinese text matches nothing', () => expect(search('老王家').keys).toEqual([]));
 

@@ -5,6 +5,7 @@ export const COST = {
   spacing: 1,
   chainAlias: 2,
   plural: 3,
+  translation: 3,
   cuisine: 3,
   /** The word is a dish that only some restaurants of the cuisine serve. */
   dishCuisine: 8,

@@ -5,7 +5,7 @@ const FOODS = `chinese: 中餐 中餐馆 中餐館 中国菜 中國菜 中式 �
   sichuan: 川菜 四川菜 麻辣烫 麻辣燙; cantonese: 粤菜 粵菜 广东菜 廣東菜 港式 茶餐厅 茶餐廳 烧腊 燒臘;
   shanghainese: 上海菜; hot pot: 火锅 火鍋; dim sum: 点心 點心 早茶 饮茶 飲茶; bao: 包子;
   dumpling: 饺子 餃子 水饺 水餃 锅贴 鍋貼 小笼包 小籠包; wonton: 馄饨 餛飩 云吞 雲吞;
-  noodle: 面条 麵條 面馆 麵館 牛肉面 牛肉麵 米线 米線 米粉; peking duck: 烤鸭 烤鴨 北京烤鸭 北京烤鴨;
+  noodle: 面条 麵條 面馆 麵館 牛肉面 牛肉麵 米线 米線 米粉 兰州拉面 蘭州拉麵; peking duck: 烤鸭 烤鴨 北京烤鸭 北京烤鴨;
   japanese: 日料 日本菜 日本料理 日式 日餐; sushi: 寿司 壽司; ramen: 拉面 拉麵;
   korean: 韩餐 韓餐 韩国菜 韓國菜 韩国料理 韓國料理 韩式 韓式; kbbq: 韩国烤肉 韓國烤肉 韩式烤肉 韓式烤肉;
   thai: 泰餐 泰国菜 泰國菜 泰式; vietnamese: 越南菜; pho: 越南粉 越南河粉; malaysian: 马来西亚菜 馬來西亞菜;
@@ -13,11 +13,12 @@ const FOODS = `chinese: 中餐 中餐馆 中餐館 中国菜 中國菜 中式 �
   french: 法餐 法国菜 法國菜; mexican: 墨西哥菜; taco: 塔可; burrito: 墨西哥卷; spanish: 西班牙菜;
   greek: 希腊菜 希臘菜; mediterranean: 地中海菜; middle eastern: 中东菜 中東菜; caribbean: 加勒比菜;
   american: 美式 美国菜 美國菜 西餐; brunch: 早午餐; pizza: 披萨 披薩 比萨 比薩; burger: 汉堡 漢堡 汉堡包;
-  fried chicken: 炸鸡 炸雞; wings: 鸡翅 雞翅; steak: 牛排; barbecue: 烧烤 燒烤 烤肉 烤串; seafood: 海鲜 海鮮;
+  fried chicken: 炸鸡 炸雞; wings: 鸡翅 雞翅; steak: 牛排; barbecue: 烧烤 燒烤 烤肉 烤串; seafood: 海鲜 海鮮 小龙虾 小龍蝦;
   sandwich: 三明治 三文治; salad: 沙拉; hot dog: 热狗 熱狗; bagel: 贝果 貝果; donut: 甜甜圈;
   bakery: 面包 麵包 面包房 烘焙 饼店 餅店; cake: 蛋糕; dessert: 甜品 甜点 甜點; coffee: 咖啡 咖啡馆 咖啡館 咖啡厅 咖啡廳;
   ice cream: 冰淇淋 冰激凌 雪糕; bubble tea: 奶茶 珍珠奶茶; juice: 果汁; vegetarian: 素食 素菜; vegan: 纯素 純素;
-  halal: 清真; kosher: 犹太洁食 猶太潔食`;
+  halal: 清真; kosher: 犹太洁食 猶太潔食; breakfast: 早餐; congee: 粥; fried rice: 炒饭 炒飯;
+  buffet: 自助餐; bar: 酒吧`;
 
 const CHAINS = `mcdonalds: 麦当劳 麥當勞; kfc: 肯德基; starbucks: 星巴克; burger king: 汉堡王 漢堡王;
   subway: 赛百味 賽百味; dunkin: 唐恩都乐 唐恩都樂; dominos: 达美乐 達美樂; pizza hut: 必胜客 必勝客;

@@ -7,20 +7,25 @@ import { listSpanishFoodWords } from './spanish.words';
  * restaurants serve, so a name with the dish ranks above the cuisine.
  */
 const FOODS: [cuisines: string, words: string, dishes?: string][] = [
-  ['American|New American', 'american', 'diner brunch'],
+  ['American|New American', 'american', 'diner breakfast brunch'],
   [
     'Chinese|Chinese/Japanese|Chinese/Cuban',
     'chinese',
-    'dimsum dumpling hotpot szechuan sichuan cantonese shanghainese wonton noodle bao pekingduck',
+    'dimsum dumpling hotpot szechuan sichuan cantonese shanghainese wonton noodle bao pekingduck congee friedrice',
   ],
   ['Coffee/Tea', 'coffee coffeeshop espresso latte', 'tea bubbletea boba matcha'],
   ['Pizza', 'pizza pizzeria', 'slice'],
-  ['Mexican|Tex-Mex', 'mexican taco burrito taqueria', 'quesadilla birria tamale nacho'],
+  [
+    'Mexican|Tex-Mex',
+    'mexican taco burrito taqueria',
+    'quesadilla birria tamale nacho torta pozole enchilada',
+  ],
   ['Tex-Mex', 'texmex'],
   [
     'Latin American',
     'latin latinamerican latino',
-    'dominican colombian ecuadorian salvadoran venezuelan cuban puertorican empanada arepa pupusa mofongo',
+    `dominican colombian ecuadorian salvadoran venezuelan cuban puertorican honduran guatemalan
+    argentinian empanada arepa pupusa mofongo sancocho bandejapaisa`,
   ],
   [
     'Japanese|Chinese/Japanese',
@@ -31,7 +36,7 @@ const FOODS: [cuisines: string, words: string, dishes?: string][] = [
   [
     'Bakery Products/Desserts',
     'bakery bakeries pastry pastries dessert',
-    'cake cookie cupcake croissant cheesecake',
+    'cake cookie cupcake croissant cheesecake churro',
   ],
   ['Caribbean', 'caribbean westindian', 'jamaican trinidadian haitian guyanese jerk roti oxtail'],
   ['Chicken', 'chicken friedchicken', 'wings'],
@@ -68,7 +73,7 @@ const FOODS: [cuisines: string, words: string, dishes?: string][] = [
   ['Vegetarian|Vegan', 'vegetarian'],
   ['Soul Food', 'soulfood'],
   ['Soups|Soups/Salads/Sandwiches', 'soup'],
-  ['Barbecue', 'barbecue barbeque bbq', 'brisket'],
+  ['Barbecue', 'barbecue barbeque bbq', 'brisket ribs'],
   ['Hawaiian', 'hawaiian poke'],
   ['Pancakes/Waffles', 'pancake waffle'],
   ['Hotdogs|Hotdogs/Pretzels', 'hotdog'],
@@ -90,6 +95,8 @@ export interface Food {
   /** The main cuisine is first. */
   cuisines: string[];
   isDish: boolean;
+  /** For a Spanish dish, the English word that names have for it. */
+  englishDish?: string;
 }
 
 const FOODS_BY_WORD = new Map<string, Food>();
@@ -99,13 +106,14 @@ for (const cuisine of OTHER_CUISINES) {
 for (const [cuisineList, words, dishes] of FOODS) {
   const cuisines = cuisineList.split('|');
   for (const word of words.split(' ')) FOODS_BY_WORD.set(word, { cuisines, isDish: false });
-  for (const dish of dishes?.split(' ') ?? []) FOODS_BY_WORD.set(dish, { cuisines, isDish: true });
+  for (const dish of dishes?.split(/\s+/) ?? [])
+    FOODS_BY_WORD.set(dish, { cuisines, isDish: true });
 }
 
 for (const [spanish, english] of listSpanishFoodWords()) {
-  for (const prefix of ['', ...SPANISH_PREFIXES]) {
-    FOODS_BY_WORD.set(prefix + spanish, FOODS_BY_WORD.get(english)!);
-  }
+  const englishFood = FOODS_BY_WORD.get(english)!;
+  const food = englishFood.isDish ? { ...englishFood, englishDish: english } : englishFood;
+  for (const prefix of ['', ...SPANISH_PREFIXES]) FOODS_BY_WORD.set(prefix + spanish, food);
 }
 
 /** `text` is a word or a phrase without spaces, singular or plural. */

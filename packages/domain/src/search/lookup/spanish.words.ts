@@ -16,7 +16,9 @@ const FOODS = `american: americana estadounidense; chinese: china; mexican: mexi
   chicken: pollo pollofrito polloasado polleria; wings: alita; burger: hamburguesa hamburgueseria;
   seafood: marisco marisqueria pescado camaron; steak: bistec carneasada asador; soup: sopa caldo;
   barbecue: barbacoa parrillada; salad: ensalada; juice: jugo jugueria batido licuado;
-  sandwich: emparedado bocadillo; hotdog: perrocaliente perroscaliente; tamale: tamal`;
+  sandwich: emparedado bocadillo; hotdog: perrocaliente perroscaliente; tamale: tamal;
+  honduran: hondurena; guatemalan: guatemalteca; argentinian: argentina; haitian: haitiana;
+  breakfast: desayuno; ribs: costilla; noodle: fideo; friedrice: arrozchino arrozfrito`;
 
 /** Returns each Spanish food word, with its masculine and plural forms, and its English word. */
 export function listSpanishFoodWords(): [spanish: string, english: string][] {

@@ -60,14 +60,16 @@ export function createWordExpander({ terms: { nameWords, cuisine } }: SearchColu
 
   function lookUpWord(word: string) {
     const otherNumber = word.endsWith('s') ? word.slice(0, -1) : `${word}s`;
+    const food = findFood(word);
     return {
       terms: [
         ...findTerms([word], 0),
         ...findTerms(synonymsOf(word), COST.synonym),
         ...findTerms(word.length > 2 ? [otherNumber] : [], COST.plural),
+        ...findTerms(food?.englishDish ? [food.englishDish] : [], COST.translation),
       ],
       prefixRange: findPrefixRange(nameWords.terms, word),
-      food: findFood(word),
+      food,
     };
   }
 
