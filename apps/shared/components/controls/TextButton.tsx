@@ -1,6 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { SPACING } from '../../constants';
-import type { ColorName } from '../../constants';
+import { type ColorName, SPACING } from '../../constants';
 import { AppText } from '../base/AppText';
 import { Touchable } from '../base/Touchable';
 

@@ -42,8 +42,7 @@ function getDistanceLabel(
 function getLastGradeLabel(t: Translate, restaurant: Listing): string | null {
   const { currentGrade } = restaurant;
   if (getStanding(restaurant) !== 'Closed' || !isAwarded(currentGrade)) return null;
-  const grade = formatShortGrade(t, currentGrade);
-  return t('common.lastGrade', { grade });
+  return t('common.lastGrade', { grade: formatShortGrade(t, currentGrade) });
 }
 
 /** Returns null where the highlight states the standing. */

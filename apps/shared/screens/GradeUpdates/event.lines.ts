@@ -18,7 +18,7 @@ import {
 } from '@placard/messages';
 import type { ColorName } from '../../constants';
 
-export interface EventLine {
+interface EventLine {
   text: string;
   color: ColorName;
 }

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { AppText, Icon, Touchable } from '../../components';
-import { DIMMED_OPACITY, ICONS, RADIUS, SPACING } from '../../constants';
+import { DIMMED_OPACITY, ICONS, PINNED_MAX_FONT_SCALE, RADIUS, SPACING } from '../../constants';
 import { useTheme, useTranslate } from '../../contexts';
 import { useSearchRemoval } from '../../hooks';
 
@@ -18,7 +18,12 @@ export function RecentSearchChip({ query, onSelect }: RecentSearchChipProps) {
       <View style={[styles.outline, { borderColor: colors.border }]} />
       <Touchable disabled={isRemoving} onPress={() => onSelect(query)} style={styles.query}>
         <Icon icon={ICONS.history} size={13} />
-        <AppText variant="caption" numberOfLines={1} style={styles.text}>
+        <AppText
+          variant="caption"
+          numberOfLines={1}
+          maxFontSizeMultiplier={PINNED_MAX_FONT_SCALE}
+          style={styles.text}
+        >
           {query}
         </AppText>
       </Touchable>

@@ -4,7 +4,7 @@ import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { useServices } from '../../contexts';
 import type { PositionResult } from '../../types';
 
-export type NearMeStatus = 'off' | 'locating' | 'on' | 'denied' | 'unavailable' | 'outsideCity';
+type NearMeStatus = 'off' | 'locating' | 'on' | 'denied' | 'unavailable' | 'outsideCity';
 
 interface NearMeState {
   status: NearMeStatus;

@@ -10,7 +10,7 @@ export interface Mail {
   unsubscribeUrl?: string;
 }
 
-export interface Mailer {
+interface Mailer {
   send(mail: Mail): Promise<void>;
 }
 

@@ -62,11 +62,11 @@ export function getCacheableSnapshot(context: Context, reply: FastifyReply, etag
   return snapshot;
 }
 
-/** Sends a body that is JSON already. */
 export function addVaryHeader(reply: FastifyReply, headerName: string) {
   reply.header('vary', [reply.getHeader('vary'), headerName].filter(Boolean).join(', '));
 }
 
+/** Sends a body that is JSON already. */
 export function sendJson(reply: FastifyReply, json: Buffer) {
   reply.header('content-type', 'application/json; charset=utf-8').send(json);
 }

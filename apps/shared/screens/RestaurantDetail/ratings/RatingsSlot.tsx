@@ -15,8 +15,8 @@ function hasContent({ rating, reviewCount, priceLevel, hours, temporarilyClosed 
 }
 
 /**
- * The ratings block, in the space beside the grade badge. Its height is reserved from the first
- * render, so a late or failed response moves nothing. Only a temporary closure can need more lines.
+ * The ratings block. Beside the grade badge, its height is reserved from the first render,
+ * so a late or failed response moves nothing. Only a temporary closure can need more lines.
  */
 export function RatingsSlot({ restaurant }: { restaurant: Restaurant }) {
   const place = usePlace(restaurant);

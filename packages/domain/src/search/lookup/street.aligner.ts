@@ -15,7 +15,7 @@ export const toStreetWord = (word: string) => (word === 'saint' ? 'street' : sta
 
 export const startsWithDigit = (word: string) => word.charCodeAt(0) <= 57;
 
-export interface Street {
+interface Street {
   words: string[];
   /** For each word, whether people may leave it out. */
   isOptional: boolean[];
