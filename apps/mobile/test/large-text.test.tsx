@@ -5,6 +5,8 @@ import { Dimensions } from 'react-native';
 import Svg from 'react-native-svg';
 import { renderComponent } from './support/component.renderer';
 
+jest.useFakeTimers();
+
 function renderAtFontScale(fontScale, element) {
   const window = { width: 390, height: 844, scale: 3, fontScale };
   Dimensions.set({ window, screen: window });
