@@ -42,6 +42,7 @@ export * from './status/DataBanners';
 export * from './status/EmptyState';
 export * from './status/ErrorState';
 export * from './status/InlineError';
+export * from './status/LinkErrorScreen';
 export * from './status/NextPageStatus';
 export * from './status/NotFoundState';
 export * from './status/ProgressBar';

@@ -12,12 +12,12 @@ interface SegmentedTabsProps<Value extends string> {
   onSelect: (value: Value) => void;
 }
 
-const COMPACT_LABEL_WIDTH = 88;
+const WIDE_TAB_MIN_WIDTH = 88;
 
 /** Limits enlarged text, so that a label's longest word still fits in `tabWidth`. */
 function getMaxFontScale(isCompact: boolean, tabWidth: number): number {
   if (!isCompact) return 1.5;
-  return tabWidth < COMPACT_LABEL_WIDTH ? 1.15 : 1.3;
+  return tabWidth < WIDE_TAB_MIN_WIDTH ? 1.15 : 1.3;
 }
 
 /** Labels then wrap alike at every screen width. */

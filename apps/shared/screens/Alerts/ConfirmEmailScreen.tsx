@@ -1,11 +1,17 @@
 import { BAND_FLOORS } from '@placard/domain';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
-import { Banner, Button, EmptyState, ScrollContainer, SuccessScreen } from '../../components';
+import {
+  Banner,
+  Button,
+  EmptyState,
+  LinkErrorScreen,
+  ScrollContainer,
+  SuccessScreen,
+} from '../../components';
 import { ICONS } from '../../constants';
 import { useServices, useTranslate } from '../../contexts';
 import { useIsSignedIn, useMemberAction, useRunningActions } from '../../hooks';
-import { getErrorMessage } from '../../services';
 import type { StackScreenProps } from '../../types';
 import { NotFoundScreen } from '../NotFound/NotFoundScreen';
 
@@ -33,20 +39,14 @@ export function ConfirmEmailScreen({ navigation, route }: StackScreenProps<'Conf
         action={{ label: t('account.done'), onPress: openProfile }}
       />
     ) : (
-      <ScrollContainer>
-        <EmptyState
-          icon={ICONS.warning}
-          title={getErrorMessage(t, outcome.error)}
-          message={t('account.confirmEmail.failureMessage')}
-        >
-          <Button label={t('account.confirmEmail.openProfile')} onPress={openProfile} />
-          <Button
-            label={t('account.confirmEmail.switchAccount')}
-            variant="plain"
-            onPress={switchAccount}
-          />
-        </EmptyState>
-      </ScrollContainer>
+      <LinkErrorScreen error={outcome.error} message={t('account.confirmEmail.failureMessage')}>
+        <Button label={t('account.confirmEmail.openProfile')} onPress={openProfile} />
+        <Button
+          label={t('account.confirmEmail.switchAccount')}
+          variant="plain"
+          onPress={switchAccount}
+        />
+      </LinkErrorScreen>
     );
   }
   return (

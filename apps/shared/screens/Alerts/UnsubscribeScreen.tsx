@@ -1,8 +1,15 @@
-import { Button, EmptyState, InlineError, ScrollContainer, SuccessScreen } from '../../components';
+import {
+  Button,
+  EmptyState,
+  InlineError,
+  LinkErrorScreen,
+  ScrollContainer,
+  SuccessScreen,
+} from '../../components';
 import { ICONS } from '../../constants';
 import { useServices, useTranslate } from '../../contexts';
 import { useExclusiveMutation } from '../../hooks';
-import { getErrorMessage, hasErrorCode } from '../../services';
+import { hasErrorCode } from '../../services';
 import type { StackScreenProps } from '../../types';
 import { NotFoundScreen } from '../NotFound/NotFoundScreen';
 
@@ -29,15 +36,9 @@ export function UnsubscribeScreen({ navigation, route }: StackScreenProps<'Unsub
   }
   if (hasErrorCode(request.error, 'INVALID_TOKEN')) {
     return (
-      <ScrollContainer>
-        <EmptyState
-          icon={ICONS.warning}
-          title={getErrorMessage(t, request.error)}
-          message={t('account.unsubscribe.failureMessage')}
-        >
-          <Button label={t('account.confirmEmail.openProfile')} onPress={openProfile} />
-        </EmptyState>
-      </ScrollContainer>
+      <LinkErrorScreen error={request.error} message={t('account.unsubscribe.failureMessage')}>
+        <Button label={t('account.confirmEmail.openProfile')} onPress={openProfile} />
+      </LinkErrorScreen>
     );
   }
   return (

@@ -2,16 +2,15 @@ import { skipToken, useQuery } from '@tanstack/react-query';
 import { useForm } from 'react-hook-form';
 import {
   Button,
-  EmptyState,
   FormContainer,
   InlineError,
+  LinkErrorScreen,
   PasswordField,
   SuccessScreen,
 } from '../../components';
-import { ICONS } from '../../constants';
 import { useServices, useTranslate } from '../../contexts';
 import { useExclusiveMutation } from '../../hooks';
-import { getErrorMessage, hasErrorCode } from '../../services';
+import { hasErrorCode } from '../../services';
 import type { StackScreenProps } from '../../types';
 import { NotFoundScreen } from '../NotFound/NotFoundScreen';
 
@@ -49,18 +48,12 @@ export function ResetPasswordScreen({ navigation, route }: StackScreenProps<'Res
   );
   if (tokenError) {
     return (
-      <FormContainer>
-        <EmptyState
-          icon={ICONS.warning}
-          title={getErrorMessage(t, tokenError)}
-          message={t('account.resetPassword.linkLifetime')}
-        >
-          <Button
-            label={t('account.resetPassword.sendNewLink')}
-            onPress={() => navigation.replace('ForgotPassword')}
-          />
-        </EmptyState>
-      </FormContainer>
+      <LinkErrorScreen error={tokenError} message={t('account.resetPassword.linkLifetime')}>
+        <Button
+          label={t('account.resetPassword.sendNewLink')}
+          onPress={() => navigation.replace('ForgotPassword')}
+        />
+      </LinkErrorScreen>
     );
   }
 
